@@ -1,0 +1,32 @@
+import type { SceneView } from '../forms/scene-request';
+
+/** Camera target by `criterionId`, or by `criterionId--answerId`, which takes precedence. */
+const ANSWER_VIEWS: Record<string, SceneView> = {
+  'hymenophore--pores': 'pores',
+  'cap-color': 'cap',
+  'pore-color': 'underside',
+  'pore-bruising': 'pores',
+  'stipe-ornament': 'stipe-surface',
+  'flesh-color-change': 'section',
+  'flesh-color': 'section-cap',
+  'pore-size': 'pores',
+  'cap-surface': 'cap-surface',
+  'cap-diameter': 'specimen',
+  'stipe-position': 'specimen',
+  'stipe-ring': 'ring',
+  'stipe-color': 'stipe',
+  'stipe-shape': 'specimen',
+  'stipe-interior': 'section-stipe',
+  'stipe-base-flesh': 'section-base',
+  substrate: 'habit',
+  clustering: 'habit'
+};
+
+export function getAnswerView(criterionId: string, answerId: string): SceneView {
+  const view = ANSWER_VIEWS[`${criterionId}--${answerId}`] ?? ANSWER_VIEWS[criterionId];
+  if (!view)
+    throw new Error(
+      `ANSWER_VIEWS has no row for criterionId "${criterionId}" and answerId "${answerId}"`
+    );
+  return view;
+}

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { boleteSchema, findBoleteConflicts } from './bolete';
+import type { Traits } from './parts';
+
+/** A record without `form` is a bolete: a cap with pores on a central stipe. */
+export const morphologySchema = z.discriminatedUnion('form', [boleteSchema]);
+
+export type Morphology = z.infer<typeof morphologySchema>;
+
+/** Lists every drawn character that contradicts traits; empty when they agree. */
+export function findMorphologyConflicts(morphology: Morphology, traits: Traits): string[] {
+  switch (morphology.form) {
+    case undefined:
+      return findBoleteConflicts(morphology, traits);
+  }
+}
