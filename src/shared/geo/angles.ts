@@ -1,0 +1,30 @@
+const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
+
+export type CompassPoint = (typeof COMPASS_POINTS)[number];
+
+export function toRadians(degrees: number): number {
+  'worklet';
+  return (degrees * Math.PI) / 180;
+}
+
+export function toDegrees(radians: number): number {
+  'worklet';
+  return (radians * 180) / Math.PI;
+}
+
+/** Returns the equivalent angle in [0, 360). */
+export function normalizeAngle(degrees: number): number {
+  'worklet';
+  return ((degrees % 360) + 360) % 360;
+}
+
+/** Returns the shortest rotation in [-180, 180), positive clockwise. */
+export function getAngleDifference(fromDegrees: number, toDegrees: number): number {
+  'worklet';
+  return normalizeAngle(toDegrees - fromDegrees + 180) - 180;
+}
+
+export function getCompassPoint(bearing: number): CompassPoint {
+  'worklet';
+  return COMPASS_POINTS[Math.round(normalizeAngle(bearing) / 45) % COMPASS_POINTS.length] ?? 'N';
+}

@@ -1,0 +1,27 @@
+export {
+  getAngleDifference,
+  getCompassPoint,
+  normalizeAngle,
+  toDegrees,
+  toRadians,
+  type CompassPoint
+} from './angles';
+export { MAX_LATITUDE, MAX_LONGITUDE, type Coordinates, type GeoBounds } from './coordinates';
+export {
+  formatCoordinates,
+  formatSignedCoordinates,
+  type CoordinateFormat
+} from './format-coordinates';
+export { getDestinationPoint, getDistanceMeters, getInitialBearing } from './great-circle';
+export {
+  getMetersPerMercatorUnit,
+  projectToMercator,
+  unprojectFromMercator,
+  type MercatorPoint
+} from './mercator';
+export {
+  MAX_COORDINATE_TEXT_LENGTH,
+  parseCoordinates,
+  type CoordinateError,
+  type CoordinateErrorCode
+} from './parse-coordinates';
