@@ -34,8 +34,15 @@ description:
 summary:
   en: ["Dry ochre cap speckled with tiny scales", "Small, dark olive-brown pores", "Flesh faintly bluing", "Under pines on acid soil"]
   fr: ["Chapeau ocre sec, finement moucheté", "Petits pores brun olive sombre", "Chair faiblement bleuissante", "Sous les pins, sur sol acide"]
-hasNoKnownToxicLookAlike: true
-lookAlikes: []
+lookAlikes:
+  - id: gyroporus-ammophilus
+    distinguishingFeature:
+      en: Cream pores, an unspeckled cap and a stem that becomes chambered. On coastal sand, only an expert can rule it out.
+      fr: Des pores crème, un chapeau non moucheté et un pied devenant caverneux. Sur les sables littoraux, seul un spécialiste peut l’écarter.
+    reverseFeature:
+      en: Dark olive-brown pores, a speckled cap and a solid stem. On coastal sand, only an expert can confirm it.
+      fr: Des pores brun olive sombre, un chapeau moucheté et un pied plein. Sur les sables littoraux, seul un spécialiste peut le confirmer.
+    isExpertOnly: true
 traits:
   hymenophore: [pores]
   cap-color: [light-brown, yellow, orange, olive]
