@@ -72,6 +72,14 @@ lookAlikes:
     reverseFeature:
       en: "A pale grey-beige cap, and a carmine stem with a pale net."
       fr: "Un chapeau gris-beige pâle et un pied carmin à réseau clair."
+  - id: suillellus-luridus
+    distinguishingFeature:
+      en: "Orange-red pores, a coarse dark red net, and usually a red line above the tubes."
+      fr: "Des pores rouge orangé, un gros réseau rouge sombre et, d’ordinaire, une ligne rouge au-dessus des tubes."
+    reverseFeature:
+      en: "Pores that stay yellow, and a pale net on a carmine stem."
+      fr: "Des pores qui restent jaunes et un réseau clair sur un pied carmin."
+    isExpertOnly: true
 traits:
   hymenophore: [pores]
   cap-color: [gray, light-brown, white, olive]

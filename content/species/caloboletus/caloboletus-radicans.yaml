@@ -50,6 +50,7 @@ lookAlikes:
     reverseFeature:
       en: "A whitish to pale grey cap, and pale flesh that quickly turns sky blue."
       fr: "Un chapeau blanchâtre à gris pâle et une chair pâle vite bleu ciel."
+    isExpertOnly: true
   - id: butyriboletus-fechtneri
     distinguishingFeature:
       en: "Usually a pink-red belt on the stem, and pinkish flesh in its base. Doubtful specimens need an expert."
@@ -72,6 +73,38 @@ lookAlikes:
     reverseFeature:
       en: "Yellow pores and a pale yellow stem."
       fr: "Des pores jaunes et un pied jaune pâle."
+  - id: imleria-badia
+    distinguishingFeature:
+      en: "A bay-brown cap, pale yellow pores, and a streaked brown stem with no net."
+      fr: "Un chapeau bai, des pores jaune pâle et un pied brun fibrilleux, sans réseau."
+    reverseFeature:
+      en: "A whitish cap, lemon-yellow pores, and a swollen, rooting stem, usually finely netted."
+      fr: "Un chapeau blanchâtre, des pores jaune citron et un pied ventru, radicant, d’ordinaire finement réticulé."
+    isExpertOnly: true
+  - id: xerocomellus-pruinatus
+    distinguishingFeature:
+      en: "A smaller, dark, frosted cap, yellow pores, and a slimmer stem with no net."
+      fr: "Un chapeau plus petit, sombre et pruineux, des pores jaunes et un pied plus mince, sans réseau."
+    reverseFeature:
+      en: "A whitish cap, lemon-yellow pores, and a swollen, rooting stem, usually finely netted."
+      fr: "Un chapeau blanchâtre, des pores jaune citron et un pied ventru, radicant, d’ordinaire finement réticulé."
+    isExpertOnly: true
+  - id: gyroporus-cyanescens
+    distinguishingFeature:
+      en: "Whitish pores, and a brittle stem that becomes chambered and has no net."
+      fr: "Des pores blanchâtres et un pied cassant, vite caverneux, sans réseau."
+    reverseFeature:
+      en: "Lemon-yellow pores and a solid, rooting stem."
+      fr: "Des pores jaune citron et un pied plein, radicant."
+    isExpertOnly: true
+  - id: butyriboletus-subappendiculatus
+    distinguishingFeature:
+      en: "An ochre-brown cap and flesh that hardly blues, under mountain conifers."
+      fr: "Un chapeau brun ochracé et une chair à peine bleuissante, sous conifères de montagne."
+    reverseFeature:
+      en: "A whitish cap and flesh that quickly blues, under broadleaved trees."
+      fr: "Un chapeau blanchâtre et une chair vite bleuissante, sous feuillus."
+    isExpertOnly: true
 traits:
   hymenophore: [pores]
   cap-color: [white, gray, light-brown]

@@ -45,6 +45,7 @@ lookAlikes:
     reverseFeature:
       en: "A yellow to coppery cap that turns blue-black at a touch, and a fine red net."
       fr: "Un chapeau jaune à cuivré, bleu-noir au moindre contact, et un fin réseau rouge."
+    isExpertOnly: true
   - id: neoboletus-erythropus
     distinguishingFeature:
       en: "A velvety dark brown cap, and a stem dotted with red, without a net."

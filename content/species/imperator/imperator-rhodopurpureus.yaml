@@ -52,6 +52,7 @@ lookAlikes:
     reverseFeature:
       en: "A bumpy pink to purple cap that turns blue-black at a touch, and a fine red net."
       fr: "Un chapeau bosselé, rose à pourpre, bleu-noir au moindre contact, et un fin réseau rouge."
+    isExpertOnly: true
   - id: rubroboletus-legaliae
     distinguishingFeature:
       en: "A cap that does not turn blue-black, and paler flesh that blues moderately."
@@ -59,6 +60,14 @@ lookAlikes:
     reverseFeature:
       en: "A cap that turns blue-black at a touch, and flesh that turns inky blue."
       fr: "Un chapeau bleu-noir au toucher et une chair virant au bleu d’encre."
+  - id: butyriboletus-fechtneri
+    distinguishingFeature:
+      en: "A silvery cap that does not blacken, and flesh that turns sky blue mainly in the cap."
+      fr: "Un chapeau argenté qui ne noircit pas et une chair bleu ciel surtout dans le chapeau."
+    reverseFeature:
+      en: "A cap that turns blue-black at a touch, and flesh that turns inky blue throughout."
+      fr: "Un chapeau bleu-noir au toucher et une chair virant tout entière au bleu d’encre."
+    isExpertOnly: true
 traits:
   hymenophore: [pores]
   cap-color: [pink, purple, red, yellow, orange, light-brown]

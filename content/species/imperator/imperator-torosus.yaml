@@ -45,6 +45,7 @@ lookAlikes:
     reverseFeature:
       en: "A fine net, pores that stay yellow for a long time, and very heavy flesh."
       fr: "Un réseau fin, des pores longtemps jaunes et une chair très lourde."
+    isExpertOnly: true
   - id: butyriboletus-appendiculatus
     distinguishingFeature:
       en: "A brown cap that does not blacken, and flesh that blues only lightly."
@@ -59,6 +60,14 @@ lookAlikes:
     reverseFeature:
       en: "Pores that stay yellow for a long time, and grey-olive tones on the cap."
       fr: "Des pores longtemps jaunes et des tons gris olive sur le chapeau."
+  - id: butyriboletus-fechtneri
+    distinguishingFeature:
+      en: "A silvery cap that does not blacken, and flesh that turns sky blue mainly in the cap."
+      fr: "Un chapeau argenté qui ne noircit pas et une chair bleu ciel surtout dans le chapeau."
+    reverseFeature:
+      en: "A cap that turns blue-black at a touch, and flesh that turns inky blue throughout."
+      fr: "Un chapeau bleu-noir au toucher et une chair virant tout entière au bleu d’encre."
+    isExpertOnly: true
 traits:
   hymenophore: [pores]
   cap-color: [yellow, olive, gray, light-brown, dark-brown, red]

@@ -51,6 +51,14 @@ lookAlikes:
     reverseFeature:
       en: "A more vivid cap, under southern broadleaved trees on acid soil."
       fr: "Un chapeau plus éclatant, sous feuillus méridionaux sur sol acide."
+  - id: suillellus-luridus
+    distinguishingFeature:
+      en: "An olive to ochre cap, a long-meshed net, and usually a red line above the tubes."
+      fr: "Un chapeau olivâtre à ochracé, un réseau à mailles étirées et, d’ordinaire, une ligne rouge au-dessus des tubes."
+    reverseFeature:
+      en: "A cap that turns purplish red, and no red line above the tubes."
+      fr: "Un chapeau devenant rouge pourpre et pas de ligne rouge au-dessus des tubes."
+    isExpertOnly: true
 traits:
   hymenophore: [pores]
   cap-color: [red, purple, pink, gray, white, light-brown]

@@ -51,6 +51,7 @@ lookAlikes:
     reverseFeature:
       en: "A shiny scarlet cap, sticky when wet, and paler flesh."
       fr: "Un chapeau écarlate laqué, visqueux par temps humide, et une chair plus pâle."
+    isExpertOnly: true
 traits:
   hymenophore: [pores]
   cap-color: [red, pink, orange]

@@ -51,6 +51,7 @@ lookAlikes:
     reverseFeature:
       en: "A pale cap flushed pink, a fine red net, and a smell of chicory."
       fr: "Un chapeau pâle lavé de rose, un fin réseau rouge et une odeur de chicorée."
+    isExpertOnly: true
   - id: rubroboletus-satanas
     distinguishingFeature:
       en: "A chalky whitish cap, a bulbous stem and a foul smell with age."
@@ -58,6 +59,22 @@ lookAlikes:
     reverseFeature:
       en: "A milky-coffee cap flushed old rose, and a smell of chicory."
       fr: "Un chapeau café au lait lavé de vieux rose et une odeur de chicorée."
+  - id: butyriboletus-fechtneri
+    distinguishingFeature:
+      en: "A silvery cap, a yellow net, and pores that never turn red."
+      fr: "Un chapeau argenté, un réseau jaune et des pores jamais rouges."
+    reverseFeature:
+      en: "A red net, and pores that are yellow only when very young, then red."
+      fr: "Un réseau rouge et des pores jaunes seulement au tout début, puis rouges."
+    isExpertOnly: true
+  - id: butyriboletus-regius
+    distinguishingFeature:
+      en: "A yellow net, pores that never turn red, and flesh that hardly ever blues."
+      fr: "Un réseau jaune, des pores jamais rouges et une chair presque immuable."
+    reverseFeature:
+      en: "A red net, and pores that are yellow only when very young, then red."
+      fr: "Un réseau rouge et des pores jaunes seulement au tout début, puis rouges."
+    isExpertOnly: true
 traits:
   hymenophore: [pores]
   cap-color: [pink, gray, light-brown, white, red, purple, olive]

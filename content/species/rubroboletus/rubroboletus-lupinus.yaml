@@ -51,6 +51,7 @@ lookAlikes:
     reverseFeature:
       en: "A pink cap and an almost smooth yellow stem."
       fr: "Un chapeau rose et un pied jaune presque lisse."
+    isExpertOnly: true
   - id: rubroboletus-dupainii
     distinguishingFeature:
       en: "A shiny, sticky scarlet cap, and red dots on the stem."
@@ -58,6 +59,22 @@ lookAlikes:
     reverseFeature:
       en: "A dry, matt pink cap and a mostly yellow stem."
       fr: "Un chapeau rose, sec et mat, et un pied presque tout jaune."
+  - id: imleria-badia
+    distinguishingFeature:
+      en: "A bay-brown cap, pale yellow pores, and a streaked brown stem with no net."
+      fr: "Un chapeau bai, des pores jaune pâle et un pied brun fibrilleux, sans réseau."
+    reverseFeature:
+      en: "A pinkish cap, and pores that soon turn orange-red."
+      fr: "Un chapeau rosé et des pores vite rouge orangé."
+    isExpertOnly: true
+  - id: xerocomellus-pruinatus
+    distinguishingFeature:
+      en: "A smaller, dark, frosted cap, yellow pores, and a slimmer stem with no net."
+      fr: "Un chapeau plus petit, sombre et pruineux, des pores jaunes et un pied plus mince, sans réseau."
+    reverseFeature:
+      en: "A pinkish cap, and pores that soon turn orange-red."
+      fr: "Un chapeau rosé et des pores vite rouge orangé."
+    isExpertOnly: true
 traits:
   hymenophore: [pores]
   cap-color: [pink, red, gray, light-brown, white]

@@ -51,6 +51,7 @@ lookAlikes:
     reverseFeature:
       en: "A pale cap with a pink edge, and pale flesh that turns blue."
       fr: "Un chapeau pâle à marge rose et une chair pâle bleuissante."
+    isExpertOnly: true
   - id: butyriboletus-fechtneri
     distinguishingFeature:
       en: "Pores that never turn orange, and no pink layer under the silvery cap skin."
@@ -58,6 +59,15 @@ lookAlikes:
     reverseFeature:
       en: "A lilac-pink cap edge, a pink layer under the skin, and pores that turn orange."
       fr: "Une marge rose lilacin, du rose sous la cuticule et des pores devenant orangés."
+    isExpertOnly: true
+  - id: butyriboletus-appendiculatus
+    distinguishingFeature:
+      en: "A warm brown cap with no pink on or under its skin."
+      fr: "Un chapeau brun chaud, sans rose ni sur la cuticule ni dessous."
+    reverseFeature:
+      en: "A pale cap with a pink edge, and a pink layer under its skin."
+      fr: "Un chapeau pâle à marge rose et une chair rose sous la cuticule."
+    isExpertOnly: true
 traits:
   hymenophore: [pores]
   cap-color: [pink, white, gray, light-brown, purple]

@@ -51,6 +51,7 @@ lookAlikes:
     reverseFeature:
       en: "A whitish cap edged with pink, a fine blood-red net, and flesh that blues only in the cap."
       fr: "Un chapeau blanchâtre bordé de rose, un fin réseau rouge sang et une chair ne bleuissant que dans le chapeau."
+    isExpertOnly: true
   - id: rubroboletus-satanas
     distinguishingFeature:
       en: "Whitish flesh that blues in the stem too, and a foul smell with age."
@@ -58,6 +59,22 @@ lookAlikes:
     reverseFeature:
       en: "Bright yellow flesh that blues only in the cap."
       fr: "Une chair jaune vif qui ne bleuit que dans le chapeau."
+  - id: butyriboletus-fechtneri
+    distinguishingFeature:
+      en: "A silvery cap, a yellow net, and pores that never turn red."
+      fr: "Un chapeau argenté, un réseau jaune et des pores jamais rouges."
+    reverseFeature:
+      en: "A red net, and pores that are yellow only when very young, then red."
+      fr: "Un réseau rouge et des pores jaunes seulement au tout début, puis rouges."
+    isExpertOnly: true
+  - id: butyriboletus-regius
+    distinguishingFeature:
+      en: "A yellow net, pores that never turn red, and flesh that hardly ever blues."
+      fr: "Un réseau jaune, des pores jamais rouges et une chair presque immuable."
+    reverseFeature:
+      en: "A red net, and pores that are yellow only when very young, then red."
+      fr: "Un réseau rouge et des pores jaunes seulement au tout début, puis rouges."
+    isExpertOnly: true
 traits:
   hymenophore: [pores]
   cap-color: [white, pink, gray, light-brown]

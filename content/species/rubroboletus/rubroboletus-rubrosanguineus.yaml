@@ -51,6 +51,7 @@ lookAlikes:
     reverseFeature:
       en: "A greyish cap that turns wine-red, and a red stem with a fine, close net."
       fr: "Un chapeau grisâtre devenant rouge vineux et un pied rouge à réseau fin et serré."
+    isExpertOnly: true
   - id: rubroboletus-legaliae
     distinguishingFeature:
       en: "A paler, old-rose cap and a smell of chicory, in lowland broadleaved woods."
@@ -58,6 +59,29 @@ lookAlikes:
     reverseFeature:
       en: "A cap that ends blood red, under mountain conifers."
       fr: "Un chapeau à la fin rouge sang, sous conifères de montagne."
+  - id: butyriboletus-fechtneri
+    distinguishingFeature:
+      en: "A silvery cap, a yellow net, and pores that never turn red."
+      fr: "Un chapeau argenté, un réseau jaune et des pores jamais rouges."
+    reverseFeature:
+      en: "A red net, and pores that are yellow only when very young, then red."
+      fr: "Un réseau rouge et des pores jaunes seulement au tout début, puis rouges."
+    isExpertOnly: true
+  - id: butyriboletus-regius
+    distinguishingFeature:
+      en: "A yellow net, pores that never turn red, and flesh that hardly ever blues."
+      fr: "Un réseau jaune, des pores jamais rouges et une chair presque immuable."
+    reverseFeature:
+      en: "A red net, and pores that are yellow only when very young, then red."
+      fr: "Un réseau rouge et des pores jaunes seulement au tout début, puis rouges."
+    isExpertOnly: true
+  - id: boletus-pinophilus
+    distinguishingFeature:
+      en: "White to olive pores, and white flesh that never turns blue."
+      fr: "Des pores blancs à olive et une chair blanche jamais bleuissante."
+    reverseFeature:
+      en: "Red pores, and yellowish flesh that turns blue."
+      fr: "Des pores rouges et une chair jaunâtre bleuissante."
 traits:
   hymenophore: [pores]
   cap-color: [red, pink, purple, gray, light-brown]

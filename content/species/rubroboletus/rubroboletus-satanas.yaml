@@ -72,6 +72,21 @@ lookAlikes:
     reverseFeature:
       en: "A whitish cap, red on the pores and stem, and flesh that turns blue."
       fr: "Un chapeau blanchâtre, du rouge aux pores et au pied, et une chair bleuissante."
+  - id: butyriboletus-fechtneri
+    distinguishingFeature:
+      en: "A silvery cap, a yellow net, and pores that never turn red."
+      fr: "Un chapeau argenté, un réseau jaune et des pores jamais rouges."
+    reverseFeature:
+      en: "A red net, and pores that are yellow only when very young, then red."
+      fr: "Un réseau rouge et des pores jaunes seulement au tout début, puis rouges."
+    isExpertOnly: true
+  - id: boletus-aereus
+    distinguishingFeature:
+      en: "A dark brown cap, no red on the pores or stem, and flesh that never turns blue."
+      fr: "Un chapeau brun sombre, aucun rouge aux pores ni au pied, et une chair jamais bleuissante."
+    reverseFeature:
+      en: "A whitish cap, red on the pores and stem, and flesh that turns blue."
+      fr: "Un chapeau blanchâtre, du rouge aux pores et au pied, et une chair bleuissante."
 traits:
   hymenophore: [pores]
   cap-color: [white, gray, olive, light-brown]
