@@ -19,9 +19,9 @@ export function normalizeAngle(degrees: number): number {
 }
 
 /** Returns the shortest rotation in [-180, 180), positive clockwise. */
-export function getAngleDifference(fromDegrees: number, toDegrees: number): number {
+export function getAngleDifference(fromAngle: number, toAngle: number): number {
   'worklet';
-  return normalizeAngle(toDegrees - fromDegrees + 180) - 180;
+  return normalizeAngle(toAngle - fromAngle + 180) - 180;
 }
 
 export function getCompassPoint(bearing: number): CompassPoint {
