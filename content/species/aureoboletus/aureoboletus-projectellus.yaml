@@ -36,6 +36,7 @@ description:
 summary:
   en: ["Long stem with deep net-like ridges", "Red-brown cap with an overhanging skin", "Yellow pores that do not turn blue", "Under pines on sand"]
   fr: ["Long pied à fortes côtes en réseau", "Chapeau brun-rouge à cuticule débordante", "Pores jaunes non bleuissants", "Sous les pins, sur sable"]
+hasNoKnownToxicLookAlike: true
 lookAlikes:
   - id: imleria-badia
     distinguishingFeature:

@@ -35,6 +35,7 @@ description:
 summary:
   en: ["Very short tubes running down the stem", "Maze-like yellow pores that bruise blue", "Always under alders"]
   fr: ["Tubes très courts et décurrents", "Pores jaunes labyrinthiques, bleuissants", "Toujours sous les aulnes"]
+hasNoKnownToxicLookAlike: true
 lookAlikes:
   - id: suillus-bovinus
     distinguishingFeature:

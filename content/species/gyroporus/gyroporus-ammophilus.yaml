@@ -52,6 +52,22 @@ lookAlikes:
     reverseFeature:
       en: "A salmon to cinnamon cap and flesh with no rapid bluing."
       fr: "Un chapeau saumoné à cannelle et une chair sans bleuissement rapide."
+  - id: hemileccinum-impolitum
+    distinguishingFeature:
+      en: "Lemon-yellow pores, a stem that stays solid and an iodine smell. Have any find from coastal sand checked by an expert."
+      fr: "Des pores jaune citron, un pied toujours plein et une odeur iodée. Faites contrôler par un spécialiste toute récolte des sables littoraux."
+    reverseFeature:
+      en: "Cream pores, salmon tints and a spongy, then chambered stem. Have any find from coastal sand checked by an expert."
+      fr: "Des pores crème, des tons saumonés, un pied spongieux puis caverneux. Faites contrôler par un spécialiste toute récolte des sables littoraux."
+    isExpertOnly: true
+  - id: hemileccinum-depilatum
+    distinguishingFeature:
+      en: "A dented cap, bright yellow pores and a solid stem smelling of iodine. Have any find from coastal sand checked by an expert."
+      fr: "Un chapeau martelé, des pores jaune vif et un pied plein à odeur iodée. Faites contrôler par un spécialiste toute récolte des sables littoraux."
+    reverseFeature:
+      en: "Cream pores and a spongy, then chambered stem. Have any find from coastal sand checked by an expert."
+      fr: "Des pores crème et un pied spongieux puis caverneux. Faites contrôler par un spécialiste toute récolte des sables littoraux."
+    isExpertOnly: true
 traits:
   hymenophore: [pores]
   cap-color: [light-brown, orange, pink, dark-brown]
@@ -59,7 +75,7 @@ traits:
   pore-bruising: [none, brown]
   stipe-ornament: [plain]
   host-tree: [pine, oak, cistus]
-  flesh-color-change: [none, pink-red]
+  flesh-color-change: [none, pink-red, weak-blue]
   flesh-color: [white, orange-red]
   pore-size: [fine]
   cap-surface: [dry, cracked]

@@ -34,6 +34,7 @@ description:
 summary:
   en: ["Brown cap with reddish tints", "Orange-red specks inside the stem base", "In grass under oaks"]
   fr: ["Chapeau brun nuancé de rougeâtre", "Points rouge orangé dans la base du pied", "Dans l’herbe sous les chênes"]
+hasNoKnownToxicLookAlike: true
 lookAlikes:
   - id: xerocomellus-chrysenteron
     distinguishingFeature:

@@ -35,6 +35,7 @@ description:
 summary:
   en: ["Small velvety red cap", "Carrot-red specks inside the stem base", "Yellow pores that bruise blue"]
   fr: ["Petit chapeau velouté rouge", "Points rouge carotte dans la base du pied", "Pores jaunes bleuissants"]
+hasNoKnownToxicLookAlike: true
 lookAlikes:
   - id: hortiboletus-engelii
     distinguishingFeature:

@@ -35,6 +35,7 @@ description:
 summary:
   en: ["Apricot to rosy red velvety cap", "Rhubarb-orange flesh in the lower stem", "Yellow pores that bruise blue"]
   fr: ["Chapeau velouté abricot à rouge rosé", "Chair jaune rhubarbe dans le bas du pied", "Pores jaunes bleuissants"]
+hasNoKnownToxicLookAlike: true
 lookAlikes:
   - id: hortiboletus-rubellus
     distinguishingFeature:

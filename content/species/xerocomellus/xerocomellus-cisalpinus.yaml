@@ -34,6 +34,7 @@ description:
 summary:
   en: ["Finely cracked cap with pinkish cracks", "Stem flesh deep blue within minutes", "Stem yellow above, red below"]
   fr: ["Chapeau finement craquelé sur fond rosé", "Chair du pied bleu intense en quelques minutes", "Pied jaune en haut, rouge en bas"]
+hasNoKnownToxicLookAlike: true
 traits:
   hymenophore: [pores]
   cap-color: [light-brown, olive, gray, dark-brown]

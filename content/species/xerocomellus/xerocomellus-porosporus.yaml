@@ -35,6 +35,7 @@ description:
 summary:
   en: ["Sepia cap with pale cracks, not red ones", "Dull grey-brown stem, yellow at the top", "Yellow pores that bruise blue"]
   fr: ["Chapeau sépia à craquelures pâles, sans rouge", "Pied gris-brun terne, jaune au sommet", "Pores jaunes bleuissants"]
+hasNoKnownToxicLookAlike: true
 traits:
   hymenophore: [pores]
   cap-color: [dark-brown, gray, olive, light-brown]

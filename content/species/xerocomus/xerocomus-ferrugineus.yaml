@@ -35,6 +35,7 @@ description:
 summary:
   en: ["Velvety rusty brown or olive cap", "Whitish, unchanging flesh", "Ribbed stem with yellow mycelium"]
   fr: ["Chapeau velouté brun rouillé ou olivâtre", "Chair blanchâtre immuable", "Pied côtelé à mycélium jaune"]
+hasNoKnownToxicLookAlike: true
 traits:
   hymenophore: [pores]
   cap-color: [dark-brown, light-brown, olive, red, yellow]
