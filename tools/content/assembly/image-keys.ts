@@ -1,0 +1,21 @@
+import type { ContentData, PictureView } from '../../../src/shared/content/types';
+
+export function getSpeciesImageKey(speciesId: string, view: PictureView | 'thumbnail'): string {
+  return `species/${speciesId}-${view}`;
+}
+
+export function getAnswerImageKey(criterionId: string, answerId: string): string {
+  return `answers/${criterionId}--${answerId}`;
+}
+
+export function getImageFile(imageKey: string): string {
+  return `assets/illustrations/${imageKey}.webp`;
+}
+
+export function listImageKeys({ species, photos, criteria }: ContentData): string[] {
+  return [
+    ...species.map(({ thumbnailImage }) => thumbnailImage),
+    ...photos.flatMap(({ localAsset }) => localAsset ?? []),
+    ...criteria.flatMap(({ answers }) => answers.map(({ exampleImage }) => exampleImage))
+  ];
+}

@@ -1,0 +1,83 @@
+import path from 'node:path';
+
+import { z } from 'zod';
+
+import { type ContentError, formatError } from '../content-error';
+import { getCriterionFile, getSpeciesFile, listFiles } from '../paths';
+import { type CriterionRecord, criterionRecordSchema } from './criterion-record';
+import { idSchema, textSchema } from './fields';
+import { parseYamlFile, readYamlFile } from './parse-yaml';
+import { type SpeciesRecord, speciesRecordSchema } from './species-record';
+
+export interface ContentSources {
+  species: SpeciesRecord[];
+  /** Sorted by `order`. */
+  criteria: CriterionRecord[];
+  /** Maps a reference id to its citation. */
+  citations: Record<string, string>;
+  /** Species whose file exists but is malformed; a reference to one is not reported again. */
+  malformedSpeciesIds: Set<string>;
+}
+
+interface ParsedRecords<Item> {
+  records: Item[];
+  errors: ContentError[];
+}
+
+function parseDirectory<Item extends { id: string }>(
+  directory: string,
+  schema: z.ZodType<Item>,
+  getExpectedFile: (id: string) => string
+): ParsedRecords<Item> {
+  const parsed: ParsedRecords<Item> = { records: [], errors: [] };
+  for (const file of listFiles(directory, '.yaml')) {
+    const { data, errors } = parseYamlFile(file, schema);
+    if (!data) {
+      parsed.errors.push(...errors);
+    } else if (file === getExpectedFile(data.id)) {
+      parsed.records.push(data);
+    } else {
+      const message = `expected the file to be ${getExpectedFile(data.id)}`;
+      parsed.errors.push({ file, field: 'id', value: data.id, message });
+    }
+  }
+  return parsed;
+}
+
+function parseSpeciesRecords(): ParsedRecords<SpeciesRecord> {
+  return parseDirectory('content/species', speciesRecordSchema, getSpeciesFile);
+}
+
+function parseCriterionRecords(): ParsedRecords<CriterionRecord> {
+  const parsed = parseDirectory('content/criteria', criterionRecordSchema, getCriterionFile);
+  parsed.records.sort((left, right) => left.order - right.order);
+  return parsed;
+}
+
+function getRecordsOrThrow<Item>({ records, errors }: ParsedRecords<Item>): Item[] {
+  if (errors.length > 0) throw new Error(errors.map(formatError).join('\n'));
+  return records;
+}
+
+/** Throws when a file is malformed. */
+export function readSpeciesRecords(): SpeciesRecord[] {
+  return getRecordsOrThrow(parseSpeciesRecords());
+}
+
+/** Throws when a file is malformed. */
+export function readCriterionRecords(): CriterionRecord[] {
+  return getRecordsOrThrow(parseCriterionRecords());
+}
+
+/** Returns the well-formed records, and the errors of the others. */
+export function readContentSources(): { sources: ContentSources; errors: ContentError[] } {
+  const species = parseSpeciesRecords();
+  const criteria = parseCriterionRecords();
+  const sources = {
+    species: species.records,
+    criteria: criteria.records,
+    citations: readYamlFile('content/references.yaml', z.record(idSchema, textSchema)),
+    malformedSpeciesIds: new Set(species.errors.map(({ file }) => path.basename(file, '.yaml')))
+  };
+  return { sources, errors: [...criteria.errors, ...species.errors] };
+}

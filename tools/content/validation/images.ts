@@ -1,0 +1,29 @@
+import { getBundledViews } from '../../illustrations/views';
+import { getAnswerImageKey, getImageFile, getSpeciesImageKey } from '../assembly/image-keys';
+import type { ContentError } from '../content-error';
+import { selectEditionCriteria } from '../editions';
+import { getCriterionFile, getSpeciesFile } from '../paths';
+import type { ContentSources } from '../records/read-records';
+
+export function findMissingImageErrors(
+  { species, criteria }: ContentSources,
+  hasFile: (file: string) => boolean
+): ContentError[] {
+  const speciesImages = species.flatMap((record) =>
+    [...getBundledViews(record), 'thumbnail' as const].map((view) => ({
+      file: getSpeciesFile(record.id),
+      field: 'morphology',
+      value: getImageFile(getSpeciesImageKey(record.id, view))
+    }))
+  );
+  const answerImages = selectEditionCriteria(criteria, species, 'full').flatMap((criterion) =>
+    criterion.answers.map(({ id }) => ({
+      file: getCriterionFile(criterion.id),
+      field: `answers.${id}`,
+      value: getImageFile(getAnswerImageKey(criterion.id, id))
+    }))
+  );
+  return [...speciesImages, ...answerImages]
+    .filter(({ value }) => !hasFile(value))
+    .map((image) => ({ ...image, message: 'missing picture; run npm run illustrations:render' }));
+}
