@@ -2,7 +2,7 @@ id: leccinum-aurantiacum
 edition: lite
 sciName: Leccinum aurantiacum
 referenceName: Leccinum quercinum
-authority: "(Bull.) Gray"
+authority: 'ss. Šutara, den Bakker & Noordel.'
 family: Boletaceae
 order: Boletales
 synonyms: ["Leccinum quercinum"]
