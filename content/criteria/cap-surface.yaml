@@ -102,7 +102,7 @@ answers:
     helpText:
       en: Fine fibres or streaks run from the centre to the edge.
       fr: De fines fibres ou rayures vont du centre vers le bord.
-    exampleSpeciesId: pseudosperma-rimosum
+    exampleSpeciesId: grifola-frondosa
   - id: zoned
     label:
       en: Zoned
@@ -113,7 +113,7 @@ answers:
     helpText:
       en: Bands of different shades follow the curve of the edge.
       fr: Des bandes de teintes différentes suivent la courbe du bord.
-    exampleSpeciesId: trametes-versicolor
+    exampleSpeciesId: meripilus-giganteus
   - id: hairy
     label:
       en: Hairy

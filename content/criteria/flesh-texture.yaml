@@ -53,7 +53,7 @@ answers:
     helpText:
       en: It snaps cleanly or crumbles like chalk or wax, leaving no fibres.
       fr: Elle casse net ou s’émiette comme de la craie ou de la cire, sans laisser de fibres.
-    exampleSpeciesId: russula-ochroleuca
+    exampleSpeciesId: gyroporus-castaneus
   - id: leathery
     label:
       en: Leathery
@@ -64,7 +64,7 @@ answers:
     helpText:
       en: Flexible and hard to tear, like leather.
       fr: Souple et difficile à déchirer, comme du cuir.
-    exampleSpeciesId: trametes-versicolor
+    exampleSpeciesId: meripilus-giganteus
   - id: woody
     label:
       en: Woody or corky
@@ -75,7 +75,7 @@ answers:
     helpText:
       en: Stiff and hard, so that a fingernail barely marks it.
       fr: Rigide et dure, au point que l’ongle la marque à peine.
-    exampleSpeciesId: fomes-fomentarius
+    exampleSpeciesId: hapalopilus-rutilans
   - id: gelatinous
     label:
       en: Like jelly

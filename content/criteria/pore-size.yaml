@@ -64,4 +64,4 @@ answers:
     helpText:
       en: The holes stretch into slots and winding passages.
       fr: Les trous s’étirent en fentes et en couloirs sinueux.
-    exampleSpeciesId: daedalea-quercina
+    exampleSpeciesId: gyrodon-lividus
