@@ -7,11 +7,14 @@ export type CloseUpView =
   | 'specimen'
   | 'cap'
   | 'cap-surface'
+  | 'cap-profile'
+  | 'cap-margin'
   | 'stipe'
   | 'stipe-surface'
   | 'ring'
   | 'base'
   | 'section-cap'
+  | 'section-gills'
   | 'section-stipe'
   | 'section-base';
 

@@ -1,0 +1,137 @@
+import { addScaled, type Random, type Vector3 } from '../../core/math';
+import { createCamera } from '../../render/camera';
+import type { Scene } from '../../render/renderer';
+import { KEY_DIRECTION } from '../../scene/framing';
+import type { SceneView } from '../scene-request';
+import { createHalfBody, createWholeBody } from './body';
+import type { Model } from './model';
+import { getRingY } from './ring';
+import { createSpecimen, type Specimen } from './specimen';
+import {
+  createUprightPose,
+  SECTION_KEY_DIRECTION,
+  UNDERSIDE_KEY_DIRECTION
+} from './specimen-scenes';
+
+export type CloseUpName = Exclude<SceneView, 'habit' | 'section' | 'underside'>;
+
+interface CloseUp {
+  pitch: number;
+  roll?: number;
+  /** Returns the camera target and the visible height. */
+  getFrame(specimen: Specimen): [Vector3, number];
+}
+
+function getCapFrame(specimen: Specimen): [Vector3, number] {
+  const [topY, marginY] = [specimen.getCuticle(0)[1], specimen.getCuticle(1)[1]];
+  const { capRadius } = specimen;
+  const target = specimen.getCapPosition([0, (topY + marginY) / 2 - 0.18 * capRadius], 0);
+  return [target, Math.max(1.7 * capRadius, Math.abs(topY - marginY) + capRadius)];
+}
+
+const getAxisPoint = (specimen: Specimen, y: number) => specimen.getStipePosition([0, y], 0);
+
+function getBaseFrame(specimen: Specimen): [Vector3, number] {
+  const height = Math.max(3, specimen.stipeRadius * 8.5);
+  return [getAxisPoint(specimen, height * 0.42), height];
+}
+
+function getWholeFrame(specimen: Specimen): [Vector3, number] {
+  const height =
+    specimen.stipeHeight + Math.max(specimen.getCuticle(0)[1], specimen.getCuticle(0.8)[1]);
+  return [getAxisPoint(specimen, height * 0.53), Math.max(height * 1.25, specimen.capRadius * 1.7)];
+}
+
+const CLOSE_UPS: Record<CloseUpName, CloseUp> = {
+  specimen: { pitch: -0.1, getFrame: getWholeFrame },
+  cap: { pitch: 0.45, roll: 0.08, getFrame: getCapFrame },
+  'cap-profile': { pitch: 0.12, getFrame: getCapFrame },
+  'cap-surface': {
+    pitch: 0.65,
+    roll: 0.1,
+    getFrame: (specimen) => [
+      specimen.getCapPosition(specimen.getCuticle(0.42), 0.3),
+      specimen.capRadius * 1.2
+    ]
+  },
+  'cap-margin': {
+    pitch: 0.6,
+    getFrame: (specimen) => [
+      specimen.getCapPosition(specimen.getCuticle(0.72), 0.45),
+      specimen.capRadius * 0.85
+    ]
+  },
+  pores: {
+    pitch: -0.85,
+    roll: 0.3,
+    getFrame: (specimen) => [
+      specimen.getCapPosition(specimen.getUnderside(0.6), 0.9),
+      specimen.capRadius * 1.15
+    ]
+  },
+  stipe: {
+    pitch: -0.15,
+    roll: 0.2,
+    getFrame: (specimen) => [
+      getAxisPoint(specimen, specimen.stipeHeight * 0.6),
+      specimen.stipeHeight * 1.05
+    ]
+  },
+  'stipe-surface': {
+    pitch: -0.1,
+    roll: 0.55,
+    getFrame: (specimen) => [
+      getAxisPoint(specimen, specimen.stipeHeight * 0.48),
+      Math.max(2.4, specimen.stipeRadius * 4.4)
+    ]
+  },
+  ring: {
+    pitch: -0.35,
+    roll: 0.1,
+    getFrame: (specimen) => [
+      getAxisPoint(specimen, getRingY(specimen) * 1.1),
+      Math.max(specimen.stipeRadius * 6, specimen.capRadius)
+    ]
+  },
+  base: { pitch: 0.2, roll: 0.15, getFrame: getBaseFrame },
+  'section-cap': { pitch: -0.04, getFrame: getCapFrame },
+  'section-gills': {
+    pitch: 0,
+    getFrame: (specimen) => [
+      addScaled(
+        specimen.getCapPosition(specimen.getUnderside(0.7), Math.PI / 2),
+        [0, -0.08, 0],
+        specimen.capRadius
+      ),
+      specimen.capRadius * 1.05
+    ]
+  },
+  'section-stipe': { pitch: 0, getFrame: getWholeFrame },
+  'section-base': { pitch: 0, getFrame: getBaseFrame }
+};
+
+export function createCloseUpScene(model: Model, name: CloseUpName, random: Random): Scene {
+  const { pitch, roll = 0, getFrame } = CLOSE_UPS[name];
+  // A cortina is intact only on a young specimen.
+  const age = name === 'ring' && model.stipe.ring === 'cortina' ? 0.45 : 1;
+  const pose = {
+    ...createUprightPose(age, random() * 40),
+    basePitch: pitch,
+    capPitch: pitch,
+    baseRoll: roll,
+    capRoll: roll
+  };
+  const specimen = createSpecimen(model, pose);
+  const [target, viewHeight] = getFrame(specimen);
+  const isSection = name.startsWith('section');
+  const surfaceKeyDirection = pitch < -0.3 ? UNDERSIDE_KEY_DIRECTION : KEY_DIRECTION;
+  return {
+    meshes: isSection ? createHalfBody(specimen, 0) : createWholeBody(specimen, 1.6, true),
+    camera: createCamera(target, viewHeight, 0, 6),
+    rig: {
+      keyDirection: isSection ? SECTION_KEY_DIRECTION : surfaceKeyDirection,
+      center: target,
+      radius: viewHeight * 1.3
+    }
+  };
+}

@@ -1,0 +1,73 @@
+import { adjustDensity, copyColor, parseColor, type Color } from '../../core/color';
+import { sampleRange } from '../../core/math';
+import type { Material, Mesh } from '../../render/mesh';
+import { offsetCurve } from './cap-profile';
+import { createGillMesh, getGillPoint, getHymenophoreColor } from './gills';
+import { createTissueMaterial, mergeMeshes, type PartContext } from './part';
+import { createProjectionMesh } from './projections';
+
+const SPINE_COUNT = 1300;
+const GOLDEN_RATIO = 0.618034;
+/** Inward position, angle and relative size of each drop: an arc where a blade crossed the gills. */
+const LATEX_DROPS = [
+  [0.42, 0.95, 0.7],
+  [0.38, 1.16, 1.15],
+  [0.4, 1.4, 0.85],
+  [0.36, 1.62, 1.3],
+  [0.41, 1.86, 0.65],
+  [0.33, 0.2, 1],
+  [0.38, -0.05, 0.6],
+  [0.36, 2.7, 0.9]
+];
+
+function createSpines({ specimen, getAngle, angleFraction, detail, random }: PartContext): Mesh[] {
+  const { capRadius, getUnderside } = specimen;
+  const applyTissue = createTissueMaterial(getHymenophoreColor(specimen));
+  const material: Material = (point, surface) => {
+    applyTissue(point, surface);
+    adjustDensity(surface.color, -0.25);
+    surface.translucency = 3.2 - 4 * point.v;
+  };
+  const length = Math.round(SPINE_COUNT * angleFraction * detail);
+  return Array.from({ length }, (_, index) => {
+    const inward = 0.03 + 0.92 * (1 - ((index + 0.5) / length) ** 0.42);
+    const angle = getAngle((index * GOLDEN_RATIO + random() * 0.02) % 1);
+    const size =
+      capRadius * 0.14 * Math.sin(Math.PI * inward ** 0.7) ** 0.6 * sampleRange(random, 0.7, 1.15);
+    const [tipRadius, tipY] = offsetCurve(getUnderside, inward, size * 0.6);
+    return createProjectionMesh({
+      kind: 'cone',
+      base: specimen.getCapPosition(getUnderside(inward), angle),
+      tip: specimen.getCapPosition(
+        [tipRadius, tipY - size * 0.5],
+        angle + sampleRange(random, -0.02, 0.02)
+      ),
+      radius: (capRadius * 0.025) / Math.sqrt(detail),
+      material
+    });
+  });
+}
+
+function createLatexDrops({ specimen }: PartContext, color: Color): Mesh[] {
+  const material: Material = (_point, surface) => {
+    copyColor(surface.color, color);
+    surface.specular = 0.9;
+    surface.roughness = 0.12;
+    surface.translucency = 1.6;
+  };
+  return LATEX_DROPS.map(([inward, angle, size]) => {
+    const radius = specimen.capRadius * 0.058 * size;
+    const edgePoint = (position: number) => getGillPoint(specimen, position, 0.9);
+    const base = specimen.getCapPosition(edgePoint(inward), angle);
+    const tip = specimen.getCapPosition(offsetCurve(edgePoint, inward, radius * 1.25), angle);
+    return createProjectionMesh({ kind: 'drop', base, tip, radius, material });
+  });
+}
+
+export function createHymenophoreMeshes(context: PartContext, hasLatex: boolean): Mesh[] {
+  const { kind, latex } = context.specimen.model.hymenophore;
+  const meshes = [createGillMesh(context)];
+  if (kind === 'spines') meshes.push(...mergeMeshes(createSpines(context)));
+  if (latex && hasLatex) meshes.push(...createLatexDrops(context, parseColor(latex)));
+  return meshes;
+}
