@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { colorSchema } from './parts';
 
-export const color = z.templateLiteral(['#', z.string().regex(/^[0-9a-fA-F]{6}$/)]);
+export const color = colorSchema;
 export const gradient = z.array(color).min(1).max(6);
 export const centimeters = z.number().positive().max(120);
 export const strength = z.number().min(0).max(1);
@@ -18,3 +19,6 @@ export const stipe = z.strictObject({
   color,
   baseColor: color.optional()
 });
+
+export type Flesh = z.infer<typeof flesh>;
+export type Stipe = z.infer<typeof stipe>;

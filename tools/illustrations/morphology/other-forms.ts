@@ -146,3 +146,4 @@ export type StinkhornMorphology = z.infer<typeof stinkhornSchema>;
 export type LobedHeadMorphology = z.infer<typeof lobedHeadSchema>;
 export type CupMorphology = z.infer<typeof cupSchema>;
 export type CushionMorphology = z.infer<typeof cushionSchema>;
+export type OtherFormMorphology = z.infer<(typeof otherFormSchemas)[number]>;

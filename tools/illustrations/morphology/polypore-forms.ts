@@ -52,3 +52,5 @@ export const rosetteSchema = z.strictObject({
 export type BracketMorphology = z.infer<typeof bracketSchema>;
 export type StipitatePolyporeMorphology = z.infer<typeof stipitatePolyporeSchema>;
 export type RosetteMorphology = z.infer<typeof rosetteSchema>;
+export type PolyporeMorphology =
+  BracketMorphology | StipitatePolyporeMorphology | RosetteMorphology;

@@ -1,0 +1,14 @@
+import { matchesColorClass } from './color-classes';
+import type { OtherFormMorphology } from './other-forms';
+import type { Traits } from './parts';
+
+/** Lists the drawn pore characters of a polypore that contradict traits. */
+export function findOtherFormConflicts(morphology: OtherFormMorphology, traits: Traits): string[] {
+  if (!('hymenophore' in morphology)) return [];
+  const { kind, color } = morphology.hymenophore;
+  if (kind !== 'pores') return [];
+  const poreColors = traits['pore-color'];
+  if (!poreColors) return ['hymenophore.kind is "pores", but the traits have no pore-color'];
+  if (poreColors.some((colorName) => matchesColorClass(color, colorName))) return [];
+  return [`hymenophore.color ${color} matches none of pore-color [${poreColors.join(', ')}]`];
+}
