@@ -23,17 +23,24 @@ export interface Illustration {
 
 /** Depth-of-field radii of the scenes are defined at this image width. */
 const REFERENCE_WIDTH = 1200;
-const SUPERSAMPLING = 1.3;
+const DEFAULT_SUPERSAMPLING = 1.2;
+/** Textures alias below this many samples per row, so small images get more supersampling. */
+const MINIMUM_SAMPLE_WIDTH = 1000;
+const MAXIMUM_SUPERSAMPLING = 2;
 
 export async function renderSceneImage(
   scene: Scene,
   width: number,
   height: number
 ): Promise<Illustration> {
+  const supersampling = Math.max(
+    scene.supersampling ?? DEFAULT_SUPERSAMPLING,
+    Math.min(MAXIMUM_SUPERSAMPLING, MINIMUM_SAMPLE_WIDTH / width)
+  );
   const image = renderScene(
     scene,
-    Math.round(width * SUPERSAMPLING),
-    Math.round(height * SUPERSAMPLING)
+    Math.round(width * supersampling),
+    Math.round(height * supersampling)
   );
   const focus = scene.focus && {
     ...scene.focus,

@@ -4,13 +4,8 @@ import type { JobResult } from './worker';
 
 type ResultListener = (job: RenderJob, result: JobResult) => Promise<void>;
 
-/** The geometry code allocates many short-lived vectors; a larger young generation collects them less often. */
-const WORKER_FLAGS = ['--max-semi-space-size=64'];
-
 function drainQueue(queue: RenderJob[], onResult: ResultListener): Promise<void> {
-  const worker = fork(new URL('./worker.ts', import.meta.url), {
-    execArgv: [...process.execArgv, ...WORKER_FLAGS]
-  });
+  const worker = fork(new URL('./worker.ts', import.meta.url));
   function sendNextJob(): void {
     const job = queue.shift();
     if (!job) return worker.disconnect();

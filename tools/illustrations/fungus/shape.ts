@@ -13,6 +13,8 @@ export interface Pose {
   yaw?: number;
   /** Flips the deformation about the stipe axis, for the opposite half of a section. */
   isMirrored?: boolean;
+  /** The specimen is out of the ground, so its root is drawn. */
+  isUprooted?: boolean;
 }
 
 /** Undeformed profiles of one specimen (y = 0 at the stipe base) and its deformation to world space. */

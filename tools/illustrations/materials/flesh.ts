@@ -100,7 +100,7 @@ export function createFleshMaterial(
     const slope = (shape.getCapTop(radius - 0.05) - top) / 0.05;
     const cuticleDepth =
       Math.min((top - y) / Math.sqrt(1 + slope * slope), shape.capRadius - radius) / unit;
-    const floorDistance = (y - shape.getFleshFloor(radius)) / unit + 0.025 * grain;
+    const floorDistance = (y - shape.getFleshFloor(radius)) / unit + 0.025 * grain + 0.09 * cloud;
     const isOutsideStipe =
       point.u > 0.5 && radius > shape.apexRadius && radius < shape.marginRadius;
     const tubeWeight = isOutsideStipe ? smoothStep(0.05, -0.05, floorDistance) : 0;
@@ -122,11 +122,11 @@ export function createFleshMaterial(
     );
     surface.height =
       unit *
-      (0.012 * fiber +
+      (0.017 * fiber +
         0.006 * grain +
-        0.1 * cloud +
-        0.007 * bladeMark -
-        0.025 * smoothStep(0.14, 0, Math.min(cuticleDepth, cortexDepth)));
+        0.14 * cloud +
+        0.012 * bladeMark -
+        0.07 * smoothStep(0.3, 0, Math.min(cuticleDepth, cortexDepth)));
     const lean = radius * (1 - (0.07 * (shape.marginY - y)) / unit);
     const tubePhase = lean * tubeFrequency * Math.sign(x);
     const tube =
@@ -134,7 +134,7 @@ export function createFleshMaterial(
       0.6 * sampleNoise(tubePhase, (y / unit) * 1.3, 2);
     if (tubeWeight > 0) {
       blendColor(color, tubeColor, tubeWeight);
-      surface.height += tubeWeight * unit * (0.011 * tube - 0.008);
+      surface.height += tubeWeight * unit * (0.016 * tube - 0.02);
     }
 
     const fleshWeight = 1 - tubeWeight;
@@ -200,7 +200,7 @@ export function createFleshMaterial(
       0,
       smoothStep(0.55, 0, Math.min(cortexDepth, y / unit)) * smoothStep(0.8, 1, stipeFraction)
     );
-    surface.specular = 0.035 * (1 + grain);
+    surface.specular = 0.05 * (1 + grain);
     surface.translucency = 0.5;
   };
 }

@@ -15,6 +15,7 @@ export function createStipeMaterial(shape: Shape): Material {
   const scaberColor = scabers && parseColor(scabers.color);
   const streakColor = streaks && parseColor(streaks.color);
   const bandColor = bands && parseColor(bands.color);
+  const myceliumColor = stipe.myceliumColor && parseColor(stipe.myceliumColor);
   const lineColor: Color = [0.5, 0.5, 0.5];
   const growth = interpolateLinear(0.75, 1, shape.age);
 
@@ -68,10 +69,15 @@ export function createStipeMaterial(shape: Shape): Material {
         adjustDensity(lineColor, 0.3 * grain);
         adjustDensity(
           color,
-          presence * (0.12 * (cell.cellValue - 0.5) + 0.5 * reticulum.relief * shadow)
+          presence * (0.12 * (cell.cellValue - 0.5) + 0.28 * reticulum.relief * shadow)
         );
         blendColor(color, lineColor, smoothStep(0, 0.7, ridge) * presence * (0.82 + 0.4 * warpX));
-        surface.height += reticulum.relief * reticulum.cellSize * 0.085 * ridge * presence;
+        surface.height += reticulum.relief * reticulum.cellSize * 0.13 * ridge * presence;
+        // A pale crest makes a dark ridge read as raised rather than as the gap between scales.
+        adjustDensity(
+          color,
+          -0.55 * reticulum.relief * presence * smoothStep(0.55, 1, ridge) * (1 - 0.8 * shadow)
+        );
         surface.sheen = 0.25 * ridge * presence;
       }
     }
@@ -130,7 +136,13 @@ export function createStipeMaterial(shape: Shape): Material {
       x * 1.4,
       y * 1.4,
       z * 1.4,
-      smoothStep(0.6, 1, v) + 0.3 * smoothStep(0.93, 1, v)
+      smoothStep(0.68, 1.05, v) + 0.3 * smoothStep(0.93, 1, v)
     );
+    if (myceliumColor)
+      blendColor(
+        color,
+        myceliumColor,
+        0.85 * smoothStep(0.78, 0.92, v + 0.07 * fiber + 0.06 * warpY + 0.04 * grain)
+      );
   };
 }

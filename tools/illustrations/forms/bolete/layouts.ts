@@ -1,62 +1,130 @@
-import { sampleRange, type Random } from '../../core/math';
-import type { Pose } from '../../fungus/shape';
+import { createRandom } from '../../core/math';
 import type { BoleteMorphology } from '../../morphology/bolete';
+import type { SceneRequest } from '../scene-request';
 
-/**
- * Poses of the habit group. size is the group height and stipeRadius the widest base radius, in centimetres.
- * standing: a mature specimen tilted back to show the hymenophore, a younger one tilted forward, and a button.
- * lying: the mature specimen shows its cap and the younger one lies with its hymenophore towards the camera.
- */
-export function createGroupPoses(
-  morphology: BoleteMorphology,
-  size: number,
-  stipeRadius: number,
-  random: Random
-): Pose[] {
-  const radius = morphology.cap.diameter / 2;
-  const isLying = false;
-  // A lying specimen goes on the right, where its hymenophore faces the key light.
-  const side = random() < 0.5 && !isLying ? -1 : 1;
-  const baseY = -0.045 * size + 0.16 * stipeRadius;
-  const matureCapPitch = isLying ? -0.2 : -0.36;
-  const mature: Pose = {
-    position: [-side * radius * 0.28, baseY, -0.05 * size],
-    age: 1,
-    basePitch: 0,
-    capPitch: matureCapPitch,
-    baseRoll: side * sampleRange(random, 0.04, 0.2),
-    capRoll: -side * sampleRange(random, 0.08, 0.2)
-  };
-  const button: Pose = {
-    position: [-side * (radius * 0.45 + stipeRadius * 1.2), baseY, 0.16 * size],
-    age: isLying ? 0.1 : 0,
-    basePitch: 0.1,
-    capPitch: 0,
-    baseRoll: -side * 0.3,
-    capRoll: -side * 0.15
-  };
-  if (!isLying) {
-    const young: Pose = {
-      position: [side * (radius * 0.3 + stipeRadius * 0.95), baseY, 0.13 * size],
-      age: sampleRange(random, 0.36, 0.46),
-      basePitch: 0.08,
-      capPitch: 0.14,
-      baseRoll: side * 0.36,
-      capRoll: side * sampleRange(random, 0.08, 0.22)
-    };
-    return [mature, young, button];
+/** One specimen of a layout. Slots are placed in order, each moving outwards until it is clear of the others. */
+export interface Slot {
+  age: number;
+  /** Offsets from the centre of the group, in units of the specimen spacing. */
+  x: number;
+  z: number;
+  /** Radians; positive leans the stipe to the right. */
+  lean: number;
+  /** Radians; negative tilts the cap back and shows its pores. */
+  capPitch: number;
+  /** Lies with its pores towards the camera; lean and capPitch then do not apply. */
+  isLying?: boolean;
+}
+
+export interface Layout {
+  slots: Slot[];
+  /** The stipe bases may touch each other or their host. */
+  isJoined?: boolean;
+  host?: 'stump' | 'earthball';
+}
+
+const slot = (age: number, x: number, z: number, lean: number, capPitch: number): Slot => ({
+  age,
+  x,
+  z,
+  lean,
+  capPitch
+});
+const lyingSlot = (age: number, x: number, z: number): Slot => ({
+  ...slot(age, x, z, 0, 0),
+  isLying: true
+});
+
+const STANDING_LAYOUTS: Layout[] = [
+  {
+    slots: [
+      slot(1, 0, -0.2, 0.1, -0.36),
+      slot(0.42, 1.15, 0.45, 0.34, 0.14),
+      slot(0, -0.85, 0.5, -0.3, 0)
+    ]
+  },
+  { slots: [slot(1, -0.5, -0.1, -0.16, -0.4), slot(0.62, 0.8, 0.35, 0.3, 0.24)] },
+  {
+    slots: [
+      slot(1, -0.8, -0.1, -0.1, -0.38),
+      slot(0.5, 0.45, 0.35, 0.2, 0.2),
+      slot(0.05, 1.3, 0.55, 0.35, 0.05)
+    ]
+  },
+  {
+    slots: [
+      slot(1, 0.1, 0, 0.08, -0.36),
+      slot(0.52, -1.1, 0.25, -0.32, 0.2),
+      slot(0.16, 0.95, 0.45, 0.28, 0.1),
+      slot(0, 1.3, 0.1, 0.5, 0)
+    ]
   }
-  const restingPitch = -Math.acos(
-    (radius * 0.69 - stipeRadius * 0.85) / (morphology.stipe.height * 0.86)
-  );
-  const lying: Pose = {
-    position: [radius * 0.02, stipeRadius * 0.6 + 0.035 * size, 0.38 * size],
-    age: 0.72,
-    basePitch: restingPitch - 0.1,
-    capPitch: restingPitch + 0.05,
-    baseRoll: 0,
-    capRoll: 0,
-    yaw: -0.92
-  };
-  return [mature, lying, button];
+];
+
+const LYING_LAYOUTS: Layout[] = [
+  {
+    slots: [
+      slot(1, -0.3, -0.2, 0.1, -0.16),
+      lyingSlot(0.72, 0.1, 0.9),
+      slot(0.1, -1.15, 0.45, -0.3, 0)
+    ]
+  },
+  { slots: [slot(0.9, -0.6, -0.1, -0.12, 0.12), lyingSlot(0.85, -0.1, 0.9)] },
+  {
+    slots: [
+      slot(0.7, -0.1, -0.35, 0.06, 0.1),
+      lyingSlot(0.95, 0.05, 1),
+      slot(0.28, -1.05, 0.2, -0.3, 0.08)
+    ]
+  }
+];
+
+const TUFT_LAYOUT: Layout = {
+  isJoined: true,
+  slots: [
+    slot(1, 0, -0.1, 0.04, -0.36),
+    slot(0.55, 0.3, 0.12, 0.6, 0.16),
+    slot(0.35, -0.3, 0.12, -0.6, 0.1),
+    slot(0, 0.12, 0.42, 0.25, 0.3)
+  ]
+};
+
+const STUMP_LAYOUT: Layout = {
+  host: 'stump',
+  slots: [
+    slot(1, 0.7, 0.1, 0.3, -0.36),
+    slot(0.42, -0.45, 0.6, -0.2, 0.2),
+    slot(0, -1.1, 0.55, -0.35, 0.1)
+  ]
+};
+
+const EARTHBALL_LAYOUT: Layout = {
+  host: 'earthball',
+  isJoined: true,
+  slots: [
+    slot(1, 0.95, 0.1, 0.6, -0.34),
+    slot(0.6, -0.95, 0.2, -0.6, 0.16),
+    slot(0.02, -0.5, 1.05, -0.35, 0.25)
+  ]
+};
+
+/** The habitat decides the layout where it can; otherwise the id picks one, and variant steps through the rest. */
+export function selectLayout({
+  id,
+  morphology,
+  traits,
+  variant
+}: SceneRequest<BoleteMorphology>): Layout {
+  if (traits.substrate?.[0] === 'fungus') return EARTHBALL_LAYOUT;
+  if (traits.substrate?.[0] === 'wood') return STUMP_LAYOUT;
+  if (traits.clustering?.[0] === 'tufted') return TUFT_LAYOUT;
+  const { rootLength, myceliumColor } = morphology.stipe;
+  // Only an uprooted specimen shows a root or the basal mycelium.
+  const layouts =
+    variant === 0 && (rootLength || myceliumColor)
+      ? LYING_LAYOUTS
+      : [...STANDING_LAYOUTS, ...LYING_LAYOUTS];
+  return layouts[
+    (Math.floor(createRandom(`${id}:layout`)() * layouts.length) + variant) % layouts.length
+  ];
 }

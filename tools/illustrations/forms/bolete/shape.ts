@@ -1,17 +1,16 @@
 import {
-  addScaled,
   clampUnit,
   interpolateLinear,
-  rotateVector,
   sampleSpline,
   smoothStep,
   tabulateFunction,
-  type Random,
-  type Vector3
+  type Random
 } from '../../core/math';
-import { sampleSmoothNoise } from '../../core/noise';
+
 import type { Pose, Shape } from '../../fungus/shape';
 import type { BoleteMorphology } from '../../morphology/bolete';
+
+import { createDeformation } from './deformation';
 
 export type BoleteShape = Shape<BoleteMorphology>;
 
@@ -27,19 +26,22 @@ export function createShape(morphology: BoleteMorphology, pose: Pose, random: Ra
   const curlHeight = capRadius * interpolateLinear(0.24, 0.07, age);
   const curlWidth = capRadius * interpolateLinear(0.09, 0.035, age);
   const marginRadius = capRadius - curlWidth;
-  const marginY = stipe.height * interpolateLinear(0.45, 1, age);
+  const rootLength = pose.isUprooted ? (stipe.rootLength ?? 0) : 0;
+  const marginY = stipe.height * interpolateLinear(0.45, 1, age) + rootLength;
   const apexY = marginY + capRadius * 0.07;
   const girth = interpolateLinear(0.66, 1, age);
   const apexRadius = stipe.radii[0] * girth * 1.12;
   const exponent = interpolateLinear(0.95, 1.06, age);
-  const baseRounding = stipe.radii[stipe.radii.length - 1] * girth * 0.95;
+  const baseRounding = stipe.radii[stipe.radii.length - 1] * girth * (rootLength > 0 ? 0.3 : 0.95);
 
   const getStipeRadius = tabulateFunction(apexY, (y) => {
+    const taper = rootLength > 0 ? smoothStep(-0.55 * rootLength, 1.5 * rootLength, y) : 1;
     const rounding = Math.sqrt(1 - clampUnit(1 - y / baseRounding) ** 2);
     return (
-      sampleSpline(stipe.radii, 1 - y / apexY) *
+      sampleSpline(stipe.radii, (apexY - y) / (apexY - rootLength)) *
       girth *
       rounding *
+      taper *
       (1 + 0.18 * smoothStep(0.86, 1.1, y / apexY))
     );
   });
@@ -69,6 +71,14 @@ export function createShape(morphology: BoleteMorphology, pose: Pose, random: Ra
   const getInwardFraction = (radius: number) =>
     clampUnit((marginRadius - radius) / (marginRadius - apexRadius));
   const bulge = capRadius * hymenophore.bulge * age ** 2;
+  // Long, bulging tubes are depressed around the stipe; short ones meet it at their full depth.
+  const sinus = smoothStep(0.03, 0.1, hymenophore.bulge);
+  const decurrence = hymenophore.isDecurrent ? Math.min(0.26 * capRadius, 0.3 * marginY) * age : 0;
+  const junctionY =
+    decurrence > 0
+      ? marginY - decurrence
+      : interpolateLinear(marginY - 0.05 * capRadius * age, apexY, sinus);
+  const junctionExponent = interpolateLinear(2.4, 7, decurrence > 0 ? 0 : sinus);
   const getUnderside = tabulateFunction(capRadius, (radius) => {
     if (radius > marginRadius)
       return (
@@ -78,82 +88,21 @@ export function createShape(morphology: BoleteMorphology, pose: Pose, random: Ra
     const inward = getInwardFraction(radius);
     return (
       marginY +
-      (apexY - marginY) * inward ** 7 -
+      (junctionY - marginY) * inward ** junctionExponent -
       bulge * Math.max(0, Math.sin(Math.PI * inward ** 0.9)) ** 0.7
     );
   });
+  const archSkew = 1.3 + 0.35 * Math.sin(noiseOffset);
+  const archHeight = capHeight * (0.03 + 1.45 * Math.max(0, hymenophore.bulge));
   const getFleshFloor = tabulateFunction(capRadius, (radius) => {
     const inward = getInwardFraction(radius);
-    const arch = Math.max(0, Math.sin(Math.PI * inward ** 1.3)) ** 0.62;
-    return marginY + (apexY - marginY) * inward ** 0.7 + capHeight * 0.17 * arch;
+    const arch = Math.max(0, Math.sin(Math.PI * inward ** archSkew)) ** 0.62;
+    return (
+      marginY + (apexY - marginY) * inward ** 0.5 + archHeight * arch - decurrence * inward ** 5
+    );
   });
 
-  // The spine stops bending at spineHeight so that the rigid cap frame and the stipe apex agree.
-  const spineHeight = marginY * 0.85;
-  const getPitch = (y: number) =>
-    interpolateLinear(pose.basePitch, pose.capPitch, clampUnit(y / spineHeight));
-  const getRoll = (y: number) =>
-    interpolateLinear(pose.baseRoll, pose.capRoll, clampUnit(y / spineHeight));
-  const lumpFrequency = 0.75 / capRadius;
-  const lumpAmplitude = capRadius * 0.05;
-
-  function transformPoint([x, y, z]: Vector3, spineY: number): Vector3 {
-    const nx = x * mirrorSign * lumpFrequency + noiseOffset,
-      ny = y * lumpFrequency,
-      nz = z * lumpFrequency;
-    const swelling =
-      1 +
-      0.05 * sampleSmoothNoise(nx * 2.1, ny * 1.7, nz * 2.1 + 5) +
-      0.012 * sampleSmoothNoise(nx * 5.3, ny * 6.1, nz * 5.3);
-    const local: Vector3 = [
-      x * swelling + mirrorSign * lumpAmplitude * sampleSmoothNoise(nx, ny, nz),
-      y - spineY,
-      z * swelling
-    ];
-    const spine = rotateVector(
-      [0, spineY, 0],
-      getPitch(spineY / 2),
-      getRoll(spineY / 2),
-      pose.yaw ?? 0
-    );
-    return addScaled(
-      addScaled(pose.position, spine, 1),
-      rotateVector(local, getPitch(spineY), getRoll(spineY), pose.yaw ?? 0),
-      1
-    );
-  }
-
-  function deformCap([x, y, z]: Vector3): Vector3 {
-    const nx = (x * mirrorSign) / capRadius + noiseOffset,
-      nz = z / capRadius;
-    const outward = smoothStep(apexRadius, capRadius * 1.15, Math.sqrt(x * x + z * z));
-    const waviness = cap.waviness * interpolateLinear(0.7, 1, age);
-    // Zero crossings of one noise field become radial creases that divide the margin into lobes.
-    const creaseField = sampleSmoothNoise(nx * 0.75, 29, nz * 0.75);
-    const crease = outward * outward * Math.exp(-Math.sqrt(creaseField * creaseField + 0.002) * 7);
-    const ripple = outward ** 3 * sampleSmoothNoise(nx * 5.5, 31, nz * 5.5);
-    const spread =
-      1 +
-      waviness *
-        (outward * 0.06 * sampleSmoothNoise(nx * 0.9, 3, nz * 0.9) -
-          0.05 * crease +
-          0.006 * ripple);
-    const wave =
-      outward *
-        (0.1 * sampleSmoothNoise(nx * 0.8, 7, nz * 0.8) +
-          outward * 0.04 * sampleSmoothNoise(nx * 2.1, 11, nz * 2.1)) +
-      0.008 * ripple;
-    const dome =
-      clampUnit((y - apexY) / capHeight) *
-      (0.075 * sampleSmoothNoise(nx * 1.3, 17, nz * 1.3) +
-        0.026 * sampleSmoothNoise(nx * 3.1, 23, nz * 3.1));
-    return transformPoint(
-      [x * spread, y + (wave + dome) * waviness * capRadius, z * spread],
-      spineHeight
-    );
-  }
-
-  return {
+  const profiles = {
     morphology,
     age,
     noiseOffset,
@@ -168,8 +117,16 @@ export function createShape(morphology: BoleteMorphology, pose: Pose, random: Ra
     getCapTop,
     getUnderside,
     getFleshFloor,
-    getStipeRadius,
-    deformCap,
-    deformStipe: (point) => transformPoint(point, Math.min(point[1], spineHeight))
+    getStipeRadius
   };
+  return { ...profiles, ...createDeformation(profiles, pose) };
+}
+
+export function getSpecimenHeight({ stipe, cap }: BoleteMorphology): number {
+  return stipe.height + (cap.diameter / 2) * cap.heightRatio;
+}
+
+/** The larger of the height and the width of a mature specimen, in centimetres. */
+export function getSpecimenSize(morphology: BoleteMorphology): number {
+  return Math.max(getSpecimenHeight(morphology), morphology.cap.diameter * 1.05);
 }
