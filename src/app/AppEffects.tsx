@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDependencies } from '@/shared/store';
+import { useSnackbar } from '@/shared/ui';
+
+import type { AppStore } from './store/create-store';
+import { persistState } from './store/persistence';
+
+/** Runs the work that belongs to no screen, for as long as the app is open. */
+export function AppEffects({ store }: { store: AppStore }) {
+  const { t } = useTranslation('common');
+  const { database } = useDependencies();
+  const showSnackbar = useSnackbar();
+
+  useEffect(
+    () => persistState(store, database, () => showSnackbar(t('saveFailed'))),
+    [store, database, showSnackbar, t]
+  );
+
+  return null;
+}

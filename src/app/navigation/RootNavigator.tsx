@@ -1,0 +1,33 @@
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { AboutScreen } from '@/screens/about';
+import { AllCriteriaScreen } from '@/screens/all-criteria';
+import { FeelingUnwellScreen } from '@/screens/feeling-unwell';
+import { HelpScreen } from '@/screens/help';
+import { ResultsScreen } from '@/screens/results';
+import type { RootRoutes } from '@/shared/navigation';
+
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createStackNavigator<RootRoutes>();
+
+// With Metro's inline requires, `getComponent` defers each screen's module to its first visit.
+export function RootNavigator() {
+  const isMotionReduced = useReducedMotion();
+  const screenOptions: StackNavigationOptions = {
+    headerShown: false,
+    animation: isMotionReduced ? 'none' : 'slide_from_right',
+    cardStyle: { flex: 1 }
+  };
+  return (
+    <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Help" getComponent={() => HelpScreen} />
+      <Stack.Screen name="AllCriteria" getComponent={() => AllCriteriaScreen} />
+      <Stack.Screen name="Results" getComponent={() => ResultsScreen} />
+      <Stack.Screen name="About" getComponent={() => AboutScreen} />
+      <Stack.Screen name="FeelingUnwell" getComponent={() => FeelingUnwellScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,48 @@
+import { StyleSheet } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import { radii, sizes, useColors } from '@/shared/theme';
+
+const NOTCH_GAP = 6;
+const SHOULDER_WIDTH = 12;
+
+/** The rounded bar, with a notch around the raised centre button. */
+export function TabBarBackground({ width, buttonSize }: { width: number; buttonSize: number }) {
+  const colors = useColors();
+  const top = sizes.tabBarRise;
+  const bottom = top + sizes.tabBarHeight;
+  const corner = radii.card;
+  const centerX = width / 2;
+  const centerY = buttonSize / 2;
+  const notchRadius = buttonSize / 2 + NOTCH_GAP;
+  const shoulderY = top + SHOULDER_WIDTH;
+  const halfChord = Math.sqrt(notchRadius ** 2 - (shoulderY - centerY) ** 2);
+
+  const outline = [
+    `M ${corner} ${top}`,
+    `H ${centerX - halfChord - SHOULDER_WIDTH}`,
+    `Q ${centerX - halfChord - 2} ${top} ${centerX - halfChord} ${shoulderY}`,
+    `A ${notchRadius} ${notchRadius} 0 0 0 ${centerX + halfChord} ${shoulderY}`,
+    `Q ${centerX + halfChord + 2} ${top} ${centerX + halfChord + SHOULDER_WIDTH} ${top}`,
+    `H ${width - corner} Q ${width} ${top} ${width} ${top + corner}`,
+    `V ${bottom - corner} Q ${width} ${bottom} ${width - corner} ${bottom}`,
+    `H ${corner} Q 0 ${bottom} 0 ${bottom - corner}`,
+    `V ${top + corner} Q 0 ${top} ${corner} ${top} Z`
+  ].join(' ');
+
+  return (
+    <Svg
+      width={width}
+      height={bottom + NOTCH_GAP}
+      viewBox={`0 ${-NOTCH_GAP} ${width} ${bottom + NOTCH_GAP}`}
+      style={styles.background}
+    >
+      <Circle cx={centerX} cy={centerY} r={notchRadius} fill={colors.background} />
+      <Path d={outline} fill={colors.brand} />
+    </Svg>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { position: 'absolute', left: 0, bottom: 0, pointerEvents: 'none' }
+});

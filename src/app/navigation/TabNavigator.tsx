@@ -1,0 +1,22 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { QuestionsScreen } from '@/screens/questions';
+import type { TabRoutes } from '@/shared/navigation';
+
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator
+      initialRouteName="Identify"
+      backBehavior="initialRoute"
+      screenOptions={{ headerShown: false }}
+      tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
+    >
+      {/* Order: Encyclopedia, Quiz, Identify, Navigate, MyData. */}
+      <Tab.Screen name="Identify" component={QuestionsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,52 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+
+import { changePreferences, changeSettings } from '@/entities/settings';
+import type { Preferences, Settings } from '@/entities/settings';
+import { restoreIdentification, type IdentificationState } from '@/features/identification';
+import { readStoredValue, writeStoredValue, type UserDatabase } from '@/shared/database';
+
+import type { AppStore, RootState } from './create-store';
+
+const PREFERENCES_KEY = 'preferences';
+const DATABASE_SLICE_NAMES = ['settings', 'identification'] as const;
+
+/** Loads the stored slices; the phone's locale supplies the default language and units. */
+export async function restoreState(store: AppStore, database: UserDatabase): Promise<void> {
+  const [locale] = getLocales();
+  const preferencesJson = await AsyncStorage.getItem(PREFERENCES_KEY);
+  store.dispatch(
+    changePreferences({
+      language: locale.languageCode === 'fr' ? 'fr' : 'en',
+      ...(JSON.parse(preferencesJson ?? '{}') as Partial<Preferences>)
+    })
+  );
+
+  const { settings, identification } = await database.read(async (orm) => ({
+    settings: await readStoredValue<Settings>(orm, 'settings'),
+    identification: await readStoredValue<IdentificationState>(orm, 'identification')
+  }));
+  const units = locale.measurementSystem === 'us' ? 'imperial' : 'metric';
+  store.dispatch(changeSettings({ units, ...settings }));
+  if (identification) store.dispatch(restoreIdentification(identification));
+}
+
+/** Writes each persisted slice when it changes. Returns the function that unsubscribes. */
+export function persistState(
+  store: AppStore,
+  database: UserDatabase,
+  onWriteError: () => void
+): () => void {
+  let previousState: RootState = store.getState();
+  return store.subscribe(() => {
+    const state = store.getState();
+    if (state.preferences !== previousState.preferences) {
+      AsyncStorage.setItem(PREFERENCES_KEY, JSON.stringify(state.preferences)).catch(onWriteError);
+    }
+    for (const name of DATABASE_SLICE_NAMES) {
+      if (state[name] === previousState[name]) continue;
+      database.write((orm) => writeStoredValue(orm, name, state[name])).catch(onWriteError);
+    }
+    previousState = state;
+  });
+}

@@ -1,0 +1,2 @@
+export { AnswerPicture } from './ui/AnswerPicture';
+export { useAnswerLabels } from './ui/use-answer-labels';

@@ -1,0 +1,4 @@
+export { changePreferences, preferencesSlice, selectPreferences } from './preferences-slice';
+export type { Preferences } from './preferences-slice';
+export { changeSettings, selectSettings, settingsSlice } from './settings-slice';
+export type { Settings, Units } from './settings-slice';

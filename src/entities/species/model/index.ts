@@ -1,0 +1,3 @@
+export { isPoisonous } from './edibility';
+export { getDisplayName, hasCommonName } from './names';
+export { findSeparatingCriteria } from './separating-criteria';

@@ -1,0 +1,1 @@
+export { AppIntroduction } from './ui/AppIntroduction';

@@ -1,0 +1,1 @@
+export { EmergencyCallButton, PoisonCentreList } from './ui/call-controls';

@@ -1,0 +1,36 @@
+import { isPoisonous } from '@/entities/species/model';
+import type { Catalog } from '@/shared/content';
+
+import {
+  FULL_ANSWER_PENALTY,
+  getCandidate,
+  getSpeciesWithinPenalty,
+  getTopCandidates,
+  type Candidate,
+  type Ranking
+} from './ranking';
+
+export const LOOK_ALIKE_SOURCE_COUNT = 3;
+
+/**
+ * The toxic and deadly species within one full answer of the top score, and the toxic and deadly
+ * look-alikes of the first three candidates: deadly ones first, then by score.
+ */
+export function findNotRuledOut(catalog: Catalog, ranking: Ranking): Candidate[] {
+  const closeSpecies = getSpeciesWithinPenalty(
+    ranking,
+    ranking.lowestPenalty + FULL_ANSWER_PENALTY
+  );
+  const lookAlikes = getTopCandidates(catalog, ranking, LOOK_ALIKE_SOURCE_COUNT)
+    .flatMap(({ species }) => species.lookAlikeIds)
+    .map(catalog.getSpecies);
+  return [...new Set([...closeSpecies, ...lookAlikes].filter(isPoisonous))]
+    .map((species) => getCandidate(catalog, ranking, species))
+    .sort(
+      (first, second) => getSeverity(second) - getSeverity(first) || first.penalty - second.penalty
+    );
+}
+
+function getSeverity({ species }: Candidate): number {
+  return species.edibility === 'deadly' ? 1 : 0;
+}

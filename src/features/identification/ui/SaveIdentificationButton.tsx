@@ -1,0 +1,56 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { useAddSessionMutation } from '@/entities/identification-session';
+import { useAppDispatch, useCatalog } from '@/shared/store';
+import { AppText, Button, Icon, Row, useSnackbar } from '@/shared/ui';
+
+import { getApplicableAnswers, type Candidate } from '../model';
+import { markIdentificationSaved, selectIdentification } from '../state/identification-slice';
+import { useIdentificationActions } from '../state/use-identification-actions';
+
+/** "Save identification", which becomes "Next mushroom" once these answers are saved. */
+export function SaveIdentificationButton({ candidates }: { candidates: Candidate[] }) {
+  const { t } = useTranslation(['identify', 'common']);
+  const catalog = useCatalog();
+  const dispatch = useAppDispatch();
+  const showSnackbar = useSnackbar();
+  const { answers, savedSessionId } = useSelector(selectIdentification);
+  const { restartQuestions } = useIdentificationActions();
+  const [addSession, { isLoading }] = useAddSessionMutation();
+
+  async function saveIdentification() {
+    const { data: sessionId } = await addSession({
+      answers: getApplicableAnswers(catalog, answers),
+      topResults: candidates.map(({ species, score }) => ({ speciesId: species.id, score }))
+    });
+    if (sessionId === undefined) return showSnackbar(t('common:saveFailed'));
+    dispatch(markIdentificationSaved(sessionId));
+  }
+
+  if (savedSessionId === null) {
+    return (
+      <Button
+        testID="save-identification"
+        icon={Bookmark}
+        label={t('save')}
+        isBusy={isLoading}
+        onPress={saveIdentification}
+      />
+    );
+  }
+  // The confirmation takes the position of the save button, so a double tap clears nothing.
+  return (
+    <>
+      <Button testID="next-mushroom" label={t('nextMushroom')} onPress={restartQuestions} />
+      <Row role="alert" style={{ justifyContent: 'center', minHeight: 44 }}>
+        <Icon glyph={Check} color="edible" />
+        <AppText variant="bodyStrong" style={{ flexShrink: 1 }}>
+          {t('saved')}
+        </AppText>
+      </Row>
+    </>
+  );
+}

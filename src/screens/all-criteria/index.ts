@@ -1,0 +1,1 @@
+export { AllCriteriaScreen } from './ui/AllCriteriaScreen';

@@ -1,0 +1,1 @@
+export { FeelingUnwellScreen } from './ui/FeelingUnwellScreen';

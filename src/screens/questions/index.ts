@@ -1,0 +1,1 @@
+export { QuestionsScreen } from './ui/QuestionsScreen';

@@ -1,0 +1,2 @@
+export { createCatalog, type Catalog } from './catalog';
+export type * from './types';

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Language } from '@/shared/content';
+import { createLazyValue } from '@/shared/lib';
+
+export function useLanguage(): Language {
+  return useTranslation().i18n.language as Language;
+}
+
+export function useFormatters() {
+  return FORMATTERS[useLanguage()];
+}
+
+// Constructing an Intl formatter crosses into native code on Hermes, so each is built once.
+function createFormatters(locale: string) {
+  const createNumberFormatter = (options: Intl.NumberFormatOptions) => {
+    const getFormat = createLazyValue(() => new Intl.NumberFormat(locale, options));
+    return (value: number) => getFormat().format(value);
+  };
+  const createTimeFormatter = (options: Intl.DateTimeFormatOptions) => {
+    const getFormat = createLazyValue(() => new Intl.DateTimeFormat(locale, options));
+    return (unixMilliseconds: number) => getFormat().format(unixMilliseconds);
+  };
+  const date = { day: 'numeric', month: 'short', year: 'numeric' } as const;
+  return {
+    /** At most one decimal. */
+    formatNumber: createNumberFormatter({ maximumFractionDigits: 1 }),
+    /** Takes a fraction: 0.875 gives "87.5%". */
+    formatPercent: createNumberFormatter({ style: 'percent', maximumFractionDigits: 1 }),
+    formatDate: createTimeFormatter(date),
+    formatDateTime: createTimeFormatter({ ...date, hour: '2-digit', minute: '2-digit' })
+  };
+}
+
+const FORMATTERS = { en: createFormatters('en-GB'), fr: createFormatters('fr-FR') };

@@ -1,0 +1,6 @@
+// Each export is one i18next namespace, under its export name.
+export { about } from './about';
+export { common } from './common';
+export { identify } from './identify';
+export { safety } from './safety';
+export { species } from './species';

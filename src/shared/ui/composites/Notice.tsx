@@ -1,0 +1,44 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing, toneColors, useColors, type Tone } from '@/shared/theme';
+
+import { AppText } from '../primitives/AppText';
+import { Icon, type IconGlyph } from '../primitives/Icon';
+import { Column, Row } from '../primitives/Stack';
+
+interface NoticeProps extends PropsWithChildren {
+  tone: Tone;
+  icon: IconGlyph;
+  title: string;
+  message?: string;
+  testID?: string;
+}
+
+/** A tinted message; `children` are its actions. */
+export function Notice({ tone, icon, title, message, testID, children }: NoticeProps) {
+  const colors = useColors();
+  const { text, fill } = toneColors[tone];
+  return (
+    <View testID={testID} style={[styles.notice, { backgroundColor: colors[fill] }]}>
+      <Row gap="md">
+        <Icon glyph={icon} color={text} />
+        <Column isFlexible>
+          <AppText variant="bodyStrong" color={text}>
+            {title}
+          </AppText>
+          {message !== undefined && (
+            <AppText variant="caption" color={text}>
+              {message}
+            </AppText>
+          )}
+        </Column>
+      </Row>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { gap: spacing.md, padding: spacing.md, borderRadius: radii.control }
+});

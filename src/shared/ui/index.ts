@@ -1,0 +1,30 @@
+export { BottomSheet } from './composites/BottomSheet';
+export { ButtonRow } from './composites/ButtonRow';
+export { ConfirmationSheet } from './composites/ConfirmationSheet';
+export { ContentState, ErrorState, LoadingState } from './composites/ContentState';
+export {
+  BackButton,
+  HeaderBar,
+  SettingsButton,
+  StackHeader,
+  TabHeader
+} from './composites/headers';
+export { ListCard, ListRow } from './composites/ListRow';
+export { Notice } from './composites/Notice';
+export { Screen, useBottomClearance } from './composites/Screen';
+export { SearchField } from './composites/SearchField';
+export { Section } from './composites/Section';
+export { SegmentedControl } from './composites/SegmentedControl';
+export { SnackbarProvider, useSnackbar } from './composites/SnackbarProvider';
+export { AppText } from './primitives/AppText';
+export { Badge } from './primitives/Badge';
+export { Button } from './primitives/Button';
+export { Card } from './primitives/Card';
+export { Chip } from './primitives/Chip';
+export { Icon, type IconGlyph } from './primitives/Icon';
+export { IconButton } from './primitives/IconButton';
+export { MushroomGlyph } from './primitives/MushroomGlyph';
+export { ProgressBar } from './primitives/ProgressBar';
+export { Column, Row } from './primitives/Stack';
+export { TextField } from './primitives/TextField';
+export { Touchable } from './primitives/Touchable';

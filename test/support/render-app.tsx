@@ -1,0 +1,46 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { createApp } from '@/app';
+
+import { createTestServices } from './test-services';
+
+/** Starts the whole app on a fresh install, past the first-launch notice unless told otherwise. */
+export async function renderApp({
+  edition = process.env.EXPO_PUBLIC_EDITION ?? 'lite',
+  services = createTestServices(),
+  preferences = {}
+} = {}) {
+  await AsyncStorage.setItem(
+    'preferences',
+    JSON.stringify({ language: 'en', hasSeenSafetyNotice: true, ...preferences })
+  );
+  const { content } = require(`../../generated/${edition}`);
+  await startApp(services, content);
+  return {
+    services,
+    content,
+    /** Unmounts the app and starts a new one, with a new connection to the same files. */
+    async restartApp() {
+      await act(async () => {});
+      screen.unmount();
+      await startApp({ ...services }, content);
+    }
+  };
+}
+
+async function startApp(services, content) {
+  const App = createApp(services, content);
+  render(<App />);
+  await screen.findByTestId(/^(questions|welcome|failure)-screen$/);
+}
+
+export async function pressByTestId(testId: string) {
+  const element = await screen.findByTestId(testId);
+  await act(async () => fireEvent.press(element));
+}
+
+export async function pressByText(text: string | RegExp) {
+  const element = await screen.findByText(text);
+  await act(async () => fireEvent.press(element));
+}
