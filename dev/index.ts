@@ -6,7 +6,12 @@ import { createApp } from '@/app';
 import { content } from '../edition-content';
 import { createPhoneServices } from './phone-services';
 import { createPreviewServices } from './preview-services';
+import { withSimulator } from './simulator/SimulatorPanel';
 
-const services = Platform.OS === 'web' ? createPreviewServices() : createPhoneServices();
+const previewServices = Platform.OS === 'web' ? createPreviewServices() : undefined;
+const services = previewServices ?? createPhoneServices();
 
-registerRootComponent(createApp(services, content));
+const App = createApp(services, content);
+registerRootComponent(
+  previewServices ? withSimulator(App, { services: previewServices, content }) : App
+);

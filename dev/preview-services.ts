@@ -1,11 +1,24 @@
 import { randomUUID } from 'expo-crypto';
 
 import { openDeviceDatabase } from '@/shared/services/device/open-device-database';
+import { createBrowserFileStore } from './fakes/browser-file-store';
+import {
+  browserDocumentPicker,
+  createBrowserFileSharing,
+  selectBrowserImages
+} from './fakes/browser-pickers';
+import { createFakeImagePicker } from './fakes/fake-image-picker';
 
 /** The browser preview keeps real expo-sqlite and fakes what a browser lacks. */
 export function createPreviewServices() {
+  const fileStore = createBrowserFileStore();
   return {
-    openDatabase: openDeviceDatabase,
+    // The app renders nothing before its database opens, so the file index is loaded by then.
+    openDatabase: (name: string) => fileStore.indexLoaded.then(() => openDeviceDatabase(name)),
+    fileStore,
+    imagePicker: createFakeImagePicker(selectBrowserImages),
+    documentPicker: browserDocumentPicker,
+    fileSharing: createBrowserFileSharing(fileStore),
     clock: { getTime: Date.now },
     createId: randomUUID
   };

@@ -8,7 +8,10 @@ export async function captureScreen(page: Page, name: string) {
   const { project } = test.info();
   await page.waitForTimeout(TRANSITION_MS);
   if (project.metadata.fontScale) await page.evaluate(scaleText, project.metadata.fontScale);
-  await page.screenshot({ path: `generated/screenshots/${project.name}/${name}.png` });
+  await page.screenshot({
+    path: `generated/screenshots/${project.name}/${name}.png`,
+    style: '[data-testid="simulator-handle"] { display: none; }'
+  });
 
   if (project.metadata.fontScale) return;
   const { violations } = await new AxeBuilder({ page })

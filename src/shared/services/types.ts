@@ -1,4 +1,6 @@
 import type { SqlConnection } from '@/shared/database';
+import type { FileStore } from './file-store';
+import type { DocumentPicker, FileSharing, ImagePicker } from './pickers';
 
 export interface Clock {
   /** Unix milliseconds. */
@@ -8,6 +10,10 @@ export interface Clock {
 /** Everything that a test or the browser preview replaces. */
 export interface Services {
   openDatabase(name: string): Promise<SqlConnection>;
+  fileStore: FileStore;
+  imagePicker: ImagePicker;
+  documentPicker: DocumentPicker;
+  fileSharing: FileSharing;
   clock: Clock;
   /** Returns a random UUID. */
   createId(): string;

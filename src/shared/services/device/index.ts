@@ -1,11 +1,18 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '../types';
+import { deviceDocumentPicker, deviceFileSharing } from './device-file-exchange';
+import { deviceFileStore } from './device-file-store';
+import { deviceImagePicker } from './device-image-picker';
 import { openDeviceDatabase } from './open-device-database';
 
 export function createDeviceServices(): Services {
   return {
     openDatabase: openDeviceDatabase,
+    fileStore: deviceFileStore,
+    imagePicker: deviceImagePicker,
+    documentPicker: deviceDocumentPicker,
+    fileSharing: deviceFileSharing,
     clock: { getTime: Date.now },
     createId: randomUUID
   };
