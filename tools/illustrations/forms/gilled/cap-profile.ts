@@ -18,7 +18,7 @@ export interface CapProfile {
 export const EDGE_END = 1.1;
 
 /** Length of the run down the stipe, in cap radii. */
-const DECURRENCE = { free: 0, notched: 0, adnate: 0, subdecurrent: 0.24, decurrent: 0.48 };
+const DECURRENCE = { free: 0, notched: 0, adnate: 0, subdecurrent: 0.15, decurrent: 0.48 };
 
 /** Moves the point at position along the normal of curve, which points up on an outward curve. */
 export function offsetCurve(curve: Curve, position: number, distance: number): ProfilePoint {

@@ -1,9 +1,10 @@
 import { addScaled, type Random, type Vector3 } from '../../core/math';
 import { createCamera } from '../../render/camera';
 import type { Scene } from '../../render/renderer';
-import { KEY_DIRECTION } from '../../scene/framing';
+import { createShadowCatcher, KEY_DIRECTION } from '../../scene/framing';
 import type { SceneView } from '../scene-request';
 import { createHalfBody, createWholeBody } from './body';
+import { createCutFaces } from './cut-face';
 import type { Model } from './model';
 import { getRingY } from './ring';
 import { createSpecimen, type Specimen } from './specimen';
@@ -32,8 +33,8 @@ function getCapFrame(specimen: Specimen): [Vector3, number] {
 const getAxisPoint = (specimen: Specimen, y: number) => specimen.getStipePosition([0, y], 0);
 
 function getBaseFrame(specimen: Specimen): [Vector3, number] {
-  const height = Math.max(3, specimen.stipeRadius * 8.5);
-  return [getAxisPoint(specimen, height * 0.42), height];
+  const height = Math.max(3, specimen.stipeRadius * 7.5);
+  return [getAxisPoint(specimen, height * 0.44), height];
 }
 
 function getWholeFrame(specimen: Specimen): [Vector3, number] {
@@ -45,7 +46,7 @@ function getWholeFrame(specimen: Specimen): [Vector3, number] {
 const CLOSE_UPS: Record<CloseUpName, CloseUp> = {
   specimen: { pitch: -0.1, getFrame: getWholeFrame },
   cap: { pitch: 0.45, roll: 0.08, getFrame: getCapFrame },
-  'cap-profile': { pitch: 0.12, getFrame: getCapFrame },
+  'cap-profile': { pitch: 0.26, getFrame: getCapFrame },
   'cap-surface': {
     pitch: 0.65,
     roll: 0.1,
@@ -62,11 +63,11 @@ const CLOSE_UPS: Record<CloseUpName, CloseUp> = {
     ]
   },
   pores: {
-    pitch: -0.85,
+    pitch: -1,
     roll: 0.3,
     getFrame: (specimen) => [
-      specimen.getCapPosition(specimen.getUnderside(0.6), 0.9),
-      specimen.capRadius * 1.15
+      specimen.getCapPosition(specimen.getUnderside(0.68), 0.9),
+      specimen.capRadius * 1.05
     ]
   },
   stipe: {
@@ -89,8 +90,8 @@ const CLOSE_UPS: Record<CloseUpName, CloseUp> = {
     pitch: -0.35,
     roll: 0.1,
     getFrame: (specimen) => [
-      getAxisPoint(specimen, getRingY(specimen) * 1.1),
-      Math.max(specimen.stipeRadius * 6, specimen.capRadius)
+      getAxisPoint(specimen, getRingY(specimen) * 1.02),
+      Math.max(specimen.stipeRadius * 7, specimen.capRadius)
     ]
   },
   base: { pitch: 0.2, roll: 0.15, getFrame: getBaseFrame },
@@ -98,12 +99,11 @@ const CLOSE_UPS: Record<CloseUpName, CloseUp> = {
   'section-gills': {
     pitch: 0,
     getFrame: (specimen) => [
-      addScaled(
-        specimen.getCapPosition(specimen.getUnderside(0.7), Math.PI / 2),
-        [0, -0.08, 0],
-        specimen.capRadius
+      specimen.getCapPosition(
+        [0, 0.4 * specimen.getCuticle(0.5)[1] - 0.15 * specimen.capRadius],
+        0
       ),
-      specimen.capRadius * 1.05
+      specimen.capRadius * 1.58
     ]
   },
   'section-stipe': { pitch: 0, getFrame: getWholeFrame },
@@ -123,15 +123,24 @@ export function createCloseUpScene(model: Model, name: CloseUpName, random: Rand
   };
   const specimen = createSpecimen(model, pose);
   const [target, viewHeight] = getFrame(specimen);
-  const isSection = name.startsWith('section');
-  const surfaceKeyDirection = pitch < -0.3 ? UNDERSIDE_KEY_DIRECTION : KEY_DIRECTION;
+  const camera = createCamera(target, viewHeight, 0, 6);
+  const rig = { keyDirection: SECTION_KEY_DIRECTION, center: target, radius: viewHeight * 1.3 };
+  if (name.startsWith('section')) {
+    // A thin slice, without the gills behind it, shows the gap between free gills and the stipe.
+    const meshes =
+      name === 'section-gills' ? createCutFaces(specimen, 0) : createHalfBody(specimen, 0);
+    const center = addScaled(target, [0, 0, -0.07], viewHeight);
+    const shadowCatcher = createShadowCatcher(
+      center,
+      [viewHeight * 1.3, 0, 0],
+      [0, -viewHeight, 0]
+    );
+    return { meshes, camera, rig, shadowCatcher, isCatcherBehind: true };
+  }
+  const keyDirection = pitch < -0.3 ? UNDERSIDE_KEY_DIRECTION : KEY_DIRECTION;
   return {
-    meshes: isSection ? createHalfBody(specimen, 0) : createWholeBody(specimen, 1.6, true),
-    camera: createCamera(target, viewHeight, 0, 6),
-    rig: {
-      keyDirection: isSection ? SECTION_KEY_DIRECTION : surfaceKeyDirection,
-      center: target,
-      radius: viewHeight * 1.3
-    }
+    meshes: createWholeBody(specimen, 1.6, name === 'pores'),
+    camera,
+    rig: { ...rig, keyDirection }
   };
 }

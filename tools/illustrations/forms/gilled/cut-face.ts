@@ -15,15 +15,14 @@ import { getGillPoint, getHymenophoreColor } from './gills';
 import { parseGradient, parseOptionalColor } from './part';
 import type { Specimen } from './specimen';
 
-const CAVITY_WIDTH = 0.55;
-
 /** y is measured from the stipe base, u is the depth below the surface and v that of the cavity. */
 function createFleshMaterial(
   specimen: Specimen,
   exposure: number,
   surfaceColors: Color[]
 ): Material {
-  const { flesh } = specimen.model;
+  const { cap, flesh } = specimen.model;
+  const cuticleColor = parseColor(cap.colors[0]);
   const color = parseColor(flesh.color);
   const [stipeColor, baseColor, changeColor] = [
     flesh.stipeColor,
@@ -55,6 +54,7 @@ function createFleshMaterial(
       0.18 + 0.22 * cloud + 0.16 * fiber + 0.35 * smoothStep(0.4, 0, u) + 0.5 * v
     );
     scaleColor(surface.color, 1 - 0.2 * v);
+    if (cap.shape === 'trumpet') blendColor(surface.color, cuticleColor, v);
     sampleGradient(surfaceColor, surfaceColors, z);
     adjustDensity(surfaceColor, 0.7);
     blendColor(surface.color, surfaceColor, smoothStep(0.13, 0.04, u));
@@ -91,12 +91,14 @@ function createStipeFace(specimen: Specimen, material: Material): Mesh {
     const y = (stipeHeight + 0.02) * (1 - v) ** 1.5;
     const radius = specimen.getStipeRadius(y);
     const x = radius * (2 * u - 1);
-    const apexDistance = model.cap.shape === 'trumpet' ? Infinity : stipeHeight - y;
+    const apexDistance =
+      model.cap.shape === 'trumpet' ? Infinity : stipeHeight - 0.3 * stipeRadius - y;
     const taper = Math.sqrt(
       clampUnit(Math.min(apexDistance, y - 0.6 * stipeRadius) / (1.5 * stipeRadius))
     );
+    const cavityWidth = model.cap.shape === 'trumpet' ? 0.8 : 0.55;
     const cavityRadius = model.isHollow
-      ? CAVITY_WIDTH * Math.min(radius, stipeRadius * 1.2) * taper
+      ? cavityWidth * Math.min(radius, stipeRadius * 1.2) * taper
       : 0;
     const recess = Math.sqrt(Math.max(0, cavityRadius ** 2 - x * x));
     const backward = addScaled(
@@ -104,9 +106,7 @@ function createStipeFace(specimen: Specimen, material: Material): Mesh {
       specimen.getStipePosition([0, y], 0),
       -1
     );
-    const depth =
-      Math.min(radius - Math.abs(x), y) / Math.min(1, stipeRadius * 1.5) +
-      smoothStep(0.92, 1, y / stipeHeight);
+    const depth = Math.min(radius - Math.abs(x), y) / Math.min(1, stipeRadius * 1.5);
     return {
       position: addScaled(specimen.getStipePosition([x, y], Math.PI / 2), backward, 1),
       attributes: [x, y, 1 - y / stipeHeight, depth, Math.min(1, (3 * recess) / stipeRadius)]
@@ -119,11 +119,13 @@ export function createCutFaces(specimen: Specimen, exposure: number): Mesh[] {
   const { cap, stipe, hymenophore } = specimen.model;
   const capMaterial = createFleshMaterial(specimen, exposure, parseGradient(cap.colors));
   const gillColor = getHymenophoreColor(specimen);
+  // Pale gills are darkened to stand out from the flesh.
+  const paleness = smoothStep(0.5, 0.8, Math.min(...gillColor));
   const gillMaterial: Material = ({ x, y, u }, surface) => {
-    const rib = sampleNoise(x * 7, y * 0.8, 2);
+    const rib = sampleNoise(x * 9, y * 0.5, 2);
     copyColor(surface.color, gillColor);
-    adjustDensity(surface.color, 0.3 + 0.2 * rib + 0.6 * smoothStep(0.25, 0, u));
-    scaleColor(surface.color, 0.93 - 0.12 * smoothStep(0.12, 0, u));
+    adjustDensity(surface.color, paleness * 0.7 + 0.4 * rib + 0.4 * smoothStep(0.25, 0, u));
+    scaleColor(surface.color, 1 - 0.1 * paleness - 0.12 * smoothStep(0.12, 0, u));
     surface.height = 0.012 * rib;
   };
   const getLowerLimit: Curve = (position) => {

@@ -11,21 +11,29 @@ import { clampUnit, interpolateLinear, smoothStep, TAU } from '../../core/math';
 import { sampleFractalNoise, sampleNoise, sampleSmoothNoise } from '../../core/noise';
 import { createGridMesh, type Material, type Mesh } from '../../render/mesh';
 import { offsetCurve, type ProfilePoint } from './cap-profile';
-import { parseOptionalColor, type PartContext } from './part';
+import { parseOptionalColor, parsePigment, type PartContext } from './part';
 import type { Specimen } from './specimen';
 
 /** Gills and lamellulae that reach the margin, in multiples of LENGTHS.length. */
 const GROUP_COUNTS = { crowded: 35, medium: 26, distant: 15 };
 /** Fraction of the margin-to-stipe distance that successive gills cover. */
-const LENGTHS = [1, 0.4, 0.78, 0.4];
-const CROWDED_LENGTHS = [1, 0.58, 1, 0.8];
+const LENGTHS = [1, 0.45, 0.85, 0.45];
+const DENSE_LENGTHS = [1, 0.66, 1, 0.88];
 /** Each gill has one column on the cap flesh and two on its edge. */
 const COLUMNS_PER_GILL = 3;
 const ROW_COUNT = 22;
+const COOL_WHITE = parseColor('#eef3ee');
 
 export function getHymenophoreColor({ model, pose }: Specimen): Color {
   const { color, youngColor = color } = model.hymenophore;
-  return mixColors(parseColor(youngColor), parseColor(color), smoothStep(0.35, 0.9, pose.age));
+  const mixed = mixColors(
+    parsePigment(youngColor),
+    parsePigment(color),
+    smoothStep(0.35, 0.9, pose.age)
+  );
+  // The warm bounce light would turn white gills cream or pink, and gill colour is diagnostic.
+  blendColor(mixed, COOL_WHITE, 0.6 * smoothStep(0.8, 0.9, Math.min(...mixed)));
+  return mixed;
 }
 
 function getGillDepth({ model, capRadius }: Specimen, inward: number): number {
@@ -74,11 +82,11 @@ function createGillMaterial(specimen: Specimen): Material {
         spotColor,
         0.75 * smoothStep(0.3, 0.7, mottle + 0.4 * sampleNoise(x * 14, y, z * 14))
       );
-    adjustDensity(surface.color, 0.14 * mottle + 0.5 * occlusion - 0.2);
+    adjustDensity(surface.color, 0.14 * mottle + 0.5 * occlusion - 0.3);
     blendColor(surface.color, apexColor, apexWeight);
     scaleColor(surface.color, 1 - 0.1 * occlusion);
     if (edgeColor) blendColor(surface.color, edgeColor, smoothStep(0.3, 0.1, v));
-    surface.translucency = 2.5 - 0.6 * occlusion - 1.6 * apexWeight;
+    surface.translucency = 3 - 0.9 * occlusion - 1.8 * apexWeight;
     surface.specular = 0.01;
   };
 }
@@ -92,8 +100,8 @@ export function createGillMesh({ specimen, getAngle, angleFraction, detail }: Pa
   const shapeFactor = model.cap.shape === 'fan' ? 1.6 : model.cap.diameter < 4 ? 0.7 : 1;
   const sizeFactor = shapeFactor * (hasForks ? 0.75 : 1) * Math.min(1, 0.3 + detail);
   const gillCount = LENGTHS.length * Math.round(GROUP_COUNTS[spacing] * sizeFactor * angleFraction);
-  const lengths = spacing === 'crowded' && !hasForks ? CROWDED_LENGTHS : LENGTHS;
-  const edgeHalfWidth = hasForks ? 0.17 : 0.08;
+  const lengths = gillCount / angleFraction > 80 && !hasForks ? DENSE_LENGTHS : LENGTHS;
+  const edgeHalfWidth = hasForks ? 0.17 : 0.05;
 
   const getLength = (index: number) => {
     const length = lengths[index % lengths.length];
@@ -103,7 +111,7 @@ export function createGillMesh({ specimen, getAngle, angleFraction, detail }: Pa
   };
   function getGillOffset(index: number, inward: number): number {
     const meander =
-      (hasForks ? 0.9 : 0.3) * sampleSmoothNoise(index * 0.31, inward * 2.4, pose.noiseOffset);
+      (hasForks ? 0.9 : 0.2) * sampleSmoothNoise(index * 0.31, inward * 2.4, pose.noiseOffset);
     if (!hasForks || index % 4 === 0) return index + meander;
     const parentIndex = index % 4 === 2 ? index - 2 : index - 1;
     const merging = smoothStep(getLength(index) - 0.28, getLength(index), inward);
@@ -124,7 +132,7 @@ export function createGillMesh({ specimen, getAngle, angleFraction, detail }: Pa
       const isSeam = column === 0 || column === columnCount;
       const angle = getAngle(isSeam ? u : (offset + 0.5) / gillCount);
       const end = getLength(index) + (hasForks ? 0.1 : 0);
-      const extent = corner === 0 ? 0 : smoothStep(end + 0.04, end - 0.1, inward);
+      const extent = corner === 0 ? 0 : smoothStep(end + 0.06, end - 0.16, inward);
       const point = getGillPoint(specimen, inward, extent);
       const radius = point[0] / capRadius;
       const pitch = (TAU * angleFraction * point[0]) / gillCount;

@@ -49,14 +49,17 @@ function createSpines({ specimen, getAngle, angleFraction, detail, random }: Par
 }
 
 function createLatexDrops({ specimen }: PartContext, color: Color): Mesh[] {
-  const material: Material = (_point, surface) => {
-    copyColor(surface.color, color);
+  // A clear drop shows the gills behind it, darkened by refraction towards its base.
+  const gillColor = getHymenophoreColor(specimen);
+  const material: Material = ({ v }, surface) => {
+    copyColor(surface.color, specimen.model.hasClearLatex ? gillColor : color);
+    if (specimen.model.hasClearLatex) adjustDensity(surface.color, 3.5 * v - 0.2);
     surface.specular = 0.9;
     surface.roughness = 0.12;
     surface.translucency = 1.6;
   };
   return LATEX_DROPS.map(([inward, angle, size]) => {
-    const radius = specimen.capRadius * 0.058 * size;
+    const radius = specimen.capRadius * 0.048 * size;
     const edgePoint = (position: number) => getGillPoint(specimen, position, 0.9);
     const base = specimen.getCapPosition(edgePoint(inward), angle);
     const tip = specimen.getCapPosition(offsetCurve(edgePoint, inward, radius * 1.25), angle);

@@ -11,6 +11,7 @@ export interface Model extends GilledMorphology {
   stipeHeight: number;
   stipeRadius: number;
   isHollow: boolean;
+  hasClearLatex: boolean;
 }
 
 export const MODEL_SIZE = 14;
@@ -44,6 +45,7 @@ export function createModel(morphology: GilledMorphology, traits: Traits): Model
       MINIMUM_STIPE_RADIUS,
       Math.min(stipe.width / 2, diameter * 0.22) * unitsPerCentimeter
     ),
+    hasClearLatex: traits.latex?.[0] === 'clear',
     isHollow: traits['stipe-interior']?.[0] === 'hollow' || morphology.cap.shape === 'trumpet'
   };
 }

@@ -41,7 +41,7 @@ export function createTissueMaterial(color: Color): Material {
     copyColor(surface.color, color);
     adjustDensity(surface.color, 0.25 * grain + v);
     surface.height = 0.015 * grain;
-    surface.translucency = 1;
+    surface.translucency = 1.5;
   };
 }
 

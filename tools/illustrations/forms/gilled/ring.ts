@@ -26,7 +26,7 @@ const RING_OUTLINES = {
     folding: 0.16
   }
 };
-const VEIL_COLOR = '#efe9da';
+const VEIL_COLOR = '#efeee2';
 const VEIL_RUPTURE_AGE = 0.25;
 
 /** Height of the upper attachment of the ring above the stipe base. */
@@ -107,7 +107,7 @@ function createClosedVeil({ specimen, getAngle }: PartContext, color: Color): Me
 
 function createCortina({ specimen, getAngle, angleFraction, random }: PartContext): Mesh[] {
   const material = createTissueMaterial(parseColor('#e6dac6'));
-  const length = Math.round(interpolateLinear(170, 40, specimen.pose.age / 0.6) * angleFraction);
+  const length = Math.round(interpolateLinear(260, 90, specimen.pose.age / 0.6) * angleFraction);
   return Array.from({ length }, () => {
     const [angle, twist] = [getAngle(random()), sampleRange(random, -0.2, 0.2)];
     const stipeY = getRingY(specimen) * sampleRange(random, 0.9, 1.08);
@@ -116,11 +116,11 @@ function createCortina({ specimen, getAngle, angleFraction, random }: PartContex
       (u, v) => {
         const position = getVeilPosition(
           specimen,
-          angle + twist * v + u * (0.008 + 0.014 * v),
+          angle + twist * v + u * (0.005 + 0.009 * v),
           v,
           stipeY
         );
-        position[1] += 0.012 * u;
+        position[1] += 0.008 * u;
         return { position, attributes: [...position, u, -0.2] };
       }
     );

@@ -9,7 +9,7 @@ import { MODEL_SIZE, type Model } from './model';
 import { createLyingPose, placeSpecimens } from './placement';
 import { createSpecimen, type GilledPose } from './specimen';
 
-export const UNDERSIDE_KEY_DIRECTION = normalizeVector([-0.55, 0.5, 0.67]);
+export const UNDERSIDE_KEY_DIRECTION = normalizeVector([-0.55, 0.36, 0.75]);
 /** Both cut faces must receive equal light, or the difference reads as a colour change. */
 export const SECTION_KEY_DIRECTION = normalizeVector([-0.05, 0.68, 0.73]);
 

@@ -57,12 +57,12 @@ export function createStipeMaterial(specimen: Specimen): Material {
         0.8 * smoothStep(-0.1, 0.7, fiber + 0.4 * mottle) * smoothStep(0, 0.25, v)
       );
     if (bands) {
-      const zigzag = Math.abs(sampleNoise(arc * 2.4, y * 0.7, 1));
+      const zigzag = Math.abs(sampleNoise(arc * 3.2, y * 0.7, 1));
       const band =
-        sampleNoise(arc * 0.9, y * 2.6 + 1.3 * zigzag, pose.noiseOffset) +
+        sampleNoise(arc * 0.9, y * 3.6 + 1.3 * zigzag, pose.noiseOffset) +
         0.25 * grain +
         0.15 * fiber;
-      const weight = smoothStep(-0.12, 0.16, band) * belowRing;
+      const weight = smoothStep(-0.18, 0.25, band) * belowRing;
       blendColor(color, bands, 0.88 * weight);
       height += 0.012 * weight;
     }
@@ -85,14 +85,14 @@ export function createStipeMaterial(specimen: Specimen): Material {
     }
     if (traceColor) {
       const distance =
-        (Math.abs(v - ringPosition) * stipeHeight) / unit + 0.45 * fiber + 0.2 * warp;
-      blendColor(color, traceColor, 0.9 * smoothStep(0.6, 0.1, distance));
+        (Math.abs(v - ringPosition) * stipeHeight) / unit + 0.3 * fiber + 0.2 * warp + 0.2 * grain;
+      blendColor(color, traceColor, (0.75 + 0.4 * grain) * smoothStep(0.65, 0, distance));
     }
     surface.height = height * unit;
     surface.specular = 0.05 + 0.35 * viscidity - 0.04 * velvet;
     surface.roughness = 0.7 - 0.45 * viscidity;
     surface.sheen = 0.25 * velvet;
-    surface.translucency = 0.8;
+    surface.translucency = 1.25;
     if (mycelium)
       blendColor(color, mycelium, smoothStep(0.78, 0.9, v + 0.05 * fiber + 0.05 * grain));
     applySoil(

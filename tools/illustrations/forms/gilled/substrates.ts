@@ -110,6 +110,7 @@ export function createSubstrate(
     };
   // A volva or a bulb is diagnostic, so it stays above the soil.
   const hasDiagnosticBase = model.stipe.volva || model.stipe.shape.endsWith('bulb');
-  const y = groundY - (hasDiagnosticBase ? 0.15 : 0.3 + 0.25 * model.stipeRadius);
+  const rootDepth = model.stipe.shape === 'rooting' ? 0.1 * model.stipeHeight : 0;
+  const y = groundY - rootDepth - (hasDiagnosticBase ? 0.2 : 0.4) - 0.3 * model.stipeRadius;
   return { locateBase: (x, z) => [x, y, z], createMeshes: () => [] };
 }

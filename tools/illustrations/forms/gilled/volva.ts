@@ -12,7 +12,7 @@ const SAC_OUTLINES = {
   sac: { radii: [0.1, 1.9, 2.3, 2.3, 2.15, 2.15, 2.5], height: 1.35 },
   sheath: { radii: [0.1, 1.4, 1.65, 1.65, 1.6, 1.65, 2.05], height: 1.55 }
 };
-const VOLVA_COLOR = '#ece6d6';
+const VOLVA_COLOR = '#ece9db';
 
 function createVolvaMaterial(color: Color, height: number): Material {
   return ({ x, y, z, v }, surface) => {
@@ -20,7 +20,7 @@ function createVolvaMaterial(color: Color, height: number): Material {
     copyColor(surface.color, color);
     adjustDensity(surface.color, 0.3 * crease + 0.55 * smoothStep(0.12, 0.03, v));
     surface.height = -0.07 * crease;
-    surface.translucency = 1;
+    surface.translucency = 1.4;
     applySoil(surface, x * 1.5, y * 1.5, z * 1.5, 0.06 + 0.65 * smoothStep(height * 0.6, 0, y));
   };
 }
