@@ -1,0 +1,76 @@
+id: tricholoma-saponaceum
+edition: full
+sciName: Tricholoma saponaceum
+authority: "(Fr.) P. Kumm."
+family: Tricholomataceae
+order: Agaricales
+synonyms: []
+commonNames:
+  en: [Soapy Knight, Soapy Trich]
+  fr: [Tricholome à odeur de savon]
+  it: []
+  de: [Seifenritterling]
+  es: []
+references: [dgfm-taxref, fongibase, inaturalist, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
+franceRecordCount: 2126
+fruitingMonths: [8, 9, 10, 11]
+edibility: toxic
+edibilityNote:
+  en: "Rated inedible or edible depending on the source, but it can cause nausea and vomiting within a few hours."
+  fr: "Jugé immangeable ou comestible selon les sources, il peut provoquer nausées et vomissements en quelques heures."
+description:
+  en: >-
+    Very variable in colour, the smooth, greasy cap of 4 to 12 cm may be olive grey, brown, yellowish or nearly white, always paler at the edge. The fairly distant gills are cream with a greenish cast. Its spindle-shaped stem, smooth or darkly scaly, slowly turns pink at the base. The smell of unscented soap is the best clue. It is common under broadleaved trees and conifers.
+  fr: >-
+    De couleur très variable, le chapeau de 4 à 12 cm, lisse et gras, peut être gris olive, brun, jaunâtre ou presque blanc, toujours plus pâle au bord. Lames assez espacées, crème à reflet verdâtre. Pied fusiforme, lisse ou squamuleux, rosissant lentement à la base. L’odeur de savon de Marseille reste le meilleur indice. Commun sous feuillus et conifères.
+summary:
+  en: ["Smell of plain soap", "Greasy, olive-grey cap with a pale edge", "Tapering stem that slowly turns pink"]
+  fr: ["Odeur de savon", "Chapeau gras, gris olive, à marge pâle", "Pied fusiforme rosissant lentement"]
+lookAlikes:
+  - id: tricholoma-portentosum
+    distinguishingFeature:
+      en: "Black radial streaks, a mealy smell and flesh that never turns pink."
+      fr: "Des vergetures noires, une odeur de farine et une chair jamais rosissante."
+    reverseFeature:
+      en: "An unstreaked cap, a soapy smell and a reddening stem base."
+      fr: "Un chapeau non vergeté, une odeur de savon et une base rougissante."
+  - id: tricholoma-terreum
+    distinguishingFeature:
+      en: "A dry, felted cap and no smell."
+      fr: "Un chapeau sec, feutré, et aucune odeur."
+    reverseFeature:
+      en: "A smooth, greasy cap and a soapy smell."
+      fr: "Un chapeau lisse, gras, et une odeur de savon."
+traits:
+  hymenophore: [gills]
+  cap-color: [olive, gray, light-brown, dark-brown, white, yellow]
+  host-tree: [beech, spruce, oak, pine, birch, chestnut, hornbeam]
+  cap-surface: [dry, viscid, cracked, scaly]
+  cap-diameter: [6-to-12, under-6, over-12]
+  gill-color: [white, yellow, olive]
+  gill-spacing: [distant]
+  smell: [chemical]
+  stipe-color: [white, gray, red, brown]
+  stipe-shape: [rooting, cylindrical, swollen]
+  stipe-interior: [solid, hollow]
+  gill-attachment: [attached]
+  cap-shape: [convex, umbonate]
+  stipe-width: [over-10, 3-to-10]
+  stipe-position: [central]
+  flesh-color: [white, orange-red]
+  flesh-color-change: [none, pink-red]
+  flesh-texture: [fleshy]
+  substrate: [soil]
+  clustering: [single, tufted]
+  latex: [none]
+  spore-print: [white]
+  stipe-ring: [absent]
+  volva: [none]
+  cap-margin: [plain]
+  stipe-surface: [smooth, scaly]
+morphology:
+  form: gilled
+  cap: { shape: umbonate, diameter: 8, colors: ['#686650','#8e8e70','#c6c4a8'], features: [wavy] }
+  hymenophore: { color: '#e2e0c0', attachment: notched, spacing: distant }
+  stipe: { height: 8, width: 1.8, colors: ['#e6e2d0','#d2cfba','#d8b4a0'], shape: spindle }
+  flesh: { baseColor: '#e2b6a2' }
