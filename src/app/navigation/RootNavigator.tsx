@@ -5,7 +5,9 @@ import { AboutScreen } from '@/screens/about';
 import { AllCriteriaScreen } from '@/screens/all-criteria';
 import { FeelingUnwellScreen } from '@/screens/feeling-unwell';
 import { HelpScreen } from '@/screens/help';
+import { PhotoViewerScreen } from '@/screens/photo-viewer';
 import { ResultsScreen } from '@/screens/results';
+import { SpeciesSheetScreen } from '@/screens/species-sheet';
 import type { RootRoutes } from '@/shared/navigation';
 
 import { TabNavigator } from './TabNavigator';
@@ -26,6 +28,12 @@ export function RootNavigator() {
       <Stack.Screen name="Help" getComponent={() => HelpScreen} />
       <Stack.Screen name="AllCriteria" getComponent={() => AllCriteriaScreen} />
       <Stack.Screen name="Results" getComponent={() => ResultsScreen} />
+      <Stack.Screen name="SpeciesSheet" getComponent={() => SpeciesSheetScreen} />
+      <Stack.Screen
+        name="PhotoViewer"
+        getComponent={() => PhotoViewerScreen}
+        options={{ animation: isMotionReduced ? 'none' : 'fade', gestureEnabled: false }}
+      />
       <Stack.Screen name="About" getComponent={() => AboutScreen} />
       <Stack.Screen name="FeelingUnwell" getComponent={() => FeelingUnwellScreen} />
     </Stack.Navigator>

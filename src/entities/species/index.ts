@@ -5,3 +5,6 @@ export { SpeciesCard } from './ui/SpeciesCard';
 export { SpeciesName, SpeciesNames } from './ui/SpeciesNames';
 export { SpeciesRow } from './ui/SpeciesRow';
 export { SpeciesThumbnail } from './ui/SpeciesThumbnail';
+export { ExpertOnlyNotice, UnconfirmedNotice } from './ui/species-notices';
+export { useCurrentMonth } from './ui/use-current-month';
+export { useOpenSpeciesSheet } from './ui/use-open-species-sheet';

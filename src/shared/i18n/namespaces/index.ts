@@ -4,3 +4,6 @@ export { common } from './common';
 export { identify } from './identify';
 export { safety } from './safety';
 export { species } from './species';
+export { comparison } from './comparison';
+export { encyclopedia } from './encyclopedia';
+export { sheet } from './sheet';

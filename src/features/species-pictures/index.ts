@@ -1,0 +1,3 @@
+export { useSpeciesPictures } from './state/use-species-pictures';
+export { EnlargeablePicture } from './ui/EnlargeablePicture';
+export { PictureCarousel } from './ui/PictureCarousel';

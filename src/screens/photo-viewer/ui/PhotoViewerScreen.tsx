@@ -1,0 +1,104 @@
+import { StatusBar } from 'expo-status-bar';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+
+import type { ScreenProps, ViewerPicture } from '@/shared/navigation';
+import { ColorSchemeContext, createStylesHook, spacing } from '@/shared/theme';
+import { AppText, BackButton, Column, IconButton, Row, useBottomClearance } from '@/shared/ui';
+
+import { ViewerImage } from './ViewerImage';
+
+const MAX_SCALE = 4;
+
+const renderPicture = (picture: ViewerPicture) => <ViewerImage picture={picture} />;
+
+export function PhotoViewerScreen({ route }: ScreenProps<'PhotoViewer'>) {
+  return (
+    <ColorSchemeContext value="dark">
+      <StatusBar style="light" />
+      <PhotoViewer {...route.params} />
+    </ColorSchemeContext>
+  );
+}
+
+function PhotoViewer({ pictures, initialIndex }: ScreenProps<'PhotoViewer'>['route']['params']) {
+  const { t } = useTranslation('sheet');
+  const styles = useStyles();
+  const { top, left } = useSafeAreaInsets();
+  const paddingBottom = useBottomClearance();
+  const galleryRef = useRef<GalleryRefType>(null);
+  const [activeIndex, setActiveIndex] = useState(initialIndex);
+  const activePicture = pictures[activeIndex];
+  const hasSeveralPictures = pictures.length > 1;
+
+  return (
+    <View testID="photo-viewer-screen" style={styles.screen}>
+      <Gallery
+        ref={galleryRef}
+        data={pictures}
+        keyExtractor={(picture) => picture.id}
+        renderItem={renderPicture}
+        initialIndex={initialIndex}
+        onIndexChange={setActiveIndex}
+        maxScale={MAX_SCALE}
+        windowSize={3}
+        gap={spacing.lg}
+        tapOnEdgeToItem={false}
+      />
+      <View style={[styles.closeButton, { top: top + spacing.sm, left: left + spacing.lg }]}>
+        <BackButton isModal />
+      </View>
+      <Row style={[styles.captionBar, { paddingBottom }]}>
+        {hasSeveralPictures && (
+          <IconButton
+            testID="previous-picture"
+            icon={ChevronLeft}
+            label={t('previousPicture')}
+            disabled={activeIndex === 0}
+            onPress={() => galleryRef.current?.setIndex(activeIndex - 1)}
+          />
+        )}
+        <Column isFlexible aria-live="polite">
+          <AppText variant="captionStrong" color="onViewer" isCentered numberOfLines={4}>
+            {activePicture?.caption}
+          </AppText>
+          <AppText testID="picture-credit" variant="caption" color="textSecondary" isCentered>
+            {activePicture?.credit}
+          </AppText>
+          {hasSeveralPictures && (
+            <AppText testID="picture-index" variant="caption" color="textSecondary" isCentered>
+              {t('pictureIndex', { number: activeIndex + 1, total: pictures.length })}
+            </AppText>
+          )}
+        </Column>
+        {hasSeveralPictures && (
+          <IconButton
+            testID="next-picture"
+            icon={ChevronRight}
+            label={t('nextPicture')}
+            disabled={activeIndex === pictures.length - 1}
+            onPress={() => galleryRef.current?.setIndex(activeIndex + 1)}
+          />
+        )}
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.viewerBackground },
+  closeButton: { position: 'absolute' },
+  captionBar: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    backgroundColor: colors.viewerBackground
+  }
+}));

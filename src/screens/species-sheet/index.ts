@@ -1,0 +1,1 @@
+export { SpeciesSheetScreen } from './ui/SpeciesSheetScreen';

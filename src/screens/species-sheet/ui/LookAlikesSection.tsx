@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import { useTranslation } from 'react-i18next';
+
+import {
+  EdibilityBadge,
+  ExpertOnlyNotice,
+  getDisplayName,
+  SpeciesNames,
+  SpeciesThumbnail,
+  useOpenSpeciesSheet
+} from '@/entities/species';
+import type { LookAlike } from '@/shared/content';
+import { useLanguage } from '@/shared/i18n';
+import { useCatalog } from '@/shared/store';
+import { spacing } from '@/shared/theme';
+import { AppText, Button, Card, Column, Row, Section, Touchable } from '@/shared/ui';
+
+import type { SheetSectionProps } from './sheet-section-props';
+
+export function LookAlikesSection({ species, isEdibleBadgeHidden }: SheetSectionProps) {
+  const { t } = useTranslation('sheet');
+  const navigation = useNavigation();
+  // During an unconfirmed identification the statement would read as reassurance.
+  const isNoToxicLookAlikeShown = species.hasNoKnownToxicLookAlike && !isEdibleBadgeHidden;
+  return (
+    <Section title={t('lookAlikes')}>
+      {isNoToxicLookAlikeShown && <AppText color="textSecondary">{t('noToxicLookAlike')}</AppText>}
+      {!isNoToxicLookAlikeShown && species.lookAlikes.length === 0 && (
+        <AppText color="textSecondary">{t('noLookAlike')}</AppText>
+      )}
+      {species.lookAlikes.map((lookAlike) => (
+        <LookAlikeCard
+          key={lookAlike.speciesId}
+          species={species}
+          lookAlike={lookAlike}
+          isEdibleBadgeHidden={isEdibleBadgeHidden}
+        />
+      ))}
+      <Button
+        testID="compare-with-another"
+        variant="plain"
+        icon={Columns2}
+        isCompact
+        label={t('compareWithAnother')}
+        onPress={() =>
+          navigation.navigate('Compare', { speciesId: species.id, isEdibleBadgeHidden })
+        }
+      />
+    </Section>
+  );
+}
+
+function LookAlikeCard({
+  species,
+  lookAlike,
+  isEdibleBadgeHidden
+}: SheetSectionProps & { lookAlike: LookAlike }) {
+  const { t } = useTranslation('sheet');
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const openSpeciesSheet = useOpenSpeciesSheet();
+  const otherSpecies = useCatalog().getSpecies(lookAlike.speciesId);
+  return (
+    <Card style={{ padding: spacing.md }}>
+      <Touchable
+        testID={`look-alike-${otherSpecies.id}`}
+        onPress={() => openSpeciesSheet({ speciesId: otherSpecies.id, isEdibleBadgeHidden })}
+        style={{ gap: spacing.sm }}
+      >
+        <Row gap="md">
+          <SpeciesThumbnail species={otherSpecies} />
+          <Column isFlexible gap="xs">
+            <SpeciesNames species={otherSpecies} />
+            <EdibilityBadge species={otherSpecies} isEdibleBadgeHidden={isEdibleBadgeHidden} />
+          </Column>
+        </Row>
+        <AppText>{lookAlike.distinguishingFeature[language]}</AppText>
+      </Touchable>
+      {lookAlike.isExpertOnly && <ExpertOnlyNotice />}
+      <Button
+        testID={`compare-look-alike-${otherSpecies.id}`}
+        variant="outlined"
+        isCompact
+        label={t('compare')}
+        aria-label={t('compareWith', { name: getDisplayName(otherSpecies, language) })}
+        onPress={() =>
+          navigation.navigate('Compare', {
+            speciesId: species.id,
+            otherSpeciesId: otherSpecies.id,
+            isEdibleBadgeHidden
+          })
+        }
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { useLanguage } from '@/shared/i18n';
+import { AppText, Section } from '@/shared/ui';
+
+import { LookAlikesSection } from './LookAlikesSection';
+import {
+  ClassificationSection,
+  CommonNamesSection,
+  ReferencesSection,
+  SynonymsSection,
+  TraitsSection
+} from './reference-sections';
+import { SeasonSection } from './SeasonSection';
+import type { SheetSectionProps } from './sheet-section-props';
+
+/** The sections below the fold, in display order. */
+export function SheetDetails({ species, isEdibleBadgeHidden }: SheetSectionProps) {
+  const { t } = useTranslation('sheet');
+  const language = useLanguage();
+  return (
+    <>
+      <LookAlikesSection species={species} isEdibleBadgeHidden={isEdibleBadgeHidden} />
+      <Section title={t('description')}>
+        <AppText selectable>{species.description[language]}</AppText>
+      </Section>
+      <SeasonSection species={species} />
+      <TraitsSection species={species} />
+      {species.forestNote && (
+        <Section title={t('forestNote')}>
+          <AppText>{species.forestNote[language]}</AppText>
+        </Section>
+      )}
+      <ClassificationSection species={species} />
+      <SynonymsSection species={species} />
+      <CommonNamesSection species={species} />
+      <ReferencesSection species={species} />
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  EdibilityBadge,
+  getDisplayName,
+  hasCommonName,
+  SafetyWarning,
+  UnconfirmedNotice
+} from '@/entities/species';
+import { useLanguage } from '@/shared/i18n';
+import { fontFamilies } from '@/shared/theme';
+import { AppText, Card, Column, Icon, Row, Section } from '@/shared/ui';
+
+import type { SheetSectionProps } from './sheet-section-props';
+
+/** The part of the sheet above the fold: names, edibility, warning and summary. */
+export function SheetOverview({ species, isEdibleBadgeHidden }: SheetSectionProps) {
+  const { t } = useTranslation('sheet');
+  const language = useLanguage();
+  // The note of an edible species recommends it as food, as its badge does.
+  const isNoteHidden = isEdibleBadgeHidden && species.edibility === 'edible';
+  return (
+    <Column gap="md">
+      <SheetTitle species={species} isEdibleBadgeHidden={isEdibleBadgeHidden} />
+      {!isNoteHidden && <AppText>{species.edibilityNote[language]}</AppText>}
+      {isEdibleBadgeHidden && <UnconfirmedNotice />}
+      <SafetyWarning />
+      <Card>
+        <Section title={t('summary')}>
+          {species.summary[language].map((feature) => (
+            <Row key={feature} style={styles.feature}>
+              <View style={styles.checkMark}>
+                <Icon glyph={Check} size={18} color="accent" />
+              </View>
+              <AppText style={styles.featureText}>{feature}</AppText>
+            </Row>
+          ))}
+        </Section>
+      </Card>
+    </Column>
+  );
+}
+
+function SheetTitle({ species, isEdibleBadgeHidden }: SheetSectionProps) {
+  const language = useLanguage();
+  const isTitleCommonName = hasCommonName(species, language);
+  return (
+    <Column gap="xs">
+      <AppText variant="captionStrong" color="accent">
+        {species.order} · {species.family}
+      </AppText>
+      <Row isWrapping style={styles.titleRow}>
+        <AppText
+          role="heading"
+          variant="display"
+          style={[styles.title, !isTitleCommonName && styles.scientificTitle]}
+        >
+          {getDisplayName(species, language)}
+        </AppText>
+        <View style={styles.badge}>
+          <EdibilityBadge species={species} isEdibleBadgeHidden={isEdibleBadgeHidden} />
+        </View>
+      </Row>
+      <AppText color="textSecondary">
+        {isTitleCommonName && (
+          <AppText variant="bodyItalic" color="textSecondary">
+            {species.sciName}{' '}
+          </AppText>
+        )}
+        {species.authority}
+      </AppText>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: { justifyContent: 'space-between', rowGap: 4 },
+  title: { flexShrink: 1 },
+  scientificTitle: { fontFamily: fontFamilies.italic },
+  badge: { maxWidth: '100%' },
+  feature: { alignItems: 'flex-start' },
+  checkMark: { paddingTop: 2 },
+  featureText: { flex: 1 }
+});

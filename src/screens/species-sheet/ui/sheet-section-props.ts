@@ -1,0 +1,6 @@
+import type { Species } from '@/shared/content';
+
+export interface SheetSectionProps {
+  species: Species;
+  isEdibleBadgeHidden?: boolean;
+}

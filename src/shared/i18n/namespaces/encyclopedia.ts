@@ -1,0 +1,77 @@
+import { defineMessages } from '../define-messages';
+
+export const encyclopedia = defineMessages({
+  en: {
+    searchPlaceholder: 'Name, synonym or keyword',
+    speciesCount_one: '{{count}} species',
+    speciesCount_other: '{{count}} species',
+    synonymMatch: 'Synonym:',
+    nameMatch: 'Also called:',
+    foreignNameMatch: '{{language}}:',
+    favourite: 'Favourite',
+    filters: {
+      all: 'All',
+      favourites: 'Favourites',
+      inSeason: 'In season',
+      edibility: 'Edibility',
+      genus: 'Genus',
+      hostTree: 'Host tree'
+    },
+    anyOption: 'Any',
+    anyGenus: 'Any genus',
+    genusPlaceholder: 'Search for a genus',
+    noGenusTitle: 'No such genus',
+    noGenusMessage: 'Check the spelling, or type only its first letters.',
+    letterIndexButton: 'A–Z',
+    letterIndex: 'Sort and jump to a letter',
+    sortOrder: 'Sort by',
+    sortOrders: { commonName: 'Common name', sciName: 'Scientific name' },
+    noMatchTitle: 'No species found',
+    noMatchMessage: 'Check the spelling, or try another name or a feature such as “red pores”.',
+    suggestionsMessage: 'Did you mean one of these?',
+    noFavouritesTitle: 'No favourites yet',
+    noFavouritesMessage: 'Tap the heart on a species’ page to keep it here.',
+    filteredOutTitle: 'No species with these filters',
+    filteredOutMessage: 'Remove a filter to see more species.',
+    clearFilters: 'Remove the filters',
+    showAll: 'Show all species',
+    pickerTitle: 'Choose a species'
+  },
+  fr: {
+    searchPlaceholder: 'Nom, synonyme ou mot-clé',
+    speciesCount_one: '{{count}} espèce',
+    speciesCount_other: '{{count}} espèces',
+    synonymMatch: 'Synonyme :',
+    nameMatch: 'Autre nom :',
+    foreignNameMatch: '{{language}} :',
+    favourite: 'Favori',
+    filters: {
+      all: 'Tout',
+      favourites: 'Favoris',
+      inSeason: 'De saison',
+      edibility: 'Comestibilité',
+      genus: 'Genre',
+      hostTree: 'Arbre hôte'
+    },
+    anyOption: 'Peu importe',
+    anyGenus: 'Tous les genres',
+    genusPlaceholder: 'Chercher un genre',
+    noGenusTitle: 'Aucun genre de ce nom',
+    noGenusMessage: 'Vérifiez l’orthographe ou tapez seulement les premières lettres.',
+    letterIndexButton: 'A–Z',
+    letterIndex: 'Trier et aller à une lettre',
+    sortOrder: 'Trier par',
+    sortOrders: { commonName: 'Nom commun', sciName: 'Nom scientifique' },
+    noMatchTitle: 'Aucune espèce trouvée',
+    noMatchMessage:
+      'Vérifiez l’orthographe, ou essayez un autre nom ou un caractère comme « pores rouges ».',
+    suggestionsMessage: 'Cherchiez-vous l’un de ces noms ?',
+    noFavouritesTitle: 'Pas encore de favoris',
+    noFavouritesMessage: 'Touchez le cœur sur la fiche d’une espèce pour la retrouver ici.',
+    filteredOutTitle: 'Aucune espèce avec ces filtres',
+    filteredOutMessage: 'Retirez un filtre pour voir plus d’espèces.',
+    clearFilters: 'Retirer les filtres',
+    showAll: 'Voir toutes les espèces',
+    pickerTitle: 'Choisir une espèce'
+  }
+});
