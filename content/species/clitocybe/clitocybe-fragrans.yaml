@@ -34,6 +34,15 @@ lookAlikes:
     reverseFeature:
       en: "A thin, beige to white cap, lined when moist and never green."
       fr: "Un chapeau mince, beige à blanc, strié à l’humidité, jamais vert."
+    isExpertOnly: true
+  - id: infundibulicybe-gibba
+    distinguishingFeature:
+      en: "A deep, matt, pinkish-buff funnel with an unlined edge and a faint almond smell."
+      fr: "Un entonnoir profond, mat, beige rosé, non strié, à faible odeur d’amande."
+    reverseFeature:
+      en: "A barely sunken cap, lined when moist, and a clear aniseed smell."
+      fr: "Un chapeau à peine déprimé, strié à l’humidité, et une nette odeur d’anis."
+    isExpertOnly: true
 traits:
   hymenophore: [gills]
   cap-color: [light-brown, white, yellow, gray]

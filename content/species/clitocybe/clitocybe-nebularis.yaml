@@ -48,6 +48,38 @@ lookAlikes:
     reverseFeature:
       en: "A large grey cap with a bloom, and shortly decurrent gills."
       fr: "Un grand chapeau gris pruineux et des lames peu décurrentes."
+  - id: aspropaxillus-giganteus
+    distinguishingFeature:
+      en: "A very wide ivory funnel on a short stem, with deeply decurrent gills."
+      fr: "Un très large entonnoir ivoire sur un pied court, à lames très décurrentes."
+    reverseFeature:
+      en: "A thick, usually grey cap, shortly decurrent gills and a heavy, sweetish smell."
+      fr: "Un chapeau épais, d’ordinaire gris, des lames un peu décurrentes et une odeur lourde, douceâtre."
+    isExpertOnly: true
+  - id: infundibulicybe-geotropa
+    distinguishingFeature:
+      en: "A deep, buff funnel with a central boss, on a tall stem."
+      fr: "Un entonnoir profond, chamois, mamelonné, sur un pied élancé."
+    reverseFeature:
+      en: "A thick, usually grey cap, shortly decurrent gills and a heavy, sweetish smell."
+      fr: "Un chapeau épais, d’ordinaire gris, des lames un peu décurrentes et une odeur lourde, douceâtre."
+    isExpertOnly: true
+  - id: tricholoma-columbetta
+    distinguishingFeature:
+      en: "A satiny white cap with no scales or warts, notched gills, and no ring or bulb."
+      fr: "Un chapeau blanc satiné, sans écailles ni verrues, des lames échancrées, ni anneau ni bulbe."
+    reverseFeature:
+      en: "A thick, usually grey cap, shortly decurrent gills and a heavy, sweetish smell."
+      fr: "Un chapeau épais, d’ordinaire gris, des lames un peu décurrentes et une odeur lourde, douceâtre."
+    isExpertOnly: true
+  - id: tricholoma-scalpturatum
+    distinguishingFeature:
+      en: "A thin, dry, finely scaly greyish cap, and notched white gills that yellow only with age."
+      fr: "Un chapeau grisâtre mince, sec, méchuleux, et des lames blanches échancrées, ne jaunissant qu’avec l’âge."
+    reverseFeature:
+      en: "A thick, usually grey cap, shortly decurrent gills and a heavy, sweetish smell."
+      fr: "Un chapeau épais, d’ordinaire gris, des lames un peu décurrentes et une odeur lourde, douceâtre."
+    isExpertOnly: true
 traits:
   hymenophore: [gills]
   cap-color: [gray, light-brown, white]

@@ -41,6 +41,7 @@ lookAlikes:
     reverseFeature:
       en: "A frosted cap rarely over 11 cm and a slender stem, in leaf litter."
       fr: "Un chapeau givré dépassant rarement 11 cm et un pied mince, dans la litière."
+    isExpertOnly: true
   - id: infundibulicybe-geotropa
     distinguishingFeature:
       en: "A tall, buff funnel with a central boss and deeply decurrent gills."
@@ -48,6 +49,7 @@ lookAlikes:
     reverseFeature:
       en: "A frosted white, flattish cap and a short, thin stem."
       fr: "Un chapeau blanc givré, assez plat, et un pied court et mince."
+    isExpertOnly: true
   - id: tricholoma-columbetta
     distinguishingFeature:
       en: "Notched gills and a satiny cap, often with pink or blue spots."
@@ -55,6 +57,7 @@ lookAlikes:
     reverseFeature:
       en: "Gills with no notch, and a woolly base binding leaves."
       fr: "Des lames non échancrées et une base cotonneuse agglomérant les feuilles."
+    isExpertOnly: true
   - id: clitocybe-odora
     distinguishingFeature:
       en: "A strong aniseed smell and blue-green tints; leave faded specimens."
@@ -69,6 +72,14 @@ lookAlikes:
     reverseFeature:
       en: "A thin cap with a white glaze, and gills with no notch."
       fr: "Un chapeau mince à glacis blanc et des lames non échancrées."
+  - id: lepista-sordida
+    distinguishingFeature:
+      en: "Lilac tints in the gills and stem; leave faded specimens."
+      fr: "Des tons lilas dans les lames et le pied ; délaissez les exemplaires décolorés."
+    reverseFeature:
+      en: "A frosted white cap and cream gills, with no lilac anywhere."
+      fr: "Un chapeau blanc givré et des lames crème, sans aucune trace de lilas."
+    isExpertOnly: true
 traits:
   hymenophore: [gills]
   cap-color: [white, light-brown]

@@ -14,7 +14,7 @@ commonNames:
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 361
 fruitingMonths: [8, 9, 10, 11]
-edibility: inedible
+edibility: unknown
 edibilityNote:
   en: "A minute species of decayed fungi, of no use as food."
   fr: "Espèce minuscule des champignons décomposés, sans intérêt alimentaire."

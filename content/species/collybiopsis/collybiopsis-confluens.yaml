@@ -14,7 +14,7 @@ commonNames:
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 1825
 fruitingMonths: [7, 8, 9, 10, 11]
-edibility: inedible
+edibility: unknown
 edibilityNote:
   en: "Thin-fleshed, with tough stems, and of no value as food."
   fr: "Sans valeur alimentaire : la chair est infime et les pieds sont coriaces."

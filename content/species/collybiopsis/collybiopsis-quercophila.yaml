@@ -14,7 +14,7 @@ commonNames:
 references: [dgfm-taxref, fongibase, inaturalist]
 franceRecordCount: 416
 fruitingMonths: [6, 7, 8, 9, 10, 11]
-edibility: inedible
+edibility: unknown
 edibilityNote:
   en: "A few millimetres of membrane on a wiry stem: nothing to eat."
   fr: "Quelques millimètres de membrane sur un pied filiforme : rien à manger."

@@ -14,7 +14,7 @@ commonNames:
 references: [dgfm-taxref, fongibase, svampeatlas]
 franceRecordCount: 2978
 fruitingMonths: [6, 7, 8, 9, 10, 11]
-edibility: inedible
+edibility: unknown
 edibilityNote:
   en: "Too small and tough to have any use in the kitchen."
   fr: "Trop petit et trop tenace pour avoir un usage en cuisine."

@@ -14,7 +14,7 @@ commonNames:
 references: [dgfm-taxref, fongibase, inaturalist]
 franceRecordCount: 430
 fruitingMonths: [5, 6, 7, 8, 9, 10]
-edibility: inedible
+edibility: unknown
 edibilityNote:
   en: "So minute and watery that it has no food value."
   fr: "Si menue et aqueuse qu’elle n’a aucune valeur alimentaire."

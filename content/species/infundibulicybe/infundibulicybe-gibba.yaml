@@ -48,6 +48,7 @@ lookAlikes:
     reverseFeature:
       en: "A deep, buff funnel with gills running far down the stem."
       fr: "Un entonnoir profond, chamois, à lames très décurrentes."
+    isExpertOnly: true
 traits:
   hymenophore: [gills]
   cap-color: [light-brown, pink, white, orange]

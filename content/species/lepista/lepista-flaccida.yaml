@@ -24,7 +24,7 @@ description:
   fr: >-
     Entonnoir mince et flasque de 4 à 10 cm, lisse, assez luisant, fauve orangé à brun-roux, plus pâle et guttulé chez certaines formes. Lames très serrées, crème puis roussâtres, bien décurrentes sur un pied court dont la base laineuse retient la litière. Odeur faible, acidulée. Commun en cercles et en troupes denses sous conifères et feuillus, en fin d’automne.
 summary:
-  en: ["Floppy, orange-tawny funnel", "Very crowded, decurrent gills", "Dense troops in litter"]
+  en: ["Floppy, hollowed, orange-brown cap", "Very crowded, decurrent gills", "Dense troops in litter"]
   fr: ["Entonnoir flasque, fauve orangé", "Lames très serrées, décurrentes", "En troupes denses dans la litière"]
 lookAlikes:
   - id: hygrophoropsis-aurantiaca

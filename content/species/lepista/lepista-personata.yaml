@@ -26,7 +26,7 @@ description:
     Le pied, court et épais, fibrillé de violet vif, contraste avec le chapeau beige à gris-brun, lisse et charnu, de 6 à 15 cm. Lames serrées, échancrées, blanchâtres à beige rosé, jamais violettes. Aucune cortine ; sporée rose pâle. Il forme des ronds dans les pâtures, les vergers et les parcs, souvent sur calcaire, de la fin de l’automne à l’hiver.
 summary:
   en: ["Violet stem under a beige cap", "Pale gills with no violet", "Rings in grass, late in the year"]
-  fr: ["Pied violet sous un chapeau beige", "Lames pâles, sans violet", "En ronds dans l’herbe, en arrière-saison"]
+  fr: ["Chapeau beige sur un pied fibrillé de violet", "Lames pâles, sans violet", "En ronds dans l’herbe, en arrière-saison"]
 lookAlikes: []
 traits:
   hymenophore: [gills]

@@ -14,10 +14,10 @@ commonNames:
 references: [dgfm-lists, dgfm-taxref, fongibase, svampeatlas]
 franceRecordCount: 151
 fruitingMonths: [3, 4, 5, 6, 7, 8, 9, 10]
-edibility: edible
+edibility: unknown
 edibilityNote:
-  en: "A modest edible, cooked and without the stem. Poisonous pinkgills and fibrecaps also appear in spring."
-  fr: "Comestible modeste, cuit et sans le pied. Des entolomes et des inocybes toxiques paraissent aussi au printemps."
+  en: "The German list rates it edible, but field features do not separate it reliably from several poisonous species."
+  fr: "La liste allemande le dit comestible, mais ses caractères de terrain ne le séparent pas avec certitude de plusieurs espèces toxiques."
 description:
   en: >-
     One of the few cavaliers recognisable in the field, thanks to crowded, notched gills that turn ochre or salmon buff. The smooth cap, 5 to 12 cm wide, is warm ochre brown, flat with a low boss. Its straight, lined stem is slightly swollen at the base, and the spore print is cream. It appears mainly in spring, along conifer paths, on wood chips and in grass.

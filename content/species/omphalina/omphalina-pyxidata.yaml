@@ -14,7 +14,7 @@ commonNames:
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 302
 fruitingMonths: [8, 9, 10, 11, 12]
-edibility: inedible
+edibility: unknown
 edibilityNote:
   en: "Too small and thin to be of any use as food."
   fr: "Trop petite et trop mince pour présenter un intérêt alimentaire."

@@ -41,6 +41,7 @@ lookAlikes:
     reverseFeature:
       en: "A shallow, often spotted cap, cream gills and a heady scent."
       fr: "Un chapeau peu creusé, souvent guttulé, des lames crème et un parfum entêtant."
+    isExpertOnly: true
   - id: infundibulicybe-geotropa
     distinguishingFeature:
       en: "A much taller stem and a deep funnel with a central boss."
@@ -48,6 +49,7 @@ lookAlikes:
     reverseFeature:
       en: "A short stem, a shallow cap and a jasmine scent."
       fr: "Un pied court, un chapeau peu creusé et un parfum de jasmin."
+    isExpertOnly: true
 traits:
   hymenophore: [gills]
   cap-color: [light-brown, orange, yellow, white]

@@ -41,6 +41,7 @@ lookAlikes:
     reverseFeature:
       en: "A white, almost translucent cap on rotten conifer wood."
       fr: "Un chapeau blanc, presque translucide, sur conifère pourri."
+    isExpertOnly: true
   - id: pleurotus-cornucopiae
     distinguishingFeature:
       en: "A funnel on a distinct stem ridged by the gills, on broadleaved wood."

@@ -41,6 +41,7 @@ lookAlikes:
     reverseFeature:
       en: "A dark cup with greyish gills and a long, netted stem."
       fr: "Une coupe sombre à lames grisâtres et un long pied réticulé."
+    isExpertOnly: true
 traits:
   hymenophore: [gills]
   cap-color: [dark-brown, gray, light-brown]

@@ -14,7 +14,7 @@ commonNames:
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 263
 fruitingMonths: [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]
-edibility: inedible
+edibility: unknown
 edibilityNote:
   en: "Minute and gelatinous, with no value as food."
   fr: "Minuscule et gélatineux, il est sans valeur alimentaire."

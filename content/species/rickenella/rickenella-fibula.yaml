@@ -14,7 +14,7 @@ commonNames:
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, wikidata, wikipedia-mycomorphbox]
 franceRecordCount: 3003
 fruitingMonths: [5, 6, 7, 8, 9, 10, 11]
-edibility: inedible
+edibility: unknown
 edibilityNote:
   en: "Much too small to be of any culinary interest."
   fr: "Beaucoup trop petite pour avoir le moindre intérêt culinaire."

@@ -14,7 +14,7 @@ commonNames:
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 568
 fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11]
-edibility: inedible
+edibility: unknown
 edibilityNote:
   en: "A minute moss dweller with nothing on it to eat."
   fr: "Infime hôte des mousses, elle n’offre rien à manger."

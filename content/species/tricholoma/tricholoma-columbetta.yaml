@@ -34,6 +34,22 @@ lookAlikes:
     reverseFeature:
       en: "A satiny cap and only a faint mealy smell."
       fr: "Un chapeau satiné et une faible odeur de farine."
+  - id: amanita-gemmata
+    distinguishingFeature:
+      en: "A yellowish cap with a lined edge and white patches, and a bulb at the base."
+      fr: "Un chapeau jaunâtre à marge striée et plaques blanches, et un bulbe à la base."
+    reverseFeature:
+      en: "A satiny white cap with no scales or warts, notched gills, and no ring or bulb."
+      fr: "Un chapeau blanc satiné, sans écailles ni verrues, des lames échancrées, ni anneau ni bulbe."
+    isExpertOnly: true
+  - id: amanita-solitaria
+    distinguishingFeature:
+      en: "Pointed warts on the cap, a ring and a warty, rooting bulb."
+      fr: "Des verrues pointues sur le chapeau, un anneau et un bulbe radicant verruqueux."
+    reverseFeature:
+      en: "A satiny white cap with no scales or warts, notched gills, and no ring or bulb."
+      fr: "Un chapeau blanc satiné, sans écailles ni verrues, des lames échancrées, ni anneau ni bulbe."
+    isExpertOnly: true
 traits:
   hymenophore: [gills]
   cap-color: [white]

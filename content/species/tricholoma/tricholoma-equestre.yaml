@@ -48,6 +48,22 @@ lookAlikes:
     reverseFeature:
       en: "A yellow cap and bright yellow gills."
       fr: "Un chapeau jaune et des lames jaune vif."
+  - id: tricholoma-cingulatum
+    distinguishingFeature:
+      en: "A grey cap, whitish gills and a cottony ring, under willows."
+      fr: "Un chapeau gris, des lames blanchâtres et un anneau cotonneux, sous les saules."
+    reverseFeature:
+      en: "A sticky yellow cap, and gills bright yellow from the start."
+      fr: "Un chapeau jaune visqueux et des lames jaune vif dès le début."
+    isExpertOnly: true
+  - id: tricholoma-scalpturatum
+    distinguishingFeature:
+      en: "A thin, dry, finely scaly greyish cap, and notched white gills that yellow only with age."
+      fr: "Un chapeau grisâtre mince, sec, méchuleux, et des lames blanches échancrées, ne jaunissant qu’avec l’âge."
+    reverseFeature:
+      en: "A sticky yellow cap, and gills bright yellow from the start."
+      fr: "Un chapeau jaune visqueux et des lames jaune vif dès le début."
+    isExpertOnly: true
 traits:
   hymenophore: [gills]
   cap-color: [yellow, olive, light-brown, orange]

@@ -48,6 +48,31 @@ lookAlikes:
     reverseFeature:
       en: "A fleshy cap on a thick, solid stem."
       fr: "Un chapeau charnu sur un pied épais et plein."
+    isExpertOnly: true
+  - id: tricholoma-atrosquamosum
+    distinguishingFeature:
+      en: "Dense blackish scales and a peppery smell."
+      fr: "Des écailles noirâtres denses et une odeur poivrée."
+    reverseFeature:
+      en: "A pale grey, radially fibrous cap, a sturdy stem and a plain mealy smell."
+      fr: "Un chapeau gris pâle à fibrilles radiales, un pied robuste et une simple odeur de farine."
+    isExpertOnly: true
+  - id: tricholoma-columbetta
+    distinguishingFeature:
+      en: "A satiny white cap with no scales or warts, notched gills, and no ring or bulb."
+      fr: "Un chapeau blanc satiné, sans écailles ni verrues, des lames échancrées, ni anneau ni bulbe."
+    reverseFeature:
+      en: "A pale grey, radially fibrous cap, a sturdy stem and a plain mealy smell."
+      fr: "Un chapeau gris pâle à fibrilles radiales, un pied robuste et une simple odeur de farine."
+    isExpertOnly: true
+  - id: tricholoma-orirubens
+    distinguishingFeature:
+      en: "Blackish scales, gills that slowly turn pink, and a honeyed smell."
+      fr: "Des mèches noirâtres, des lames rosissant lentement et une odeur de miel."
+    reverseFeature:
+      en: "A pale grey, radially fibrous cap, a sturdy stem and a plain mealy smell."
+      fr: "Un chapeau gris pâle à fibrilles radiales, un pied robuste et une simple odeur de farine."
+    isExpertOnly: true
 traits:
   hymenophore: [gills]
   cap-color: [gray, light-brown, white]

@@ -41,6 +41,22 @@ lookAlikes:
     reverseFeature:
       en: "A dry, even grey cap, no yellow, and a rancid smell."
       fr: "Un chapeau sec, gris uni, aucun jaune et une odeur rance."
+  - id: tricholoma-orirubens
+    distinguishingFeature:
+      en: "Blackish scales, gills that slowly turn pink, and a honeyed smell."
+      fr: "Des mèches noirâtres, des lames rosissant lentement et une odeur de miel."
+    reverseFeature:
+      en: "An even grey cap without scales, and a smell of rancid flour and shield bug."
+      fr: "Un chapeau gris uni, sans écailles, et une odeur de farine rance et de punaise."
+    isExpertOnly: true
+  - id: tricholoma-scalpturatum
+    distinguishingFeature:
+      en: "A thin, dry, finely scaly greyish cap, and notched white gills that yellow only with age."
+      fr: "Un chapeau grisâtre mince, sec, méchuleux, et des lames blanches échancrées, ne jaunissant qu’avec l’âge."
+    reverseFeature:
+      en: "An even grey cap without scales, and a smell of rancid flour and shield bug."
+      fr: "Un chapeau gris uni, sans écailles, et une odeur de farine rance et de punaise."
+    isExpertOnly: true
 traits:
   hymenophore: [gills]
   cap-color: [gray, light-brown]

@@ -49,6 +49,7 @@ lookAlikes:
     reverseFeature:
       en: "Broader, paler scales, a massive stem and a purely mealy smell."
       fr: "Des écailles plus larges et plus pâles, un pied massif et une odeur de farine seule."
+    isExpertOnly: true
   - id: tricholoma-orirubens
     distinguishingFeature:
       en: "Gills that slowly turn pink, yellow mycelium and a honeyed smell."
@@ -56,6 +57,7 @@ lookAlikes:
     reverseFeature:
       en: "Gills that never redden, and a thick base stained rusty brown."
       fr: "Des lames jamais rougissantes et une base épaisse tachée de roux."
+    isExpertOnly: true
   - id: tricholoma-scalpturatum
     distinguishingFeature:
       en: "A thin cap, a slender stem, and gills that yellow with age."
@@ -63,6 +65,7 @@ lookAlikes:
     reverseFeature:
       en: "Thick flesh and a stem usually 2 cm wide or more."
       fr: "Une chair épaisse et un pied large le plus souvent de 2 cm ou davantage."
+    isExpertOnly: true
   - id: tricholoma-squarrulosum
     distinguishingFeature:
       en: "A slim stem covered in blackish scales."
@@ -70,6 +73,15 @@ lookAlikes:
     reverseFeature:
       en: "A thick, whitish stem with no black scales."
       fr: "Un pied épais, blanchâtre, sans squamules noires."
+    isExpertOnly: true
+  - id: tricholoma-columbetta
+    distinguishingFeature:
+      en: "A satiny white cap with no scales or warts, notched gills, and no ring or bulb."
+      fr: "Un chapeau blanc satiné, sans écailles ni verrues, des lames échancrées, ni anneau ni bulbe."
+    reverseFeature:
+      en: "Grey scales in concentric rows, and a thick, club-shaped stem."
+      fr: "Des écailles grises concentriques et un pied épais, en massue."
+    isExpertOnly: true
 traits:
   hymenophore: [gills]
   cap-color: [gray, light-brown, white, dark-brown]

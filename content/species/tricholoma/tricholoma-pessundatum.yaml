@@ -34,6 +34,14 @@ lookAlikes:
     reverseFeature:
       en: "A spotted cap and a strong mealy smell, under conifers."
       fr: "Un chapeau guttulé et une forte odeur de farine, sous conifères."
+  - id: tricholoma-scalpturatum
+    distinguishingFeature:
+      en: "A thin, dry, finely scaly greyish cap, and notched white gills that yellow only with age."
+      fr: "Un chapeau grisâtre mince, sec, méchuleux, et des lames blanches échancrées, ne jaunissant qu’avec l’âge."
+    reverseFeature:
+      en: "A fleshy, slimy, red-brown cap and rust-stained gills."
+      fr: "Un chapeau charnu, visqueux, brun-rouge, et des lames tachées de rouille."
+    isExpertOnly: true
 traits:
   hymenophore: [gills]
   cap-color: [dark-brown, red, light-brown, orange]
