@@ -28,3 +28,5 @@ export { ProgressBar } from './primitives/ProgressBar';
 export { Column, Row } from './primitives/Stack';
 export { TextField } from './primitives/TextField';
 export { Touchable } from './primitives/Touchable';
+export { DeletableCard } from './composites/DeletableCard';
+export { useUndoableDeletion } from './composites/use-undoable-deletion';

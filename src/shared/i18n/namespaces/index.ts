@@ -7,3 +7,4 @@ export { species } from './species';
 export { comparison } from './comparison';
 export { encyclopedia } from './encyclopedia';
 export { sheet } from './sheet';
+export { records } from './records';

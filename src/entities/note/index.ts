@@ -1,0 +1,2 @@
+export * from './api/note-api';
+export * from './model';

@@ -1,0 +1,2 @@
+export { countCharacters, findNoteTextError, MAX_NOTE_LENGTH } from './note';
+export type { Note, NoteWithOwner } from './note';

@@ -1,0 +1,3 @@
+export * from './model';
+export { RecordSpeciesRow, RecordThumbnail } from './ui/RecordSpecies';
+export { useOwnerLabels } from './ui/use-owner-labels';

@@ -1,0 +1,2 @@
+export { getUserPhotoPath, USER_PHOTO_DIRECTORY } from './user-photo';
+export type { UserPhoto, UserPhotoWithOwner } from './user-photo';
