@@ -45,6 +45,7 @@ function getWholeFrame(specimen: Specimen): [Vector3, number] {
 
 const CLOSE_UPS: Record<CloseUpName, CloseUp> = {
   specimen: { pitch: -0.1, getFrame: getWholeFrame },
+  size: { pitch: 0.1, getFrame: getWholeFrame },
   cap: { pitch: 0.45, roll: 0.08, getFrame: getCapFrame },
   'cap-profile': { pitch: 0.26, getFrame: getCapFrame },
   'cap-surface': {
@@ -110,8 +111,19 @@ const CLOSE_UPS: Record<CloseUpName, CloseUp> = {
   'section-base': { pitch: 0, getFrame: getBaseFrame }
 };
 
+/** Ridges and spines show their relief only from the side. */
+const RELIEF_CLOSE_UP: CloseUp = {
+  pitch: -0.55,
+  roll: -0.15,
+  getFrame: (specimen) => [
+    specimen.getCapPosition(specimen.getUnderside(0.55), 0.5),
+    specimen.capRadius * (specimen.model.hymenophore.kind === 'spines' ? 1.05 : 1.55)
+  ]
+};
+
 export function createCloseUpScene(model: Model, name: CloseUpName, random: Random): Scene {
-  const { pitch, roll = 0, getFrame } = CLOSE_UPS[name];
+  const hasRelief = name === 'pores' && model.hymenophore.kind !== 'gills';
+  const { pitch, roll = 0, getFrame } = hasRelief ? RELIEF_CLOSE_UP : CLOSE_UPS[name];
   // A cortina is intact only on a young specimen.
   const age = name === 'ring' && model.stipe.ring === 'cortina' ? 0.45 : 1;
   const pose = {

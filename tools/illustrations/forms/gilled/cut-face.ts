@@ -11,7 +11,8 @@ import { addScaled, clampUnit, interpolateLinear, smoothStep } from '../../core/
 import { sampleFractalNoise, sampleNoise } from '../../core/noise';
 import { createGridMesh, type Material, type Mesh } from '../../render/mesh';
 import type { Curve, ProfilePoint } from './cap-profile';
-import { getGillPoint, getHymenophoreColor } from './gills';
+import { getHymenophoreColor } from './gill-material';
+import { getGillPoint } from './gills';
 import { parseGradient, parseOptionalColor } from './part';
 import type { Specimen } from './specimen';
 

@@ -2,7 +2,8 @@ import { adjustDensity, copyColor, parseColor, type Color } from '../../core/col
 import { sampleRange } from '../../core/math';
 import type { Material, Mesh } from '../../render/mesh';
 import { offsetCurve } from './cap-profile';
-import { createGillMesh, getGillPoint, getHymenophoreColor } from './gills';
+import { getHymenophoreColor } from './gill-material';
+import { createGillMesh, getGillPoint } from './gills';
 import { createTissueMaterial, mergeMeshes, type PartContext } from './part';
 import { createProjectionMesh } from './projections';
 
@@ -28,12 +29,12 @@ function createSpines({ specimen, getAngle, angleFraction, detail, random }: Par
     adjustDensity(surface.color, -0.25);
     surface.translucency = 3.2 - 4 * point.v;
   };
-  const length = Math.round(SPINE_COUNT * angleFraction * detail);
+  const length = Math.round(SPINE_COUNT * angleFraction * Math.min(1, detail));
   return Array.from({ length }, (_, index) => {
     const inward = 0.03 + 0.92 * (1 - ((index + 0.5) / length) ** 0.42);
     const angle = getAngle((index * GOLDEN_RATIO + random() * 0.02) % 1);
     const size =
-      capRadius * 0.14 * Math.sin(Math.PI * inward ** 0.7) ** 0.6 * sampleRange(random, 0.7, 1.15);
+      capRadius * 0.155 * Math.sin(Math.PI * inward ** 0.7) ** 0.6 * sampleRange(random, 0.7, 1.15);
     const [tipRadius, tipY] = offsetCurve(getUnderside, inward, size * 0.6);
     return createProjectionMesh({
       kind: 'cone',
@@ -42,7 +43,7 @@ function createSpines({ specimen, getAngle, angleFraction, detail, random }: Par
         [tipRadius, tipY - size * 0.5],
         angle + sampleRange(random, -0.02, 0.02)
       ),
-      radius: (capRadius * 0.025) / Math.sqrt(detail),
+      radius: (capRadius * 0.022) / Math.sqrt(Math.min(1, detail)),
       material
     });
   });

@@ -57,7 +57,7 @@ export function createTroop(
       side: 0,
       depth: -1.5,
       capPitch: isLying ? 0.14 : isOpen ? -0.25 : -0.5,
-      heightFactor: isLying ? 1.2 : 1
+      heightFactor: isLying && slenderness < 0.7 ? 1.2 : 0.95
     },
     {
       age: sampleRange(random, 0.72, 0.86),

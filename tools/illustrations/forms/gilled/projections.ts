@@ -24,7 +24,7 @@ const OUTLINES = {
     [0.85, -0.2]
   ]
 };
-const COLUMN_COUNTS = { wart: 7, cone: 4, drop: 14 };
+const COLUMN_COUNTS = { wart: 7, cone: 5, drop: 14 };
 
 export interface Projection {
   kind: keyof typeof OUTLINES;

@@ -17,9 +17,9 @@ export function getApexRadius({ stipe }: Model, radius: number): number {
   return radius * RADIUS_FACTORS[stipe.shape][0];
 }
 
-/** Height of the top of the bulb, or of the place where a volva ends on a stipe without one. */
+/** Height of the top of the bulb, which also sizes the volva. */
 export function getBulbHeight(radius: number, height: number): number {
-  return Math.min(radius * BULB_FACTOR * 1.7, height * 0.45);
+  return Math.min(radius * BULB_FACTOR * 1.7, height * 0.32);
 }
 
 /** Returns the stipe radius as a function of y, from the base (0) to the apex (height). */
