@@ -54,7 +54,7 @@ answers:
     helpText:
       en: Pale or dark grey, including a grey with a hint of brown.
       fr: Gris clair ou foncé, y compris un gris à peine teinté de brun.
-    exampleSpeciesId: strobilomyces-strobilaceus
+    exampleSpeciesId: suillus-viscidus
     swatchColor: '#9a968e'
   - id: yellow
     label:
@@ -66,7 +66,7 @@ answers:
     helpText:
       en: Any clear yellow, from straw and lemon to gold.
       fr: Tout jaune franc, du paille et du citron au doré.
-    exampleSpeciesId: suillus-grevillei
+    exampleSpeciesId: buchwaldoboletus-sphaerocephalus
     swatchColor: '#e6bf3c'
   - id: orange
     label:

@@ -44,6 +44,7 @@ answers:
     helpText:
       en: Even fully open, it is hardly wider than the short side of a bank card.
       fr: Même bien ouvert, il ne dépasse guère le petit côté d’une carte bancaire.
+    exampleSpeciesId: aureoboletus-gentilis
   - id: 6-to-12
     label:
       en: 6 to 12 cm
@@ -57,6 +58,7 @@ answers:
     helpText:
       en: Wider than the short side of a bank card, but no wider than a CD.
       fr: Plus large que le petit côté d’une carte bancaire, mais pas plus qu’un CD.
+    exampleSpeciesId: imleria-badia
   - id: over-12
     label:
       en: Over 12 cm
@@ -70,3 +72,4 @@ answers:
     helpText:
       en: 'Wider than a CD: it hides the whole palm of your hand.'
       fr: 'Plus large qu’un CD : il cache toute la paume de la main.'
+    exampleSpeciesId: boletus-edulis

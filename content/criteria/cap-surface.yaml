@@ -78,7 +78,7 @@ answers:
     helpText:
       en: Flat or raised scales that are part of the skin and do not wipe off.
       fr: Des écailles plaquées ou dressées, qui font partie de la peau et ne s’essuient pas.
-    exampleSpeciesId: strobilomyces-strobilaceus
+    exampleSpeciesId: suillus-cavipes
   - id: warty
     label:
       en: Loose patches

@@ -87,7 +87,7 @@ answers:
     helpText:
       en: The flesh flushes pink, orange-red or wine red. It may darken afterwards.
       fr: La chair se teinte de rose, de rouge orangé ou de vineux. Elle peut foncer ensuite.
-    exampleSpeciesId: leccinum-duriusculum
+    exampleSpeciesId: strobilomyces-strobilaceus
     swatchColor: '#d0817a'
   - id: gray-black
     label:

@@ -52,7 +52,7 @@ answers:
       en: Many small holes, which are the openings of tubes packed side by side.
       fr: Une multitude de petits trous, qui sont les ouvertures de tubes serrés les uns contre les
         autres.
-    exampleSpeciesId: boletus-edulis
+    exampleSpeciesId: imleria-badia
   - id: gills
     label:
       en: Gills

@@ -45,7 +45,7 @@ answers:
     helpText:
       en: White or cream. Many boletes start like this and change colour later.
       fr: Blancs ou crème. Beaucoup de bolets commencent ainsi, puis changent de couleur.
-    exampleSpeciesId: boletus-edulis
+    exampleSpeciesId: boletus-aereus
     swatchColor: '#f3eee1'
   - id: yellow
     label:
@@ -81,7 +81,7 @@ answers:
     helpText:
       en: Orange or rusty, sometimes fading to yellow at the edge of the cap.
       fr: Orange ou rouille, passant parfois au jaune vers le bord du chapeau.
-    exampleSpeciesId: suillellus-luridus
+    exampleSpeciesId: suillellus-queletii
     swatchColor: '#df7f30'
   - id: red
     label:
@@ -117,7 +117,7 @@ answers:
     helpText:
       en: Greyish or grey-beige, with no yellow or pink in it.
       fr: Grisâtres ou gris-beige, sans jaune ni rose.
-    exampleSpeciesId: leccinum-scabrum
+    exampleSpeciesId: strobilomyces-strobilaceus
     swatchColor: '#a8a297'
   - id: brown
     label:
@@ -129,5 +129,5 @@ answers:
     helpText:
       en: Brown all over, even where nothing has touched them.
       fr: Bruns partout, même là où rien ne les a touchés.
-    exampleSpeciesId: chalciporus-piperatus
+    exampleSpeciesId: porphyrellus-porphyrosporus
     swatchColor: '#8a5a36'

@@ -104,5 +104,5 @@ answers:
     helpText:
       en: Sound flesh that is tan, pinkish brown or rusty at the base only.
       fr: Une chair saine, fauve, brun rosé ou rouille à la base seulement.
-    exampleSpeciesId: xerocomus-subtomentosus
+    exampleSpeciesId: xerocomellus-porosporus
     swatchColor: '#8d6240'

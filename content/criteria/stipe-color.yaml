@@ -43,7 +43,7 @@ answers:
     helpText:
       en: White or cream overall, even if it carries darker specks.
       fr: Blanc ou crème dans l’ensemble, même piqueté de plus sombre.
-    exampleSpeciesId: boletus-edulis
+    exampleSpeciesId: leccinum-holopus
     swatchColor: '#f3eee1'
   - id: gray
     label:
@@ -91,7 +91,7 @@ answers:
     helpText:
       en: Red or pink dominates, with little or no yellow.
       fr: Le rouge ou le rose domine, avec peu ou pas de jaune.
-    exampleSpeciesId: xerocomellus-chrysenteron
+    exampleSpeciesId: boletinus-asiaticus
     swatchColor: '#b23a36'
   - id: brown
     label:

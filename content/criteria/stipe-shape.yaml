@@ -65,4 +65,4 @@ answers:
     helpText:
       en: The base narrows to a point that continues into the soil or wood.
       fr: La base s’amincit en une pointe qui s’enfonce dans le sol ou le bois.
-    exampleSpeciesId: caloboletus-radicans
+    exampleSpeciesId: alessioporus-ichnusanus

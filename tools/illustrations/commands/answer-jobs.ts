@@ -2,13 +2,18 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parse } from 'yaml';
 import { z } from 'zod';
+import { drawAnswerDiagram } from '../answers/diagrams';
 import { getAnswerView } from '../answers/framing';
+import { GILLED_EXAMPLES } from '../answers/gilled-examples';
+import { OTHER_FORM_EXAMPLES } from '../answers/other-form-examples';
 import { CRITERIA_DIRECTORY } from './paths';
 import { readRecord } from './read-records';
 import type { RenderJob } from './render-job';
 
 const SIZE = { width: 640, height: 440 };
 const ENCODING = { width: SIZE.width, quality: 64, maximumBytes: 28_000 };
+
+const GENERIC_EXAMPLES = { ...GILLED_EXAMPLES, ...OTHER_FORM_EXAMPLES };
 
 const criterionSchema = z.object({
   id: z.string(),
@@ -36,22 +41,43 @@ export function listAnswerExamples(): AnswerExample[] {
   });
 }
 
+function getExampleRecord(
+  { name, exampleSpeciesId }: AnswerExample,
+  recordPaths: Map<string, string>
+) {
+  if (!exampleSpeciesId && name in GENERIC_EXAMPLES)
+    return { id: name, morphology: GENERIC_EXAMPLES[name], traits: {} };
+  const recordPath = recordPaths.get(exampleSpeciesId ?? '');
+  if (!recordPath) throw new Error(`exampleSpeciesId "${exampleSpeciesId}" has no record`);
+  const { id, morphology, traits } = readRecord(recordPath);
+  return { id, morphology, traits };
+}
+
+function getRenderOptions(
+  example: AnswerExample,
+  recordPaths: Map<string, string>
+): RenderJob['options'] {
+  const { criterionId, answerId } = example;
+  if (criterionId === 'host-tree') return { treeId: answerId, ...SIZE };
+  const svg = drawAnswerDiagram(criterionId, answerId);
+  if (svg) return { svg };
+  const record = getExampleRecord(example, recordPaths);
+  return {
+    record,
+    view: getAnswerView(criterionId, answerId),
+    answer: { criterionId, answerId },
+    ...SIZE
+  };
+}
+
 export function createAnswerJob(
   example: AnswerExample,
   recordPaths: Map<string, string>
 ): RenderJob {
-  const { name, criterionId, answerId, exampleSpeciesId } = example;
-  const recordPath = recordPaths.get(exampleSpeciesId ?? '');
-  if (!recordPath) throw new Error(`exampleSpeciesId "${exampleSpeciesId}" has no record`);
-  const { id, morphology, traits } = readRecord(recordPath);
+  const { name } = example;
   return {
     name,
-    options: {
-      record: { id, morphology, traits },
-      view: getAnswerView(criterionId, answerId),
-      answer: { criterionId, answerId },
-      ...SIZE
-    },
+    options: getRenderOptions(example, recordPaths),
     outputs: [{ path: `answers/${name}.webp`, ...ENCODING }]
   };
 }

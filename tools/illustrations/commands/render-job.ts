@@ -1,20 +1,46 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
+import sharp from 'sharp';
+import { createTreeScene } from '../answers/trees/scene';
 import { encodeWebp, type Encoding } from '../encode-webp';
-import { renderIllustration, type IllustrationOptions } from '../render-illustration';
+import {
+  renderIllustration,
+  renderSceneImage,
+  type Illustration,
+  type IllustrationOptions
+} from '../render-illustration';
 import { OUTPUT_DIRECTORY } from './paths';
+
+interface TreeOptions {
+  treeId: string;
+  width: number;
+  height: number;
+}
 
 /** One render and the files encoded from it. The manifest stores a hash of the whole job. */
 export interface RenderJob {
   name: string;
-  options: IllustrationOptions;
+  options: IllustrationOptions | TreeOptions | { svg: string };
   /** Each path is relative to OUTPUT_DIRECTORY. */
   outputs: (Encoding & { path: string })[];
 }
 
+async function renderPixels(options: RenderJob['options']): Promise<Illustration> {
+  if ('record' in options) return renderIllustration(options);
+  if ('treeId' in options) {
+    const { treeId, width, height } = options;
+    return renderSceneImage(createTreeScene(treeId, width / height), width, height);
+  }
+  const { data, info } = await sharp(Buffer.from(options.svg))
+    .removeAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return { pixels: data, width: info.width, height: info.height, channels: 3 };
+}
+
 /** Writes the outputs of job and returns the byte count of the first. */
 export async function runRenderJob({ options, outputs }: RenderJob): Promise<number> {
-  const illustration = await renderIllustration(options);
+  const illustration = await renderPixels(options);
   const files = await Promise.all(outputs.map((output) => encodeWebp(illustration, output)));
   outputs.forEach(({ path }, index) => {
     mkdirSync(dirname(join(OUTPUT_DIRECTORY, path)), { recursive: true });

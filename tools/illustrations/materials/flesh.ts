@@ -160,8 +160,8 @@ export function createFleshMaterial(
       smoothStep(-1.2, 0.4, irregularity);
     weights[6] = smoothStep(0.1, 0.5, stipeFraction + 0.25 * irregularity);
     weights[7] = smoothStep(
-      0.6,
-      1.05,
+      0.55,
+      0.9,
       stipeFraction + 0.25 * irregularity + 0.12 * smoothStep(1, 0, cortexDepth) - 0.06
     );
     for (const stain of stains)

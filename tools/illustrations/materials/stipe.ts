@@ -5,6 +5,9 @@ import type { Shape } from '../fungus/shape';
 import type { Material } from '../render/mesh';
 import { applySoil } from './soil';
 
+/** Centimetres; a finer reticulum does not survive encoding. */
+const MINIMUM_CELL_SIZE = 0.14;
+
 /** Stipe material. u is the angle about the axis; v runs from 0 at the apex to 1 at the base. */
 export function createStipeMaterial(shape: Shape): Material {
   const { stipe } = shape.morphology;
@@ -17,6 +20,7 @@ export function createStipeMaterial(shape: Shape): Material {
   const bandColor = bands && parseColor(bands.color);
   const myceliumColor = stipe.myceliumColor && parseColor(stipe.myceliumColor);
   const lineColor: Color = [0.5, 0.5, 0.5];
+  const cellSize = Math.max(reticulum?.cellSize ?? 0, MINIMUM_CELL_SIZE);
   const growth = interpolateLinear(0.75, 1, shape.age);
 
   return (point, surface) => {
@@ -48,10 +52,10 @@ export function createStipeMaterial(shape: Shape): Material {
     if (reticulum && reticulumColors) {
       // The logarithm lengthens the meshes from the apex downwards.
       const row =
-        (Math.log(1 + Math.max(0, length) * 0.32) / 0.32 / reticulum.cellSize) * 0.72 +
+        (Math.log(1 + Math.max(0, length) * 0.32) / 0.32 / cellSize) * 0.72 +
         0.3 * warpX +
         0.14 * warpY;
-      const column = arc / reticulum.cellSize + 0.45 * warpX + 0.16 * warpY + 0.04 * grain;
+      const column = arc / cellSize + 0.45 * warpX + 0.16 * warpY + 0.04 * grain;
       const presence =
         smoothStep(reticulum.extent, reticulum.extent * 0.5, v + 0.22 * mottle) *
         smoothStep(0.97, 0.85, v);
@@ -64,15 +68,18 @@ export function createStipeMaterial(shape: Shape): Material {
           sampleVoronoi(column - 0.14, row - 0.07, 0.9).edgeDistance
         );
         const cell = sampleVoronoi(column, row, 0.9);
-        const ridge = smoothStep(width * 1.2, 0, cell.edgeDistance);
+        const ridge = smoothStep(width * (1.2 + 0.3 * reticulum.relief), 0, cell.edgeDistance);
         sampleGradient(lineColor, reticulumColors, v / reticulum.extent);
-        adjustDensity(lineColor, 0.3 * grain);
+        // A reticulum of the stipe's own colour is told by light: paler ridges around deeper cells.
+        const concolority = smoothStep(0.22, 0.06, Math.abs(lineColor[1] - color[1]));
+        adjustDensity(lineColor, 0.3 * grain - 0.55 * concolority);
+        adjustDensity(color, presence * concolority * (0.22 + 0.3 * shadow));
         adjustDensity(
           color,
           presence * (0.12 * (cell.cellValue - 0.5) + 0.28 * reticulum.relief * shadow)
         );
         blendColor(color, lineColor, smoothStep(0, 0.7, ridge) * presence * (0.82 + 0.4 * warpX));
-        surface.height += reticulum.relief * reticulum.cellSize * 0.13 * ridge * presence;
+        surface.height += reticulum.relief * cellSize * 0.13 * ridge * presence;
         // A pale crest makes a dark ridge read as raised rather than as the gap between scales.
         adjustDensity(
           color,

@@ -41,6 +41,7 @@ export const poresSchema = z.strictObject({
   poreSize: lengthSchema,
   angularity: strengthSchema,
   bulge: z.number().min(-0.1).max(0.4),
+  isLabyrinthine: z.boolean().optional(),
   isDecurrent: z.boolean().optional(),
   hasDroplets: z.boolean().optional()
 });

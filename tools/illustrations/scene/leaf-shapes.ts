@@ -22,7 +22,7 @@ export const LEAF_SHAPES = {
     length: 6.2,
     petioleRatio: 0.08,
     veinCount: 5,
-    sweep: 0.45,
+    sweep: 0.2,
     deadColors: ['#8a6236', '#a17a48', '#6e4c2c'],
     livingColor: '#587632',
     getHalfWidth: (t) =>

@@ -18,9 +18,9 @@ export function getCavityDepth(shape: BoleteShape, x: number, y: number): number
   // Ringed boletes have a single cavity; the hollow stipe of Gyroporus is divided into chambers.
   const chamber = shape.morphology.stipe.ring
     ? 1
-    : Math.abs(Math.sin(fraction * 13 + 0.55 * warp)) ** 0.5 * 1.25 - 0.25;
+    : Math.sqrt(Math.max(0, 1.3 * Math.abs(Math.sin(fraction * 13 + 0.7 * warp)) - 0.3)) ** 0.8;
   const halfWidth =
-    (0.62 + 0.07 * warp) *
+    (0.62 + 0.12 * warp) *
     chamber *
     Math.sqrt(smoothStep(0.05, 0.22, fraction) * smoothStep(0.82, 0.55, fraction));
   return halfWidth > 0 ? radius * Math.sqrt(Math.max(0, halfWidth ** 2 - (x / radius) ** 2)) : 0;

@@ -41,7 +41,7 @@ const CLOSE_UPS: Partial<Record<SceneView, CloseUp>> = {
     roll: 0.08,
     getFrame: (shape) => [
       shape.deformCap([0, shape.marginY + 0.08 * shape.capHeight, 0]),
-      1.65 * shape.capRadius
+      1.75 * shape.capRadius
     ]
   },
   'cap-surface': {
@@ -101,17 +101,13 @@ function createPose(age: number, pitch: number, roll: number): Pose {
 export function createCloseUpScene({
   id,
   morphology,
-  view,
-  answer
+  view
 }: SceneRequest<BoleteMorphology>): Scene {
   const closeUp = CLOSE_UPS[view];
   if (!closeUp) throw new RangeError(`view "${view}" is not defined for a bolete`);
-  // White pores are those of a young specimen.
-  const age =
-    answer?.criterionId === 'pore-color' && answer.answerId === 'white' ? 0.3 : closeUp.age;
   const shape = createShape(
     morphology,
-    createPose(age, closeUp.pitch, closeUp.roll),
+    createPose(closeUp.age, closeUp.pitch, closeUp.roll),
     createRandom(`${id}:${view}`)
   );
   const [target, viewHeight] = closeUp.getFrame(shape);
@@ -140,7 +136,9 @@ export function createPoreScene({
   const [x, z] = answer
     ? [apexRadius + capRadius * 0.1, capRadius * 0.42]
     : [apexRadius * 0.5 + capRadius * 0.14, apexRadius * 0.45 + capRadius * 0.34];
-  const y = answer ? shape.getUnderside(Math.hypot(x, z)) : marginY - capRadius * 0.14;
+  const y = answer
+    ? shape.getUnderside(Math.hypot(x, z))
+    : Math.min(marginY - capRadius * 0.14, shape.getUnderside(0) - capRadius * 0.06);
   const target = shape.deformCap([x, y, z]);
   const camera = createCamera(
     target,
@@ -155,7 +153,7 @@ export function createPoreScene({
     camera,
     rig: { keyDirection: UNDERSIDE_KEY_DIRECTION, center: target, radius: capRadius * 1.6 },
     focus: {
-      distance: camera.distance + capRadius * (answer ? 0 : 0.07),
+      distance: camera.distance + capRadius * (answer ? 0 : 0.04),
       sharpRange: capRadius * 0.11,
       blurRange: capRadius * 0.5,
       maximumSigma: 7,

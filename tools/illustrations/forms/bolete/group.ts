@@ -33,8 +33,7 @@ function createStandingPose(
 ): Pose {
   const { age, capPitch } = slot;
   const lean = slot.lean + jitter;
-  const sinkDepth =
-    0.045 * getSpecimenSize(morphology) - 0.16 * Math.max(...morphology.stipe.radii);
+  const sinkDepth = 0.035 * getSpecimenSize(morphology);
   return {
     position: addScaled(position, [0, -1, 0], sinkDepth),
     age,

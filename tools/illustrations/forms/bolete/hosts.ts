@@ -44,7 +44,7 @@ export function createEarthballHost(size: number): Host {
 
 export function createStumpHost(size: number, random: Random): Host {
   const radius = 0.36 * size;
-  const length = 0.85 * size;
+  const length = 0.7 * size;
   const position: Vector3 = [-0.2 * size, -0.02 * size, -0.26 * size];
   const solid = [0, 0.3, 0.6, 0.9].map((fraction): Sphere => ({
     center: [position[0], fraction * length, position[2]],

@@ -46,17 +46,17 @@ const STANDING_LAYOUTS: Layout[] = [
   { slots: [slot(1, -0.5, -0.1, -0.16, -0.4), slot(0.62, 0.8, 0.35, 0.3, 0.24)] },
   {
     slots: [
-      slot(1, -0.8, -0.1, -0.1, -0.38),
-      slot(0.5, 0.45, 0.35, 0.2, 0.2),
-      slot(0.05, 1.3, 0.55, 0.35, 0.05)
+      slot(1, -0.7, -0.1, -0.1, -0.38),
+      slot(0.55, 0.4, 0.1, 0.2, 0.2),
+      slot(0.02, 1.2, 0.85, 0.3, 0.1)
     ]
   },
   {
     slots: [
       slot(1, 0.1, 0, 0.08, -0.36),
       slot(0.52, -1.1, 0.25, -0.32, 0.2),
-      slot(0.16, 0.95, 0.45, 0.28, 0.1),
-      slot(0, 1.3, 0.1, 0.5, 0)
+      slot(0.2, 1.25, 0.1, 0.3, 0.1),
+      slot(0, 0.55, 0.95, 0.12, 0.1)
     ]
   }
 ];
@@ -66,18 +66,20 @@ const LYING_LAYOUTS: Layout[] = [
     slots: [
       slot(1, -0.3, -0.2, 0.1, -0.16),
       lyingSlot(0.72, 0.1, 0.9),
-      slot(0.1, -1.15, 0.45, -0.3, 0)
+      slot(0.1, -1, 0.65, -0.3, 0)
     ]
   },
   { slots: [slot(0.9, -0.6, -0.1, -0.12, 0.12), lyingSlot(0.85, -0.1, 0.9)] },
   {
     slots: [
-      slot(0.7, -0.1, -0.35, 0.06, 0.1),
-      lyingSlot(0.95, 0.05, 1),
-      slot(0.28, -1.05, 0.2, -0.3, 0.08)
+      slot(0.85, -0.35, -0.5, 0.06, 0.06),
+      lyingSlot(0.85, -0.05, 1),
+      slot(0.2, -0.85, 0.75, -0.26, 0.08)
     ]
   }
 ];
+
+const SOLITARY_LAYOUT: Layout = { slots: [slot(0.85, 0, 0, 0.06, -0.2)] };
 
 const TUFT_LAYOUT: Layout = {
   isJoined: true,
@@ -91,11 +93,7 @@ const TUFT_LAYOUT: Layout = {
 
 const STUMP_LAYOUT: Layout = {
   host: 'stump',
-  slots: [
-    slot(1, 0.7, 0.1, 0.3, -0.36),
-    slot(0.42, -0.45, 0.6, -0.2, 0.2),
-    slot(0, -1.1, 0.55, -0.35, 0.1)
-  ]
+  slots: [slot(1, 0.5, 0.75, 0.2, -0.36), slot(0.3, -0.85, 0.8, -0.25, 0.2)]
 };
 
 const EARTHBALL_LAYOUT: Layout = {
@@ -113,10 +111,13 @@ export function selectLayout({
   id,
   morphology,
   traits,
-  variant
+  variant,
+  answer
 }: SceneRequest<BoleteMorphology>): Layout {
   if (traits.substrate?.[0] === 'fungus') return EARTHBALL_LAYOUT;
   if (traits.substrate?.[0] === 'wood') return STUMP_LAYOUT;
+  if (answer?.answerId === 'single') return SOLITARY_LAYOUT;
+  if (answer?.answerId === 'soil') return STANDING_LAYOUTS[0];
   if (traits.clustering?.[0] === 'tufted') return TUFT_LAYOUT;
   const { rootLength, myceliumColor } = morphology.stipe;
   // Only an uprooted specimen shows a root or the basal mycelium.

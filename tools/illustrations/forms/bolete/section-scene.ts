@@ -126,7 +126,7 @@ export function createSectionDetailScene({ id, morphology, view }: Request): Sce
     view === 'section-cap'
       ? [apexY + 0.05 * capHeight, 1.55 * capRadius]
       : view === 'section-base'
-        ? [0.27 * apexY, 0.68 * apexY]
+        ? [0.24 * apexY, Math.max(0.48 * apexY, 3.4 * shape.getStipeRadius(0.25 * apexY))]
         : [0.52 * apexY, 0.95 * apexY];
   const camera = createCamera(shape.deformStipe([0, targetY, 0]), viewHeight, ELEVATION / 2);
   return createSupportedScene(

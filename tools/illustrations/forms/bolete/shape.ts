@@ -30,7 +30,7 @@ export function createShape(morphology: BoleteMorphology, pose: Pose, random: Ra
   const marginY = stipe.height * interpolateLinear(0.45, 1, age) + rootLength;
   const apexY = marginY + capRadius * 0.07;
   const girth = interpolateLinear(0.66, 1, age);
-  const apexRadius = stipe.radii[0] * girth * 1.12;
+  const apexRadius = stipe.radii[0] * girth * (hymenophore.isDecurrent ? 0.97 : 1.12);
   const exponent = interpolateLinear(0.95, 1.06, age);
   const baseRounding = stipe.radii[stipe.radii.length - 1] * girth * (rootLength > 0 ? 0.3 : 0.95);
 
@@ -42,7 +42,7 @@ export function createShape(morphology: BoleteMorphology, pose: Pose, random: Ra
       girth *
       rounding *
       taper *
-      (1 + 0.18 * smoothStep(0.86, 1.1, y / apexY))
+      (1 + (hymenophore.isDecurrent ? 0 : 0.18) * smoothStep(0.86, 1.1, y / apexY))
     );
   });
   const getCapTop = tabulateFunction(

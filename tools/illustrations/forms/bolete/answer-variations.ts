@@ -1,0 +1,29 @@
+import type { BoleteMorphology } from '../../morphology/bolete';
+import type { SceneRequest } from '../scene-request';
+
+type Variation = (morphology: BoleteMorphology) => Partial<BoleteMorphology>;
+
+/** A record describes the typical specimen; these answers show on a younger or an older one. */
+const ANSWER_VARIATIONS: Record<string, Variation | undefined> = {
+  'pore-color--white': ({ hymenophore }) => ({
+    hymenophore: { ...hymenophore, color: '#f2eee2', marginColor: '#f2eee2', tubeColor: '#f2eee2' }
+  }),
+  'pore-color--olive': ({ hymenophore }) => ({
+    hymenophore: { ...hymenophore, color: '#a09e4e', marginColor: '#b0aa56' }
+  }),
+  'cap-color--black': ({ cap }) => ({
+    cap: { ...cap, colors: ['#302c2a', '#48433e'], mottleColor: '#2a2624' }
+  }),
+  'flesh-color--gray': ({ flesh }) => ({ flesh: { ...flesh, color: '#a29d96' } }),
+  'pore-size--maze': ({ hymenophore }) => ({
+    hymenophore: { ...hymenophore, isLabyrinthine: true }
+  })
+};
+
+export function applyAnswerVariation({
+  morphology,
+  answer
+}: SceneRequest<BoleteMorphology>): BoleteMorphology {
+  const variation = answer && ANSWER_VARIATIONS[`${answer.criterionId}--${answer.answerId}`];
+  return { ...morphology, ...variation?.(morphology) };
+}
