@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePhotoRecovery } from '@/features/photo-capture';
 import { useDependencies } from '@/shared/store';
 import { useSnackbar } from '@/shared/ui';
 
@@ -17,6 +18,8 @@ export function AppEffects({ store }: { store: AppStore }) {
     () => persistState(store, database, () => showSnackbar(t('saveFailed'))),
     [store, database, showSnackbar, t]
   );
+
+  usePhotoRecovery();
 
   return null;
 }

@@ -5,6 +5,7 @@ import { AboutScreen } from '@/screens/about';
 import { AllCriteriaScreen } from '@/screens/all-criteria';
 import { FeelingUnwellScreen } from '@/screens/feeling-unwell';
 import { HelpScreen } from '@/screens/help';
+import { NoteEditorScreen } from '@/screens/note-editor';
 import { PhotoViewerScreen } from '@/screens/photo-viewer';
 import { ResultsScreen } from '@/screens/results';
 import { SpeciesSheetScreen } from '@/screens/species-sheet';
@@ -34,6 +35,7 @@ export function RootNavigator() {
         getComponent={() => PhotoViewerScreen}
         options={{ animation: isMotionReduced ? 'none' : 'fade', gestureEnabled: false }}
       />
+      <Stack.Screen name="NoteEditor" getComponent={() => NoteEditorScreen} />
       <Stack.Screen name="About" getComponent={() => AboutScreen} />
       <Stack.Screen name="FeelingUnwell" getComponent={() => FeelingUnwellScreen} />
     </Stack.Navigator>

@@ -2,9 +2,16 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
 import { preferencesSlice, settingsSlice } from '@/entities/settings';
 import { identificationSlice } from '@/features/identification';
+import { noteDraftsSlice } from '@/features/note-editing';
 import { baseApi, type Dependencies } from '@/shared/store';
 
-const rootReducer = combineSlices(baseApi, preferencesSlice, settingsSlice, identificationSlice);
+const rootReducer = combineSlices(
+  baseApi,
+  preferencesSlice,
+  settingsSlice,
+  identificationSlice,
+  noteDraftsSlice
+);
 
 export function createStore(dependencies: Dependencies) {
   return configureStore({

@@ -4,12 +4,13 @@ import { getLocales } from 'expo-localization';
 import { changePreferences, changeSettings } from '@/entities/settings';
 import type { Preferences, Settings } from '@/entities/settings';
 import { restoreIdentification, type IdentificationState } from '@/features/identification';
+import { restoreNoteDrafts, type NoteDrafts } from '@/features/note-editing';
 import { readStoredValue, writeStoredValue, type UserDatabase } from '@/shared/database';
 
 import type { AppStore, RootState } from './create-store';
 
 const PREFERENCES_KEY = 'preferences';
-const DATABASE_SLICE_NAMES = ['settings', 'identification'] as const;
+const DATABASE_SLICE_NAMES = ['settings', 'identification', 'noteDrafts'] as const;
 
 /** Loads the stored slices; the phone's locale supplies the default language and units. */
 export async function restoreState(store: AppStore, database: UserDatabase): Promise<void> {
@@ -22,13 +23,15 @@ export async function restoreState(store: AppStore, database: UserDatabase): Pro
     })
   );
 
-  const { settings, identification } = await database.read(async (orm) => ({
+  const { settings, identification, noteDrafts } = await database.read(async (orm) => ({
     settings: await readStoredValue<Settings>(orm, 'settings'),
-    identification: await readStoredValue<IdentificationState>(orm, 'identification')
+    identification: await readStoredValue<IdentificationState>(orm, 'identification'),
+    noteDrafts: await readStoredValue<NoteDrafts>(orm, 'noteDrafts')
   }));
   const units = locale.measurementSystem === 'us' ? 'imperial' : 'metric';
   store.dispatch(changeSettings({ units, ...settings }));
   if (identification) store.dispatch(restoreIdentification(identification));
+  if (noteDrafts) store.dispatch(restoreNoteDrafts(noteDrafts));
 }
 
 /** Writes each persisted slice when it changes. Returns the function that unsubscribes. */

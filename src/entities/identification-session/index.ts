@@ -1,2 +1,3 @@
-export { useAddSessionMutation } from './api/session-api';
-export type { IdentificationSession } from './model/identification-session';
+export * from './api/session-api';
+export { getSessionSpeciesId, type IdentificationSession } from './model/identification-session';
+export { SessionSummary } from './ui/SessionSummary';

@@ -18,6 +18,10 @@ export type RootRoutes = {
   SpeciesSheet: { speciesId: string; isEdibleBadgeHidden?: boolean };
   Compare: { speciesId: string; otherSpeciesId?: string; isEdibleBadgeHidden?: boolean };
   PhotoViewer: { pictures: ViewerPicture[]; initialIndex: number };
+  NoteEditor:
+    { noteId: string } | { owner: { speciesId?: string; poiId?: string; sessionId?: string } };
+  UserPhoto: { photoId: string };
+  SavedIdentification: { sessionId: string };
   Settings: undefined;
   About: undefined;
   FeelingUnwell: undefined;

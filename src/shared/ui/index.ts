@@ -30,3 +30,5 @@ export { TextField } from './primitives/TextField';
 export { Touchable } from './primitives/Touchable';
 export { DeletableCard } from './composites/DeletableCard';
 export { useUndoableDeletion } from './composites/use-undoable-deletion';
+export { RecordLoader } from './composites/RecordLoader';
+export { RecordSection } from './composites/RecordSection';

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { useOwnerLabels } from '@/entities/record-owner';
+import { useFormatters } from '@/shared/i18n';
+import { AppText, Column } from '@/shared/ui';
+
+import { getSessionSpeciesId, type IdentificationSession } from '../model/identification-session';
+
+/** Only the user's own conclusion is titled with a species name: a top result is not one. */
+export function SessionSummary({ session }: { session: IdentificationSession }) {
+  const { t } = useTranslation('records');
+  const { formatDateTime, formatPercent } = useFormatters();
+  const { getSpeciesLabel } = useOwnerLabels();
+  const { chosenSpeciesId, topResults } = session;
+
+  function getBasis() {
+    if (chosenSpeciesId !== null) return t('sessions.chosen');
+    const speciesId = getSessionSpeciesId(session);
+    const score = formatPercent(topResults[0]?.score ?? 0);
+    return speciesId === undefined
+      ? t('sessions.tie', { score })
+      : t('sessions.closest', { name: getSpeciesLabel(speciesId), score });
+  }
+
+  return (
+    <Column isFlexible>
+      <AppText variant="captionStrong" color="accent">
+        {formatDateTime(session.createdAt)}
+      </AppText>
+      <AppText variant="heading">
+        {chosenSpeciesId === null ? t('sessions.undecided') : getSpeciesLabel(chosenSpeciesId)}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {getBasis()}
+      </AppText>
+    </Column>
+  );
+}

@@ -1,0 +1,27 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDeleteUserPhotoMutation, useRestoreUserPhotoMutation } from '@/entities/user-photo';
+import { useSnackbar, useUndoableDeletion } from '@/shared/ui';
+
+import { useRecoverPhotosMutation } from '../api/photo-capture-api';
+
+/** At start-up, attaches the photo of a pick during which Android destroyed the activity. */
+export function usePhotoRecovery(): void {
+  const { t } = useTranslation('records');
+  const showSnackbar = useSnackbar();
+  const [recoverPhotos] = useRecoverPhotosMutation();
+  const runRecovery = useEffectEvent(async () => {
+    const { data } = await recoverPhotos();
+    if (!data) showSnackbar(t('photos.addFailed'));
+    else if (data.addedCount > 0) showSnackbar(t('photos.added', { count: data.addedCount }));
+  });
+  useEffect(() => void runRecovery(), []);
+}
+
+export function usePhotoDeletion() {
+  const { t } = useTranslation('records');
+  const [deleteRecord] = useDeleteUserPhotoMutation();
+  const [restoreRecord] = useRestoreUserPhotoMutation();
+  return useUndoableDeletion({ deletedMessage: t('photos.deleted'), deleteRecord, restoreRecord });
+}

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFindNoteQuery } from '@/entities/note';
+import { NoteEditor } from '@/features/note-editing';
+import type { ScreenProps } from '@/shared/navigation';
+import { RecordLoader } from '@/shared/ui';
+
+export function NoteEditorScreen({ route: { params } }: ScreenProps<'NoteEditor'>) {
+  return 'noteId' in params ? (
+    <SavedNoteEditor noteId={params.noteId} />
+  ) : (
+    <NoteEditor owner={params.owner} />
+  );
+}
+
+function SavedNoteEditor({ noteId }: { noteId: string }) {
+  const { t } = useTranslation('records');
+  return (
+    <RecordLoader
+      title={t('notes.title')}
+      query={useFindNoteQuery(noteId)}
+      renderScreen={(note) => <NoteEditor note={note} />}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ContentState, ErrorState, LoadingState } from './ContentState';
+import { StackHeader } from './headers';
+import { Screen } from './Screen';
+
+interface RecordLoaderProps<Item> {
+  title: string;
+  /** `currentData` is null when no record has the id. */
+  query: { currentData?: Item | null; isError: boolean; refetch: () => unknown };
+  renderScreen: (item: Item) => ReactNode;
+}
+
+/** The loading, error and deleted states of a screen that shows one record. */
+export function RecordLoader<Item>({ title, query, renderScreen }: RecordLoaderProps<Item>) {
+  const { t } = useTranslation('records');
+  if (query.currentData) return renderScreen(query.currentData);
+  return (
+    <Screen header={<StackHeader title={title} />}>
+      {query.currentData === null && (
+        <ContentState
+          picture={{ icon: SearchX }}
+          title={t('goneTitle')}
+          message={t('goneMessage')}
+        />
+      )}
+      {query.currentData === undefined &&
+        (query.isError ? <ErrorState onRetry={query.refetch} /> : <LoadingState />)}
+    </Screen>
+  );
+}
