@@ -3,6 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { AboutScreen } from '@/screens/about';
 import { AllCriteriaScreen } from '@/screens/all-criteria';
+import { CompareScreen } from '@/screens/compare';
 import { FeelingUnwellScreen } from '@/screens/feeling-unwell';
 import { HelpScreen } from '@/screens/help';
 import { NoteEditorScreen } from '@/screens/note-editor';
@@ -36,6 +37,7 @@ export function RootNavigator() {
         options={{ animation: isMotionReduced ? 'none' : 'fade', gestureEnabled: false }}
       />
       <Stack.Screen name="NoteEditor" getComponent={() => NoteEditorScreen} />
+      <Stack.Screen name="Compare" getComponent={() => CompareScreen} />
       <Stack.Screen name="About" getComponent={() => AboutScreen} />
       <Stack.Screen name="FeelingUnwell" getComponent={() => FeelingUnwellScreen} />
     </Stack.Navigator>

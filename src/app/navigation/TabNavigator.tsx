@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { EncyclopediaScreen } from '@/screens/encyclopedia';
 import { QuestionsScreen } from '@/screens/questions';
 import type { TabRoutes } from '@/shared/navigation';
 
@@ -16,6 +17,7 @@ export function TabNavigator() {
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
     >
       {/* Order: Encyclopedia, Quiz, Identify, Navigate, MyData. */}
+      <Tab.Screen name="Encyclopedia" getComponent={() => EncyclopediaScreen} />
       <Tab.Screen name="Identify" component={QuestionsScreen} />
     </Tab.Navigator>
   );

@@ -32,3 +32,5 @@ export { DeletableCard } from './composites/DeletableCard';
 export { useUndoableDeletion } from './composites/use-undoable-deletion';
 export { RecordLoader } from './composites/RecordLoader';
 export { RecordSection } from './composites/RecordSection';
+export { SearchModal } from './composites/SearchModal';
+export { SearchResultList } from './composites/SearchResultList';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useUserPictures } from '@/entities/user-photo';
 import type { Catalog, ContentPhoto, Species } from '@/shared/content';
 import type { ViewerPicture } from '@/shared/navigation';
 import { useDependencies } from '@/shared/store';
@@ -32,7 +33,12 @@ export function useSpeciesPictures(species: Species): SpeciesPicture[] {
       photo.localAsset ? [createContentPicture(photo, getImage(photo.localAsset))] : []
     );
 
-  return [...bundledPictures];
+  const ownPictures = useUserPictures({ speciesId: species.id }).map((picture): SpeciesPicture => ({
+    ...picture,
+    kind: 'own'
+  }));
+
+  return [...bundledPictures, ...ownPictures];
 }
 
 function isBolete(catalog: Catalog, species: Species): boolean {

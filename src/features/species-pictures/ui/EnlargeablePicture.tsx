@@ -28,6 +28,8 @@ export function EnlargeablePicture({ picture, pictures, style }: EnlargeablePict
       <Image
         source={picture.source}
         accessibilityLabel=""
+        // A copy of a user's photo in the disk cache would outlive its deletion.
+        cachePolicy="memory"
         contentFit="contain"
         style={StyleSheet.absoluteFill}
       />

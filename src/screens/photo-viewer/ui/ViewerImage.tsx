@@ -16,6 +16,8 @@ export function ViewerImage({ picture }: { picture: ViewerPicture }) {
       testID={`viewer-image-${picture.id}`}
       source={picture.source}
       accessibilityLabel={picture.caption}
+      // A copy of a user's photo in the disk cache would outlive its deletion.
+      cachePolicy="memory"
       contentFit="contain"
       // A bitmap downscaled to the view's size would blur when zoomed.
       allowDownscaling={false}

@@ -16,7 +16,13 @@ export function SeasonSection({ species: { fruitingMonths } }: SheetSectionProps
   return (
     <Section title={t('season')}>
       <Card>
-        <Row accessible role="img" aria-label={t('seasonMonths', { months })} gap="xs">
+        <Row
+          testID="season-chart"
+          accessible
+          role="img"
+          aria-label={t('seasonMonths', { months })}
+          gap="xs"
+        >
           {monthNames.map((monthName, index) => (
             <View key={monthName} style={styles.month}>
               <View style={fruitingMonths.includes(index + 1) ? styles.fullBar : styles.emptyBar} />

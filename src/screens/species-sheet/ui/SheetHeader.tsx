@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
+import { FavouriteButton } from '@/entities/favourite';
 import { getDisplayName } from '@/entities/species';
 import type { Species } from '@/shared/content';
 import { useLanguage } from '@/shared/i18n';
@@ -29,6 +30,7 @@ export function SheetHeader({ species, scrollOffset }: SheetHeaderProps) {
         </AppText>
       </Animated.View>
       <BackButton fill="surface" />
+      <FavouriteButton speciesId={species.id} fill="surface" />
     </View>
   );
 }

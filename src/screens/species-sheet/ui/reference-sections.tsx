@@ -79,7 +79,11 @@ export function CommonNamesSection({ species: { commonNames } }: SheetSectionPro
         {COMMON_NAME_LANGUAGES.map((language) => (
           <TableRow key={language} label={t(`languages.${language}`)}>
             {commonNames[language].length > 0 ? (
-              <AppText selectable accessibilityLanguage={language}>
+              <AppText
+                testID={`common-names-${language}`}
+                selectable
+                accessibilityLanguage={language}
+              >
                 {commonNames[language].join(', ')}
               </AppText>
             ) : (

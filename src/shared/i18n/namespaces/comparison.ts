@@ -14,7 +14,7 @@ export const comparison = defineMessages({
     overlappingHint: 'They overlap here, so these features do not settle it.',
     identical: 'What they share',
     notApplicable: 'Does not apply',
-    traitValues: '{{criterion}}, {{name}}: {{values}}'
+    traitValues: '{{name}}: {{values}}'
   },
   fr: {
     title: 'Comparer',
@@ -29,6 +29,6 @@ export const comparison = defineMessages({
     overlappingHint: 'Ces caractères se recoupent : ils ne permettent pas de trancher.',
     identical: 'Ce qu’elles ont en commun',
     notApplicable: 'Sans objet',
-    traitValues: '{{criterion}}, {{name}} : {{values}}'
+    traitValues: '{{name}} : {{values}}'
   }
 });

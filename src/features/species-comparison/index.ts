@@ -1,0 +1,2 @@
+export { ComparedSpeciesCard, EmptySpeciesCard } from './ui/ComparedSpeciesCard';
+export { TraitComparisonSections } from './ui/TraitComparisonSections';

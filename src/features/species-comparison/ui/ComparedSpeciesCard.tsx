@@ -1,0 +1,87 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  EdibilityBadge,
+  getDisplayName,
+  SpeciesNames,
+  useOpenSpeciesSheet
+} from '@/entities/species';
+import { EnlargeablePicture, useSpeciesPictures } from '@/features/species-pictures';
+import type { Species } from '@/shared/content';
+import { useLanguage } from '@/shared/i18n';
+import { createStylesHook, spacing } from '@/shared/theme';
+import { AppText, Button, Card, Icon, Touchable } from '@/shared/ui';
+
+interface ComparedSpeciesCardProps {
+  species: Species;
+  /** The same on both sides, so that the names align. */
+  pictureCount: number;
+  isEdibleBadgeHidden?: boolean;
+  onChange: () => void;
+}
+
+export function ComparedSpeciesCard(props: ComparedSpeciesCardProps) {
+  const { species, pictureCount, isEdibleBadgeHidden, onChange } = props;
+  const { t } = useTranslation('comparison');
+  const styles = useStyles();
+  const language = useLanguage();
+  const pictures = useSpeciesPictures(species);
+  const openSpeciesSheet = useOpenSpeciesSheet();
+  return (
+    <Card isFlush style={styles.card}>
+      <View style={styles.pictures}>
+        {pictures.slice(0, pictureCount).map((picture) => (
+          <EnlargeablePicture key={picture.id} picture={picture} pictures={pictures} />
+        ))}
+      </View>
+      <Touchable
+        testID={`compared-${species.id}`}
+        onPress={() => openSpeciesSheet({ speciesId: species.id, isEdibleBadgeHidden })}
+        style={styles.names}
+      >
+        <SpeciesNames species={species} />
+        <EdibilityBadge species={species} isEdibleBadgeHidden={isEdibleBadgeHidden} />
+      </Touchable>
+      <Button
+        testID={`change-${species.id}`}
+        variant="plain"
+        isCompact
+        icon={ArrowLeftRight}
+        label={t('change')}
+        aria-label={t('changeSpecies', { name: getDisplayName(species, language) })}
+        onPress={onChange}
+        style={styles.changeButton}
+      />
+    </Card>
+  );
+}
+
+export function EmptySpeciesCard({ onPress }: { onPress: () => void }) {
+  const { t } = useTranslation('comparison');
+  const styles = useStyles();
+  return (
+    <Card isFlush testID="choose-species" onPress={onPress} style={[styles.card, styles.emptyCard]}>
+      <Icon glyph={Plus} size={32} color="accent" />
+      <AppText variant="bodyStrong" color="accent" isCentered>
+        {t('chooseSpecies')}
+      </AppText>
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: { flex: 1 },
+  emptyCard: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    borderStyle: 'dashed',
+    borderColor: colors.accent
+  },
+  pictures: { backgroundColor: colors.illustrationBackground },
+  names: { flexGrow: 1, gap: spacing.xs, padding: spacing.md },
+  changeButton: { borderRadius: 0, borderTopWidth: 1, borderTopColor: colors.border }
+}));

@@ -1,0 +1,98 @@
+import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { EdibilityBadge, SafetyWarning, SpeciesRow, UnconfirmedNotice } from '@/entities/species';
+import {
+  ComparedSpeciesCard,
+  EmptySpeciesCard,
+  TraitComparisonSections
+} from '@/features/species-comparison';
+import { SpeciesPickerSheet } from '@/features/species-search';
+import type { ScreenProps } from '@/shared/navigation';
+import { useCatalog } from '@/shared/store';
+import { Row, Screen, Section, StackHeader } from '@/shared/ui';
+
+const MAX_PICTURE_COUNT = 2;
+
+type Side = 'speciesId' | 'otherSpeciesId';
+
+export function CompareScreen({ route, navigation }: ScreenProps<'Compare'>) {
+  const { speciesId, otherSpeciesId, isEdibleBadgeHidden } = route.params;
+  const { t } = useTranslation('comparison');
+  const catalog = useCatalog();
+  const [pickedSide, setPickedSide] = useState<Side>();
+  // False in the first render only, so that the pictures appear before the trait rows render.
+  const areTraitsRendered = useDeferredValue(true, false);
+  const species = catalog.getSpecies(speciesId);
+  const otherSpecies = otherSpeciesId ? catalog.getSpecies(otherSpeciesId) : undefined;
+  const bundledCounts = [species, otherSpecies ?? species].map(
+    ({ id }) => catalog.getPhotos(id).filter((photo) => photo.localAsset).length
+  );
+  const cardProps = {
+    pictureCount: Math.min(MAX_PICTURE_COUNT, ...bundledCounts),
+    isEdibleBadgeHidden
+  };
+
+  function selectSpecies(side: Side, selectedId: string) {
+    const oppositeSide = side === 'speciesId' ? 'otherSpeciesId' : 'speciesId';
+    if (selectedId !== route.params[oppositeSide]) navigation.setParams({ [side]: selectedId });
+    // Picking the opposite side's species swaps the sides, so none is compared with itself.
+    else if (otherSpeciesId) {
+      navigation.setParams({ speciesId: otherSpeciesId, otherSpeciesId: speciesId });
+    }
+  }
+
+  return (
+    <Screen
+      testID="compare-screen"
+      header={<StackHeader title={t('title')} />}
+      scrollKey={otherSpeciesId}
+    >
+      <Row gap="md" style={styles.cards}>
+        <ComparedSpeciesCard
+          {...cardProps}
+          species={species}
+          onChange={() => setPickedSide('speciesId')}
+        />
+        {otherSpecies ? (
+          <ComparedSpeciesCard
+            {...cardProps}
+            species={otherSpecies}
+            onChange={() => setPickedSide('otherSpeciesId')}
+          />
+        ) : (
+          <EmptySpeciesCard onPress={() => setPickedSide('otherSpeciesId')} />
+        )}
+      </Row>
+      <SafetyWarning />
+      {isEdibleBadgeHidden && <UnconfirmedNotice />}
+      {otherSpecies && areTraitsRendered && (
+        <TraitComparisonSections pair={[species, otherSpecies]} />
+      )}
+      {!otherSpecies && species.lookAlikeIds.length > 0 && (
+        <Section title={t('suggestedLookAlikes')}>
+          {species.lookAlikeIds.map(catalog.getSpecies).map((lookAlike) => (
+            <SpeciesRow
+              key={lookAlike.id}
+              testID={`suggested-${lookAlike.id}`}
+              species={lookAlike}
+              onPress={() => selectSpecies('otherSpeciesId', lookAlike.id)}
+            >
+              <EdibilityBadge species={lookAlike} isEdibleBadgeHidden={isEdibleBadgeHidden} />
+            </SpeciesRow>
+          ))}
+        </Section>
+      )}
+      <SpeciesPickerSheet
+        isOpen={pickedSide !== undefined}
+        onSelect={(selectedId) => pickedSide && selectSpecies(pickedSide, selectedId)}
+        onClose={() => setPickedSide(undefined)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { alignItems: 'stretch' }
+});

@@ -1,0 +1,1 @@
+export { EncyclopediaScreen } from './ui/EncyclopediaScreen';
