@@ -60,7 +60,7 @@ function createBallSurface(
     const ostiole = hasOstiole
       ? smoothStep(0.075, 0.045, t + 0.012 * Math.sin(angle * 5 + seed))
       : 0;
-    const factor = width * (1 + 0.065 * lump + 0.06 * pleat);
+    const factor = width * (1 + 0.085 * lump + 0.06 * pleat);
     return createVertex(
       [x * factor, y + headHeight * (0.035 * lump * (y / height) - 0.1 * ostiole), z * factor],
       y / height,

@@ -10,49 +10,50 @@ import { createDomeDirections } from '../solid/vectors';
 /** Radii are fractions of the height; each crown point carries tuftSize tips, spread over tuftRadius. */
 const STYLES = {
   bushy: {
-    crownCount: 120,
-    tuftSize: 2,
-    tuftRadius: 0.03,
+    crownCount: 100,
+    tuftSize: 3,
+    tuftRadius: 0.028,
     lowestTip: 0.45,
     trunk: 0.12,
     tip: 0.012,
-    forkFraction: 0.2,
-    uprightness: 1.3,
+    forkFraction: 0.21,
+    uprightness: 1.8,
     bluntness: 0.7,
     specimenCount: 2
   },
   cauliflower: {
-    crownCount: 90,
+    crownCount: 160,
     tuftSize: 4,
-    tuftRadius: 0.045,
-    lowestTip: 0.4,
-    trunk: 0.24,
-    tip: 0.016,
-    forkFraction: 0.33,
-    uprightness: 0.4,
+    tuftRadius: 0.04,
+    lowestTip: 0.34,
+    trunk: 0.21,
+    tip: 0.018,
+    forkFraction: 0.3,
+    uprightness: 0.7,
     bluntness: 0.8,
+    gradientExponent: 4,
     specimenCount: 2
   },
   crested: {
-    crownCount: 22,
+    crownCount: 34,
     tuftSize: 6,
     tuftRadius: 0.07,
     lowestTip: 0.5,
-    trunk: 0.07,
+    trunk: 0.085,
     tip: 0.011,
-    forkFraction: 0.3,
+    forkFraction: 0.23,
     uprightness: 0.8,
     bluntness: 0.15,
     specimenCount: 3
   },
   antler: {
-    crownCount: 5,
+    crownCount: 7,
     tuftSize: 2,
     tuftRadius: 0.07,
     lowestTip: 0.6,
-    trunk: 0.042,
-    tip: 0.022,
-    forkFraction: 0.36,
+    trunk: 0.052,
+    tip: 0.024,
+    forkFraction: 0.27,
     uprightness: 1.2,
     bluntness: 0.45,
     specimenCount: 5
@@ -107,7 +108,14 @@ export function createCoralModel(morphology: CoralMorphology): SpecimenModel {
     createMeshes({ seed, isCut, exposure, detail = 1 }) {
       const random = createRandom(`coral:${seed}`);
       const materials = {
-        material: createSkinMaterial({ colors, tipColor, gloss, size: height * 0.6, seed }),
+        material: createSkinMaterial({
+          colors,
+          tipColor,
+          gloss,
+          size: height * 0.6,
+          seed,
+          isThin: crownCount > 10
+        }),
         cutMaterial: createCutMaterial({ flesh, size: height, exposure })
       };
       const createTree = (crown: Vector3[], isPlanar: boolean) =>

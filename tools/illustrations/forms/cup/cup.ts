@@ -123,7 +123,8 @@ function createCupMeshes(morphology: CupMorphology, options: SpecimenOptions): M
       ...createSpineMeshes(hairs, createSkinMaterial({ colors: [hairColor], size: width, seed }))
     );
   }
-  if (morphology.shape === 'ear') return placeMeshes(meshes, { roll: Math.PI / 2 + 0.3 });
+  if (morphology.shape === 'ear')
+    return placeMeshes(meshes, { roll: Math.PI / 2 + 0.3, position: [width * 0.08, 0, 0] });
   if (!stipe) return meshes;
   const getCenter = createUprightAxis(stipe.length + width * 0.04, seed);
   return [
@@ -136,7 +137,7 @@ export function createCupModel(morphology: CupMorphology): SpecimenModel {
   const { shape, width, stipe } = morphology;
   const height = (PROFILES[shape].heights[0] * width) / 2 + (stipe?.length ?? 0);
   return {
-    width,
+    width: shape === 'ear' ? width * 1.45 : width,
     height: shape === 'ear' ? width * 0.8 : height,
     attachment: shape === 'ear' ? 'lateral' : 'upright',
     specimenCount: width < 1.6 ? 9 : shape === 'ear' ? 5 : 4,

@@ -12,7 +12,7 @@ import { revolvePoint } from '../solid/vectors';
 
 /** Midline of a ray from the centre to its tip, in half widths. */
 const RAY_PROFILES = {
-  flat: { radii: [0, 0.26, 0.52, 0.78, 1], heights: [0.2, 0.22, 0.2, 0.13, 0.1] },
+  flat: { radii: [0, 0.26, 0.52, 0.78, 1], heights: [0.3, 0.32, 0.31, 0.26, 0.18] },
   recurved: { radii: [0, 0.36, 0.72, 0.98, 0.98], heights: [0.48, 0.5, 0.48, 0.28, 0] },
   arched: { radii: [0, 0.4, 0.66, 0.82, 0.9], heights: [1.3, 1.24, 0.9, 0.45, 0] }
 };
@@ -29,7 +29,7 @@ function createRaySurface(
     const fromMidline = Math.abs(2 * (phase - Math.floor(phase)) - 1);
     const along =
       Math.sin((t * Math.PI) / 2) *
-      (1 - (shape === 'arched' ? 0.68 : 0.55) * fromMidline ** 0.95) *
+      (1 - (shape === 'arched' ? 0.68 : 0.5) * fromMidline ** 1.15) *
       (0.96 + 0.04 * noise);
     const offset = side * 0.045 * Math.sqrt(1 - t ** 4);
     const radius =
@@ -49,7 +49,7 @@ function createEarthstarMeshes(morphology: EarthstarMorphology, options: Specime
   const { seed } = options;
   const rayMaterial = createSkinMaterial({
     colors: [rayColor],
-    size: width * (isCracked ? 0.5 : 0.7),
+    size: width * 0.7,
     seed,
     texture: isCracked ? 'cracks' : 'smooth',
     textureColor: '#d5c6a8'

@@ -1,24 +1,24 @@
 import { smoothStep, type Vector3 } from '../../core/math';
-import { sampleSmoothNoise } from '../../core/noise';
 import type { LobedHeadMorphology } from '../../morphology/other-forms';
 import { createBlobSurface } from '../solid/blob';
 import { createCutMaterial } from '../solid/cut-material';
 import type { SpecimenModel, SpecimenOptions } from '../solid/model';
-import { sampleLabyrinth } from '../solid/patterns';
+import { sampleMaze } from '../solid/patterns';
 import { createHeadLining, createPittedMaterial, createPittedSurface } from '../solid/pitted-head';
 import { placeMeshes } from '../solid/placement';
 import { createSkinMaterial } from '../solid/skin-material';
-import { createSolidMeshes, createVertex, type Solid, type SurfaceFunction } from '../solid/solid';
+import { createSolidMeshes, type Solid } from '../solid/solid';
 import { createStipeMeshes, createUprightAxis } from '../solid/stipe';
+import { createSaddleSurface } from './saddle';
 
 const PITTED_HEADS = {
   'round-morel': {
     radii: [0, 0.46, 0.78, 0.96, 1, 0.86, 0.42],
     heights: [1, 0.93, 0.76, 0.55, 0.32, 0.11, 0],
-    columnCount: 15,
-    rowCount: 7,
+    columnCount: 19,
+    rowCount: 8,
     irregularity: 1,
-    pitDepth: 0.27
+    pitDepth: 0.22
   },
   'conical-morel': {
     radii: [0, 0.32, 0.58, 0.8, 0.97, 0.98, 0.55],
@@ -45,36 +45,6 @@ const STIPE_INSERTIONS = {
   brain: 0.25,
   saddle: 0.6
 };
-
-/** A sheet folded over the stipe apex: two lobes rise along x and the flanks hang down. */
-function createSaddleSurface(
-  { width, height, wrinkles = 0.3 }: LobedHeadMorphology,
-  seed: number,
-  side: number
-): SurfaceFunction {
-  return (angle, t) => {
-    const s = Math.sin((t * Math.PI) / 2) * (1 + 0.1 * Math.sin(angle * 3 + seed));
-    const along = s * Math.sin(angle),
-      across = s * Math.cos(angle);
-    const fold =
-      sampleSmoothNoise(along * 1.7 + seed, 0, across * 1.7) +
-      0.45 * sampleSmoothNoise(along * 3.6, seed, across * 3.6);
-    const relief = (0.03 + 0.11 * wrinkles) * fold * s + side * 0.022 * Math.sqrt(1 - t ** 6);
-    const flank = Math.tanh(across * 2.6);
-    const x = along * (0.5 + 0.12 * across * across) * width;
-    const y =
-      height *
-        (0.68 +
-          0.42 * along * along * (1 + 0.3 * Math.sin(seed) * along) -
-          0.8 * Math.abs(across) ** 1.7) +
-      relief * width * (1 - 0.7 * Math.abs(flank));
-    return createVertex(
-      [x, y, flank * width * (0.27 + 0.08 * across * across + relief)],
-      1,
-      Math.max(0, -0.3 * fold * wrinkles)
-    );
-  };
-}
 
 function createHeadSolid(
   morphology: LobedHeadMorphology,
@@ -120,12 +90,10 @@ function createHeadSolid(
       halfHeight: height * 0.54,
       seed,
       lumpiness: 0.19,
-      folds: { frequency: 3.1, depth: 0.2 }
+      folds: { frequency: 3.7, depth: 0.19 }
     });
     const getCavityDepth = (x: number, y: number) =>
-      width *
-      0.1 *
-      smoothStep(0.12, 0.4, Math.abs(sampleLabyrinth((x * 4) / width + seed, (y * 4) / width, 0)));
+      width * 0.1 * smoothStep(-0.2, 0.25, sampleMaze((x * 11) / width + seed, (y * 9) / width));
     return {
       columnCount: 230,
       rowCount: 130,
@@ -170,7 +138,7 @@ export function createLobedHeadModel(morphology: LobedHeadMorphology): SpecimenM
     createMeshes: (options) => [
       ...placeMeshes(createSolidMeshes(createHeadSolid(morphology, options), options), {
         position: [0, stipe.length, width * 0.002],
-        yaw: shape === 'saddle' && !options.isCut ? 0.6 * Math.sin(options.seed) : 0
+        yaw: shape === 'saddle' && !options.isCut ? 0.9 * Math.sin(options.seed) : 0
       }),
       ...createStipeMeshes(
         {

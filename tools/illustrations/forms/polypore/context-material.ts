@@ -28,8 +28,14 @@ export function createContextMaterial(
     const cloud = sampleFractalNoise(x / width, y / width, 0, 5, 4, 0.62);
     const fiber =
       sampleNoise(u * 3.5, v * 9 + cloud * 0.7, 2) + 0.7 * sampleNoise(u * 9, v * 26 + cloud, 6);
+    const grain = sampleFractalNoise(x / width, y / width, 3, 55, 2, 0.9);
     copyColor(color, fleshColor);
-    if (veinColor) blendColor(color, veinColor, 0.85 * smoothStep(-0.1, 0.55, fiber));
+    if (veinColor)
+      blendColor(
+        color,
+        veinColor,
+        0.75 * smoothStep(-0.25, 0.6, fiber + 0.5 * sampleNoise(u * 30, v * 22, 9))
+      );
     if (zoneColor)
       blendColor(
         color,
@@ -38,9 +44,9 @@ export function createContextMaterial(
       );
     if (changeColor)
       blendColor(color, changeColor, exposure * smoothStep(-0.9, 0.7, cloud + 0.3 * fiber));
-    adjustDensity(color, 0.08 + 0.2 * cloud + 0.13 * fiber);
-    surface.height = width * (0.004 * cloud + 0.0005 * fiber);
-    const tubeStart = 1 - tubeFraction * smoothStep(0, 0.3, u);
+    adjustDensity(color, 0.1 + 0.3 * cloud + 0.16 * fiber + 0.1 * grain);
+    surface.height = width * (0.004 * cloud + 0.0007 * fiber + 0.0004 * grain);
+    const tubeStart = 1 - tubeFraction * smoothStep(0, 0.12, u);
     const tubeWeight = hasTubes ? smoothStep(-0.015, 0.015, v - tubeStart + 0.02 * cloud) : 0;
     if (tubeWeight > 0) {
       const tube =
@@ -50,7 +56,7 @@ export function createContextMaterial(
           ) +
         0.5 * sampleNoise(x / tubePitch, (y / width) * 14, 2);
       blendColor(color, tubeColor, tubeWeight);
-      adjustDensity(color, tubeWeight * (0.25 - 0.5 * tube));
+      adjustDensity(color, tubeWeight * (0.15 - 0.4 * tube));
       surface.height += tubeWeight * tubePitch * 0.12 * tube;
     }
     blendColor(
@@ -58,7 +64,7 @@ export function createContextMaterial(
       crustColor,
       smoothStep(0.009, 0.003, depth / width) * smoothStep(0.7, 0.4, v)
     );
-    surface.specular = veinColor ? 0.1 : 0.03;
+    surface.specular = 0.03;
     surface.translucency = 0.5;
   };
 }

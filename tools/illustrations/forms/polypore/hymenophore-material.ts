@@ -11,7 +11,7 @@ import { sampleFractalNoise, sampleNoise, sampleVoronoi } from '../../core/noise
 import type { PolyporeMorphology } from '../../morphology/polypore-forms';
 import type { Material } from '../../render/mesh';
 import type { SpecimenOptions } from '../solid/model';
-import { sampleLabyrinth } from '../solid/patterns';
+import { sampleMaze } from '../solid/patterns';
 
 /** Finer pores than this fraction of the cap width would not survive encoding. */
 const MINIMUM_PITCH_RATIO = 1 / 160;
@@ -29,7 +29,7 @@ export function createHymenophoreMaterial(
     mouthColor,
     parseColor(colors.tubeColor ?? colors.color),
     0.3
-  ).map((value) => value ** 2.4 * 0.68) as Color;
+  ).map((value) => value ** 3.2 * 0.7) as Color;
   const bruiseColor = isCloseUp && colors.bruiseColor && parseColor(colors.bruiseColor);
   const pitch = Math.max(poreSize, width * MINIMUM_PITCH_RATIO);
   const angularity = smoothStep(0.04, 0.16, poreSize);
@@ -52,27 +52,27 @@ export function createHymenophoreMaterial(
         (circle + (1 - circle) * angularity) *
         (0.6 + 0.4 * cell.cellValue);
     } else if (kind === 'maze') {
-      const wave = sampleLabyrinth(
-        (u * width * 0.36) / pitch + 0.3 * warp,
-        (v * width * 0.2) / pitch,
-        seed
+      const wave = sampleMaze(
+        (u * width * (0.3 + 0.5 * v)) / pitch + 0.9 * warp + seed,
+        (v * width * 0.36) / pitch + 1.5 * mottle
       );
-      opening = smoothStep(0.1, 0.5, Math.abs(wave));
+      opening = smoothStep(-0.45, 0.3, wave);
     } else if (kind === 'wrinkles') {
-      opening = 0.5 * smoothStep(0, 0.9, Math.abs(sampleLabyrinth(u * 11 + mottle, v * 13, seed)));
+      opening = 0.5 * smoothStep(0, 0.9, Math.abs(sampleMaze(u * 11 + mottle + seed, v * 13)));
     }
     opening *= smoothStep(0.99, 0.93, v);
     copyColor(color, mouthColor);
     blendColor(color, marginColor, 0.7 * smoothStep(0.9, 1, v));
     adjustDensity(color, 0.28 * mottle + 0.08 * warp + 0.08 * grain + 0.2 * smoothStep(0.5, 0, v));
-    blendColor(color, interiorColor, opening);
+    // At a distance unresolved pores would only darken the surface.
+    blendColor(color, interiorColor, opening * (isCloseUp || kind === 'maze' ? 0.9 : 0.45));
     if (bruiseColor) {
       const distance =
-        Math.hypot((u - 0.12) / 0.16, (v - 0.66) / 0.11) + 0.9 * mottle + 0.25 * warp;
-      blendColor(color, bruiseColor, 0.85 * smoothStep(1.4, 0.3, distance) * (1 - 0.4 * opening));
+        Math.hypot((u - 0.12) / 0.17, (v - 0.68) / 0.07) + 0.9 * mottle + 0.45 * warp + 0.3 * grain;
+      blendColor(color, bruiseColor, 0.8 * smoothStep(1.6, 0, distance) * (1 - 0.4 * opening));
     }
-    surface.height = pitch * (-0.24 * opening + 0.25 * warp) + width * 0.008 * mottle;
+    surface.height = pitch * (-0.24 * opening + 0.25 * warp) + width * 0.014 * mottle;
     surface.specular = 0.015;
-    surface.translucency = 0.8;
+    surface.translucency = isCloseUp ? 0.8 : 2;
   };
 }

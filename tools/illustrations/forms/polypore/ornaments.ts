@@ -2,6 +2,7 @@ import { addScaled, createRandom, sampleRange, smoothStep, type Vector3 } from '
 import type { PolyporeMorphology } from '../../morphology/polypore-forms';
 import type { Mesh } from '../../render/mesh';
 import { createBlobSurface } from '../solid/blob';
+import type { SpecimenOptions } from '../solid/model';
 import { createSkinMaterial } from '../solid/skin-material';
 import { createSolidMeshes } from '../solid/solid';
 import { createSpineMeshes, sampleSurface } from '../solid/spines';
@@ -11,7 +12,7 @@ export function createOrnamentMeshes(
   morphology: PolyporeMorphology,
   width: number,
   [upper, underside]: Mesh[],
-  seed: number
+  { seed, detail = 1 }: SpecimenOptions
 ): Mesh[] {
   const random = createRandom(`ornament:${seed}`);
   const { kind, color, dropletColor } = morphology.hymenophore;
@@ -31,19 +32,21 @@ export function createOrnamentMeshes(
     );
   }
   if (morphology.surface === 'hairy') {
-    const hairs = sampleSurface(upper, width / 34, random).map(({ position, normal }) => ({
-      base: position,
-      vector: addScaled(
-        [position[0] * 0.04, 0, position[2] * 0.04],
-        normal,
-        width * sampleRange(random, 0.008, 0.025)
-      ),
-      radius: width / 330
-    }));
+    const hairs = sampleSurface(upper, width / (60 * detail ** 1.5), random).map(
+      ({ position, normal }) => ({
+        base: position,
+        vector: addScaled(
+          [position[0] * 0.04, 0, position[2] * sampleRange(random, 0.01, 0.07)],
+          normal,
+          width * sampleRange(random, 0.008, 0.025)
+        ),
+        radius: width / 330
+      })
+    );
     meshes.push(
       ...createSpineMeshes(
         hairs,
-        createSkinMaterial({ colors: morphology.colors.slice(-2), size: width, seed })
+        createSkinMaterial({ colors: morphology.colors.slice(-2), size: width, seed, isThin: true })
       )
     );
   }

@@ -57,8 +57,8 @@ function createPileusSurface(
       s *
       (0.03 * lobe +
         waviness *
-          (0.1 * sampleSmoothNoise(sine * 1.5, seed + 5, cosine * 1.5) + 0.065 * ripple * s));
-    const y = offset + reach * (shape.getRise(s) + wave) + 0.012 * width * lump * s;
+          (0.1 * sampleSmoothNoise(sine * 1.5, seed + 5, cosine * 1.5) + 0.085 * ripple * s));
+    const y = offset + reach * (shape.getRise(s) + wave) + 0.016 * width * lump * s;
     return { position: [x, y, z], attributes: [x, y, z, bearing, s] };
   };
 }
@@ -99,7 +99,7 @@ export function createPileusMeshes(
     },
     options
   );
-  return [...meshes, ...createOrnamentMeshes(morphology, width, meshes, seed)];
+  return [...meshes, ...createOrnamentMeshes(morphology, width, meshes, options)];
 }
 
 /** Falls from 1 to 0 with a vertical tangent at s = 1; a larger exponent keeps the margin thicker. */

@@ -17,7 +17,7 @@ import {
 } from './pileus';
 import { createCentralShape } from './stipitate';
 
-const HEIGHT_RATIO = 0.56;
+const HEIGHT_RATIO = 0.5;
 
 function createLobeShape({ shape, lobeWidth }: RosetteMorphology): PileusShape {
   if (shape === 'umbrellas')
@@ -60,14 +60,14 @@ function createRosetteMeshes(
   });
   const style = {
     trunkRadius: width * 0.1,
-    tipRadius: lobeWidth * 0.06 + 0.12,
+    tipRadius: lobeWidth * 0.045 + 0.22,
     forkFraction: 0.3,
     uprightness: 0.15,
     bluntness: 1
   };
   const materials = {
     material: createSkinMaterial({
-      colors: [flesh.color, hymenophore.color],
+      colors: [flesh.color, hymenophore.color, morphology.colors[0]],
       size: width / 3,
       seed
     }),
@@ -86,10 +86,10 @@ function createRosetteMeshes(
       ...morphology.colors,
       ...(morphology.marginColor ? [morphology.marginColor] : [])
     ];
-    const material = createSkinMaterial({ colors, size: width / 2, seed });
+    const material = createSkinMaterial({ colors, size: width / 2, seed, isThin: true });
     const cluster = {
       radius: width / 2,
-      height: width * 0.64,
+      height: width * 0.58,
       lobeWidth,
       thickness: lobeWidth * 0.04,
       lobeCount: 190,
@@ -109,10 +109,10 @@ function createRosetteMeshes(
       detail,
       isCut: isLobeCut
     });
-    const scale = sampleRange(random, 0.8, 1.12) * (1.08 - (0.3 * y) / height);
+    const scale = sampleRange(random, 0.8, 1.12) * (1.1 - (0.12 * y) / height);
     const roll =
       shape === 'fans'
-        ? 0.2 - 0.75 * (y / height) ** 2 + sampleRange(random, -0.12, 0.12)
+        ? 0.15 - 0.5 * (y / height) ** 2 + sampleRange(random, -0.2, 0.2)
         : 0.75 * (1 - y / height);
     if (isLobeCut)
       return placeMeshes(meshes, {
@@ -132,7 +132,7 @@ function createRosetteMeshes(
       scale,
       roll,
       yaw,
-      pitch: sampleRange(random, -0.2, 0.2)
+      pitch: sampleRange(random, -0.32, 0.32)
     });
   });
   return [...stalks, ...lobes];
@@ -155,9 +155,9 @@ export function createRosetteModel(morphology: RosetteMorphology): SpecimenModel
       shape === 'cauliflower'
         ? undefined
         : ({ seed }) => ({
-            target: getUndersidePoint(morphology, lobe, seed, 0.72),
-            viewHeight: lobeWidth * 0.55,
-            pitch: -0.95
+            target: getUndersidePoint(morphology, lobe, seed, 0.76),
+            viewHeight: lobeWidth * 0.44,
+            pitch: -0.8
           })
   };
 }

@@ -37,10 +37,11 @@ export function createStipitateModel(morphology: StipitatePolyporeMorphology): S
   const shape = createCentralShape(morphology.shape, width, thickness, stipe.width);
   const capY = stipe.length + stipe.width * 0.4;
   return {
-    width,
+    width: width * 1.08,
     height: capY + thickness,
     attachment: 'upright',
     specimenCount: 3,
+    elevation: 0.26,
     createMeshes(options) {
       const { age, isCut, isCloseUp } = options;
       const getCenter = createUprightAxis(capY, options.seed);
@@ -48,20 +49,18 @@ export function createStipitateModel(morphology: StipitatePolyporeMorphology): S
         ...placeMeshes(createPileusMeshes(morphology, shape, options), { position: [0, capY, 0] }),
         ...placeMeshes(
           createStipeMeshes(
-            { stipe, flesh, getCenter, radii: [0.9, 1.05, 1, 1.05, 0.95] },
+            { stipe, flesh, getCenter, radii: [1.1, 1.12, 1, 1.05, 0.95] },
             options
           ),
           { position: [0, 0, -0.002 * width] }
         )
       ];
-      // In a group the central specimen leans back to show its pores, and the others lean forwards.
-      return isCut || isCloseUp
-        ? meshes
-        : placeMeshes(meshes, { pitch: age === 0.8 ? -0.55 : 0.18 });
+      // In a group the oldest specimen leans back to show its pores, and the others lean forwards.
+      return isCut || isCloseUp ? meshes : placeMeshes(meshes, { pitch: age === 1 ? -0.6 : 0.12 });
     },
     getCloseUp({ seed }) {
       const [x, y, z] = getUndersidePoint(morphology, shape, seed, 0.55);
-      return { target: [x, y + capY, z], viewHeight: width * 0.46, pitch: -0.8 };
+      return { target: [x, y + capY, z], viewHeight: width * 0.38, pitch: -0.8 };
     }
   };
 }

@@ -21,8 +21,8 @@ const FINISHES = {
   matt: { fibers: 0.2, grain: 1, sheen: 0.05 },
   velvety: { fibers: 0.3, grain: 1.3, sheen: 0.28 },
   hairy: { fibers: 1.5, grain: 2.2, sheen: 0.4 },
-  fibrous: { fibers: 1, grain: 1, sheen: 0.12 },
-  lacquered: { fibers: 0.3, grain: 0.7, sheen: 0 },
+  fibrous: { fibers: 1.7, grain: 1, sheen: 0.12 },
+  lacquered: { fibers: 0.6, grain: 1, sheen: 0 },
   scaly: { fibers: 0.4, grain: 1, sheen: 0.05 },
   cracked: { fibers: 0.1, grain: 1, sheen: 0.08 },
   rough: { fibers: 0.5, grain: 2.2, sheen: 0.05 }
@@ -63,27 +63,30 @@ export function createUpperMaterial(
     blendColor(color, zoneColor, 0.8 * zones * zones);
     adjustDensity(
       color,
-      0.25 * mottle +
-        0.1 * grain * finish.grain +
+      0.08 +
+        0.4 * mottle -
+        0.12 * lump +
+        0.12 * grain * finish.grain +
         0.2 * fiber * finish.fibers +
         zones * (0.45 * band + 0.35 * line)
     );
     let height =
-      0.012 * mottle +
-      0.003 * lump * finish.grain +
-      0.0006 * grain * finish.grain +
+      0.016 * mottle +
+      0.005 * lump * finish.grain +
+      0.0009 * grain * finish.grain +
+      0.005 * v * sampleNoise(u * 5 + 0.3 * lump, v * 1.5, seed) +
       0.0011 * fiber * finish.fibers +
       zones * (0.005 * band + 0.0012 * line);
 
     if (finishName === 'scaly') {
-      const row = v ** 0.85 * 13 + 0.5 * mottle + 0.22 * fiber;
-      const cell = sampleVoronoi(u * (2.2 + Math.floor(row / 3) * 1.7) + 0.3 * lump, row, 0.8);
+      const row = v ** 0.9 * 12 + 0.3 * mottle + 0.3 * fiber;
+      const cell = sampleVoronoi(u * 5.5 + 0.25 * lump, row, 0.55);
       const scale = smoothStep(
-        0.2 + 0.2 * v,
-        0.36 + 0.2 * v,
+        0.16 + 0.22 * v,
+        0.4 + 0.22 * v,
         cell.edgeDistance + 0.2 * fiber + 0.2 * (cell.cellValue - 0.5)
       );
-      if (scaleColor) blendColor(color, scaleColor, scale * (0.85 + 0.25 * fiber));
+      if (scaleColor) blendColor(color, scaleColor, scale * (0.78 + 0.35 * fiber));
       else adjustDensity(color, 0.8 * scale);
       height += 0.0025 * scale;
     } else if (finishName === 'cracked') {
@@ -95,12 +98,12 @@ export function createUpperMaterial(
       height -= 0.003 * crack;
     }
     if (marginColor)
-      blendColor(color, marginColor, 0.95 * smoothStep(0.87, 0.95, ring + 0.02 * mottle));
+      blendColor(color, marginColor, 0.95 * smoothStep(0.88, 0.985, ring + 0.03 * mottle));
     surface.height = height * width;
     surface.sheen = finish.sheen * (1 + zones * band);
     surface.translucency = 0.35;
     if (finishName === 'lacquered') {
-      surface.specular = 0.42 * (1 + 0.6 * mottle + 0.4 * grain);
+      surface.specular = 0.3 * (1 + 0.6 * mottle + 0.4 * grain);
       surface.roughness = 0.25;
     }
   };

@@ -22,6 +22,8 @@ export interface BranchingStyle {
   /** 1 gives blunt tips and 0 pointed ones. */
   bluntness: number;
   depthRatio?: number;
+  /** Larger values confine the last colour stops to the tips. */
+  gradientExponent?: number;
 }
 
 export interface Branch {
@@ -78,13 +80,15 @@ export function growBranches(tips: Vector3[], style: BranchingStyle, random: Ran
     const endHeading = normalizeVector(addScaled(chord, [0, 1, 0], uprightness));
     const startHeading = normalizeVector(addScaled(chord, heading, 0.35));
     const origin = addScaled(start, heading, -0.6 * startRadius);
+    const radius = tipRadius * group.length ** exponent;
+    const baseRadius = Math.min(startRadius * 0.9, radius * 1.3);
+    const capFraction = Math.min(0.6, Math.max(0.12, (0.8 * radius) / length));
     const controls = [
-      end,
+      addScaled(end, endHeading, isTerminal ? 0 : 0.5 * radius),
       addScaled(end, endHeading, -length / 3),
       addScaled(start, startHeading, length / 3),
       origin
     ];
-    const radius = tipRadius * group.length ** exponent;
     const endProgress = progress + (1 - progress) * Math.min(1, fraction);
     branches.push({
       getCenter(t) {
@@ -94,8 +98,8 @@ export function growBranches(tips: Vector3[], style: BranchingStyle, random: Ran
         return mixVectors(mixVectors(a, b, t), mixVectors(b, c, t), t);
       },
       getRadius: (t) =>
-        (radius + (startRadius * 0.94 - radius) * smoothStep(0.3, 1, t)) *
-        getEndFactor(t, 0.12) *
+        (radius + (baseRadius - radius) * smoothStep(0.3, 1, t)) *
+        getEndFactor(t, capFraction) *
         (isTerminal ? bluntness + (1 - bluntness) * t : 1),
       progress: [progress, endProgress]
     });
@@ -124,7 +128,8 @@ export function createBranchMeshes(
       getRadius,
       front: Math.abs(z) > 0.75 ? [1, 0, -x] : undefined,
       depthRatio: style.depthRatio,
-      createTubeVertex: (position, t) => createVertex(position, end + (start - end) * t)
+      createTubeVertex: (position, t) =>
+        createVertex(position, (end + (start - end) * t) ** (style.gradientExponent ?? 1.8))
     });
     const meshes = createSolidMeshes(
       { columnCount: isThick ? 14 : 6, rowCount: isThick ? 16 : 8, getVertex, ...materials },

@@ -3,7 +3,7 @@ import { smoothStep } from '../../core/math';
 import { sampleFractalNoise } from '../../core/noise';
 import type { Flesh } from '../../morphology/other-form-fields';
 import type { Material } from '../../render/mesh';
-import { sampleLabyrinth } from './patterns';
+import { sampleMaze } from './patterns';
 
 interface CutOptions {
   flesh: Flesh;
@@ -38,12 +38,16 @@ export function createCutMaterial({
     const grain = sampleFractalNoise(x, y, 3, 30, 2, 0.9);
     copyColor(color, fleshColor);
     if (veinColor) {
-      const vein = sampleLabyrinth(x * 15 + cloud + 0.15 * grain, y * 15 - cloud, 0.4);
+      const vein = sampleMaze(x * 15 + cloud + 0.2 * grain, y * 15 - cloud);
       blendColor(color, veinColor, 0.75 * smoothStep(0.24, 0.04, Math.abs(vein) + 0.08 * grain));
     }
     if (zoneColor) {
-      const phase = (Math.hypot(x * 1.15, y - 0.05) + 0.02 * cloud + 0.004 * grain) * 85;
-      blendColor(color, zoneColor, 0.85 * smoothStep(-0.3, 0.7, Math.sin(phase)));
+      const phase = (Math.hypot(x * 1.15, y - 0.05) + 0.022 * cloud + 0.008 * grain) * 105;
+      blendColor(
+        color,
+        zoneColor,
+        (0.65 + 0.4 * cloud + 0.3 * grain) * smoothStep(-0.5, 0.9, Math.sin(phase))
+      );
     }
     if (changeColor) blendColor(color, changeColor, exposure * smoothStep(-0.9, 0.6, cloud));
     adjustDensity(color, 0.08 + 0.2 * cloud + 0.09 * grain);
@@ -54,7 +58,7 @@ export function createCutMaterial({
       (Math.min(point.z, getCavityDepth?.(point.x, point.y) ?? 0) * 14) / size
     );
     adjustDensity(color, 0.9 * cavity);
-    scaleColor(color, 1 - 0.3 * cavity);
+    scaleColor(color, 1 - 0.16 * cavity);
     surface.height = size * (0.008 * cloud + 0.0009 * grain);
     surface.translucency = 0.5;
   };

@@ -25,16 +25,16 @@ const TROOP: Vector3[] = [
 ];
 /** Height fraction, angle about the stump, scale and pitch; the pitch of the second exposes its underside. */
 const SHELVES = [
-  [0.36, 0.12, 1, 0.26],
-  [0.74, -0.42, 0.8, -0.5],
-  [0.72, 0.95, 0.45, 0.1]
+  [0.5, 0.5, 1, 0.3],
+  [0.7, -0.68, 0.82, -0.34],
+  [0.86, 0.55, 0.45, 0.2]
 ];
 const SOLITARY = [[0.56, 0.2, 1, 0]];
 const TIERS = [
-  [0.42, 0.1, 1, 0.2],
-  [0.8, -0.5, 0.75, -0.5],
+  [0.44, 0.1, 1, 0.26],
+  [0.78, -0.5, 0.75, -0.38],
   [0.24, -0.3, 0.85, 0.26],
-  [0.6, 0.45, 0.85, 0.1],
+  [0.63, 0.45, 0.85, 0.2],
   [0.2, 0.85, 0.6, 0.2],
   [0.52, -0.95, 0.65, 0],
   [0.82, 0.75, 0.55, -0.1]
@@ -51,12 +51,19 @@ export function createUprightGroup(
 ): Group {
   const { width, height, specimenCount } = model;
   const spacing = Math.max(width * 0.95, height * 0.42);
+  // Squat specimens gather in depth, where a row would leave most of the frame empty.
+  const [spreadX, spreadZ] =
+    height < width * 0.95 && !isOnWood ? [height < width * 0.45 ? 0.88 : 0.66, 1.45] : [1, 1];
   const isFascicle = isTufted && height > width * 2.4;
   const count = isFascicle ? Math.max(specimenCount, 6) : specimenCount;
   const mirror = random() < 0.5 ? -1 : 1;
   const slots = Array.from({ length: count }, (_, index): Vector3 => {
     if (!isFascicle)
-      return [TROOP[index][0] * spacing * mirror, TROOP[index][1] * spacing, TROOP[index][2]];
+      return [
+        TROOP[index][0] * spacing * spreadX * mirror,
+        TROOP[index][1] * spacing * spreadZ,
+        TROOP[index][2]
+      ];
     const distance = width * 0.42 * Math.sqrt(index);
     return [
       distance * Math.sin(index * GOLDEN_ANGLE),
@@ -66,18 +73,20 @@ export function createUprightGroup(
   });
   const xs = slots.map(([x]) => x);
   const middle = (Math.min(...xs) + Math.max(...xs)) / 2;
-  const length = Math.max(Math.max(...xs) - Math.min(...xs) + width * 1.35, height * 1.25);
-  const radius = length * (count > 3 ? 0.2 : 0.16);
+  const zs = slots.map(([, z]) => z);
+  const middleZ = isOnWood ? 0 : (Math.min(...zs) + Math.max(...zs)) / 2;
+  const length = Math.max(Math.max(...xs) - Math.min(...xs) + width * 1.15, height * 1.25);
+  const radius = length * (count > 5 ? 0.18 : 0.14);
   const log = isOnWood
     ? createLog({ position: [0, 0, 0], radius, length, yaw: 0.22 }, random)
     : undefined;
 
   const specimens = slots.flatMap(([slotX, z, age], index) => {
     const x = slotX - middle;
-    const angle = Math.max(-0.3, Math.min(1.3, 0.55 + (z / radius) * 0.8));
+    const angle = Math.max(0.05, Math.min(1.3, 0.5 + (z / radius) * 0.7));
     const base: Vector3 = log
       ? log.getSurfacePoint(0.5 + x / length, Math.PI / 2 - angle)
-      : [x, length * 0.02, z];
+      : [x, length * (height < width * 0.55 ? 0.048 : 0.016), z - middleZ];
     const splay = isFascicle ? 0.55 / (width * Math.sqrt(count)) : 0.1 / spacing;
     const meshes = model.createMeshes({
       age,
@@ -93,22 +102,24 @@ export function createUprightGroup(
   });
   const anchors = log
     ? [-0.3, 0, 0.3].map((fraction) => ({ x: fraction * length, z: 0, radius }))
-    : slots.map(([x, z]) => ({ x: x - middle, z, radius: width * 0.25 }));
+    : slots.map(([x, z]) => ({ x: x - middle, z: z - middleZ, radius: width * 0.15 }));
   return { meshes: [...specimens, ...(log?.meshes ?? [])], anchors };
 }
 
 /** Brackets on a stump. */
 export function createLateralGroup(model: SpecimenModel, isTufted: boolean, random: Random): Group {
   const { width, height } = model;
-  const hasTiers = isTufted && height < width * 0.4;
+  const hasTiers = isTufted && (height < width * 0.4 || model.specimenCount > SHELVES.length);
   const isCrowded = hasTiers && model.specimenCount > TIERS.length;
-  const radius = width * (isCrowded ? 0.72 : 0.46);
-  const length = isCrowded ? width * 1.75 : Math.max(width * 1.12, height * 2.3);
+  const radius = width * (isCrowded ? 0.72 : 0.42);
+  const length = isCrowded
+    ? width * 1.75
+    : Math.max(width * 1.02, height * (model.specimenCount === 1 ? 1.9 : 2.1));
   const stump = createStump({ position: [0, 0, 0], radius, length, mossiness: 0.35 }, random);
   const slots = isCrowded
     ? Array.from({ length: model.specimenCount }, (_, index) => {
         const fraction = 0.2 + (0.68 * index) / (model.specimenCount - 1);
-        const pitch = index === model.specimenCount - 2 ? -0.6 : 0.55 - 0.5 * fraction;
+        const pitch = index === model.specimenCount - 2 ? -0.6 : 0.62 - 0.45 * fraction;
         return [
           fraction,
           2.5 * (((index * 0.618) % 1) - 0.5),
@@ -132,7 +143,7 @@ export function createLateralGroup(model: SpecimenModel, isTufted: boolean, rand
     const [x, y, z] = stump.getSurfacePoint(fraction, angle);
     const { minimum, maximum } = getBounds(meshes);
     return placeMeshes(placeMeshes(meshes, { yaw: -Math.PI / 2 }), {
-      position: [x * 0.92, y - (minimum[1] + maximum[1]) * 0.3 * scale, z * 0.92],
+      position: [x * 0.88, y - (minimum[1] + maximum[1]) * 0.3 * scale, z * 0.88],
       pitch,
       roll: sampleRange(random, -0.09, 0.09),
       yaw: angle,

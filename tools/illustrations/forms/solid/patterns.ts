@@ -1,5 +1,5 @@
 import { createRandom } from '../../core/math';
-import { createDomeDirections } from './vectors';
+import { createDomeDirections, GOLDEN_ANGLE } from './vectors';
 
 const jitter = Float32Array.from({ length: 16 ** 3 * 3 }, createRandom('cells'));
 const offsets = new Float64Array(81);
@@ -48,12 +48,26 @@ const waves = Float64Array.from(
   ])
 );
 
+const planarWaves = Float64Array.from({ length: WAVE_COUNT * 2 }, (_, slot) =>
+  Math.cos((slot >> 1) * GOLDEN_ANGLE - ((slot & 1) * Math.PI) / 2)
+);
+
 /** Sum of plane waves of wavelength 2, about [-1, 1]; its zero set is a labyrinth of unit spacing. */
 export function sampleLabyrinth(x: number, y: number, z: number): number {
   let sum = 0;
   for (let slot = 0; slot < waves.length; slot += 4)
     sum += Math.sin(
       Math.PI * (waves[slot] * x + waves[slot + 1] * y + waves[slot + 2] * z) + waves[slot + 3]
+    );
+  return sum / Math.sqrt(WAVE_COUNT * 1.5);
+}
+
+/** Planar counterpart of sampleLabyrinth, whose stripes keep a constant width. */
+export function sampleMaze(x: number, y: number): number {
+  let sum = 0;
+  for (let index = 0; index < WAVE_COUNT; index++)
+    sum += Math.sin(
+      Math.PI * (planarWaves[index * 2] * x + planarWaves[index * 2 + 1] * y) + index * index * 1.7
     );
   return sum / Math.sqrt(WAVE_COUNT * 1.5);
 }

@@ -1,4 +1,4 @@
-import { adjustDensity, blendColor, parseColor, scaleColor } from '../../core/color';
+import { adjustDensity, blendColor, parseColor } from '../../core/color';
 import { sampleSpline, smoothStep, TAU } from '../../core/math';
 import { sampleSmoothNoise, sampleVoronoi } from '../../core/noise';
 import type { Material } from '../../render/mesh';
@@ -77,8 +77,8 @@ export function createPittedMaterial(
     const pit = point.u;
     point.u = 0;
     applySkin(point, surface);
-    blendColor(surface.color, ridge, 0.85 * smoothStep(0.3, 0.02, pit));
-    adjustDensity(surface.color, 0.3 * pit);
-    scaleColor(surface.color, 1 - 0.22 * pit * pit);
+    blendColor(surface.color, ridge, 0.85 * smoothStep(0.22, 0.02, pit));
+    adjustDensity(surface.color, 0.15 * pit);
+    surface.translucency = 1.6;
   };
 }

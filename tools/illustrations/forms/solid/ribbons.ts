@@ -70,7 +70,7 @@ export function createRibbonMeshes(
         occluderStride: 3
       };
       return createGridMesh(grid, (u, v) => {
-        const [inset, side] = rows[Math.round(v * (rows.length - 1))];
+        const [inset, side] = rows[Math.round((1 - v) * (rows.length - 1))];
         const [along, across, heading] = meander[Math.round(u * COLUMN_COUNT)];
         const endFactor = Math.sqrt(1 - (2 * u - 1) ** 6);
         const drop =
@@ -89,7 +89,7 @@ export function createRibbonMeshes(
           bitangent,
           across * spread * (1 - 0.5 * inset) - offset * Math.cos(heading)
         );
-        return createVertex(position, 1 - inset ** 0.6, 0.2 * inset);
+        return createVertex(position, 1 - inset ** 0.6, 0.1 * inset);
       });
     });
 }

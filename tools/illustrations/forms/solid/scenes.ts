@@ -1,10 +1,4 @@
-import {
-  createRandom,
-  normalizeVector,
-  rotateVector,
-  type Random,
-  type Vector3
-} from '../../core/math';
+import { createRandom, normalizeVector, rotateVector, type Random } from '../../core/math';
 import { createCamera } from '../../render/camera';
 import type { Scene } from '../../render/renderer';
 import { createShadowCatcher, fitCamera, KEY_DIRECTION } from '../../scene/framing';
@@ -14,12 +8,14 @@ import type { SceneRequest } from '../scene-request';
 import { createLateralGroup, createUprightGroup } from './layouts';
 import type { SpecimenModel } from './model';
 import { getBounds, placeMeshes } from './placement';
+import { createSectionScene } from './section-scene';
 
-type Request = Omit<SceneRequest, 'morphology'>;
+/** Centimetres; leaves scaled down to a smaller scene would misstate the size of the fungus. */
+const MINIMUM_LEAF_SCENE_SIZE = 7;
 
 function createHabitScene(
   model: SpecimenModel,
-  { traits, aspectRatio }: Request,
+  { traits, aspectRatio }: SceneRequest,
   random: Random
 ): Scene {
   const isTufted = traits.clustering?.[0] === 'tufted';
@@ -34,14 +30,33 @@ function createHabitScene(
   const { minimum, maximum } = getBounds(group.meshes);
   const halfWidth = Math.max(-minimum[0], maximum[0]);
   const size = Math.max(maximum[1], halfWidth * 1.55);
-  const radiusX = Math.max(halfWidth * 1.02, size * 0.5);
-  const radiusZ = Math.max(
-    size * 0.42,
-    ...group.anchors.map(({ z, radius }) => Math.abs(z) + radius * 1.4)
+  const radiusX = Math.max(
+    halfWidth * 0.9,
+    size * 0.5,
+    ...group.anchors.map(({ x, radius }) => Math.abs(x) + radius + size * 0.12)
   );
-  const patch = { radiusX, radiusZ, scale: size / 17, anchors: group.anchors };
-  const meshes = [...group.meshes, ...createLitter(getLitterKinds(traits), patch, random)];
-  const camera = fitCamera(meshes, model.elevation ?? 0.22, size * 1.3, 0.92, aspectRatio);
+  const radiusZ = Math.max(
+    size * (model.specimenCount === 1 ? 0.5 : 0.38),
+    ...group.anchors.map(({ z, radius }) => Math.abs(z) + radius + size * 0.12)
+  );
+  const isMinute = size < MINIMUM_LEAF_SCENE_SIZE;
+  const patch = {
+    radiusX,
+    radiusZ,
+    scale: Math.min(2, size / (isMinute ? 13 : 17)),
+    anchors: group.anchors
+  };
+  const meshes = [
+    ...group.meshes,
+    ...createLitter(isMinute ? ['moss'] : getLitterKinds(traits), patch, random)
+  ];
+  const camera = fitCamera(
+    meshes,
+    model.elevation ?? (model.attachment === 'lateral' ? 0.13 : 0.22),
+    size * 1.3,
+    0.92,
+    aspectRatio
+  );
   return {
     meshes,
     camera,
@@ -59,42 +74,6 @@ function createHabitScene(
       maximumSigma: 2,
       cornerBlur: 0
     }
-  };
-}
-
-/** Both halves of one specimen on the background: freshly cut on the left, exposed on the right. */
-function createSectionScene(model: SpecimenModel, { aspectRatio }: Request, random: Random): Scene {
-  const seed = random() * 50;
-  const meshes = [-1, 1].flatMap((side) => {
-    const half = model.createMeshes({ age: 0.8, seed, isCut: true, exposure: side > 0 ? 1 : 0 });
-    const { minimum, maximum } = getBounds(half);
-    const width = maximum[0] - minimum[0],
-      height = maximum[1] - minimum[1];
-    const isFlat = height < width * 0.55;
-    placeMeshes(half, { position: [-(minimum[0] + maximum[0]) / 2, -minimum[1], 0] });
-    // Flat halves overlap on a diagonal and tilt forwards, to fill the frame and show the upper surface.
-    const offsetX = isFlat ? width * 0.3 : Math.max(width * 0.56, height * 0.2);
-    const offsetY = isFlat
-      ? (1 - side) * (width * 0.13 + height * 0.42)
-      : (1 - side) * height * 0.03;
-    return placeMeshes(half, {
-      position: [side * offsetX, width * 0.2 + offsetY, 0],
-      pitch: isFlat ? 0.5 : 0.1,
-      roll: isFlat ? 0 : side * 0.07,
-      yaw: isFlat ? 0 : side * -0.26,
-      isMirrored: side > 0
-    });
-  });
-  const { minimum, maximum } = getBounds(meshes);
-  const size = Math.max(maximum[1] - minimum[1], (maximum[0] - minimum[0]) * 0.75);
-  const center: Vector3 = [0, (minimum[1] + maximum[1]) / 2, minimum[2] * 0.6];
-  return {
-    meshes,
-    camera: fitCamera(meshes, 0, size * 1.3, 0.86, aspectRatio),
-    isCatcherBehind: true,
-    shadowCatcher: createShadowCatcher(center, [size * 1.35, 0, 0], [0, -size * 1.1, 0]),
-    // Both cut faces must receive equal light, or the difference reads as a colour change.
-    rig: { keyDirection: normalizeVector([-0.05, 0.55, 0.83]), center, radius: size }
   };
 }
 
@@ -121,21 +100,22 @@ function createCloseUpScene(
     },
     focus: {
       distance: camera.distance,
-      sharpRange: viewHeight * 0.17,
-      blurRange: viewHeight * 0.6,
-      maximumSigma: 6,
+      sharpRange: viewHeight * (isUpperSide ? 0.3 : 0.1),
+      blurRange: viewHeight * 0.5,
+      maximumSigma: 7,
       cornerBlur: 0.5
     }
   };
 }
 
 /** A form without a close-up shows its section in place of an underside, and its habit otherwise. */
-export function createModelScene(model: SpecimenModel, request: Request): Scene {
+export function createModelScene(model: SpecimenModel, request: SceneRequest): Scene {
   const { id, view, variant } = request;
   const random = createRandom(`${id}:${view}:${variant}`);
   const isUnderside = view === 'pores' || view === 'underside';
   if (model.getCloseUp && (isUnderside || view === 'cap-surface'))
     return createCloseUpScene(model, model.getCloseUp, !isUnderside, random);
   if (isUnderside || view.startsWith('section')) return createSectionScene(model, request, random);
-  return createHabitScene(model, request, random);
+  const isSingle = view === 'specimen' && model.attachment === 'upright';
+  return createHabitScene(isSingle ? { ...model, specimenCount: 1 } : model, request, random);
 }

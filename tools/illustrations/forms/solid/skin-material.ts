@@ -24,6 +24,8 @@ interface SkinOptions {
   gloss?: number;
   texture?: SkinTexture;
   textureColor?: string;
+  /** Thin, crowded parts scatter light into each other's shadow. */
+  isThin?: boolean;
 }
 
 const DEBRIS_COLOR = parseColor('#4a3826');
@@ -105,6 +107,6 @@ export function createSkinMaterial(options: SkinOptions): Material {
     surface.specular = (0.035 + 0.5 * gloss * gloss) * (1 + 0.5 * grain) * (1 - point.u);
     surface.roughness = 0.8 - 0.68 * gloss;
     surface.sheen = 0.06 * (1 - gloss);
-    surface.translucency = 0.55 + 0.7 * gloss;
+    surface.translucency = (options.isThin ? 2.2 : 0.85) + 0.5 * gloss;
   };
 }

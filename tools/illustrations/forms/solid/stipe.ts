@@ -4,7 +4,7 @@ import type { Flesh, Stipe } from '../../morphology/other-form-fields';
 import type { Mesh } from '../../render/mesh';
 import { createCutMaterial } from './cut-material';
 import type { SpecimenOptions } from './model';
-import { sampleLabyrinth } from './patterns';
+import { sampleMaze } from './patterns';
 import { createSkinMaterial, type SkinTexture } from './skin-material';
 import { createSolidMeshes, createVertex } from './solid';
 import { createTubeSurface, getEndFactor } from './tube';
@@ -36,11 +36,9 @@ export function createStipeMeshes(shape: StipeShape, options: SpecimenOptions): 
       cosine = Math.cos(angle);
     if (stipe.isRibbed)
       return smoothStep(
-        0,
+        0.08,
         0.5,
-        Math.abs(
-          sampleLabyrinth(sine * 2.3 + seed, (t * stipe.length * 0.55) / stipe.width, cosine * 2.3)
-        )
+        Math.abs(sampleMaze(angle * 1.5 + seed, (t * stipe.length * 0.5) / stipe.width))
       );
     return (
       (0.04 + 0.2 * t * t) * (0.5 + sampleSmoothNoise(sine * 1.6 + seed, t * 1.2, cosine * 1.6))
@@ -49,7 +47,7 @@ export function createStipeMeshes(shape: StipeShape, options: SpecimenOptions): 
   const getRadius = (t: number, angle: number) =>
     (stipe.width / 2) *
     sampleSpline(radii, t) *
-    (1 - 0.42 * getGroove(t, angle)) *
+    (1 - 0.5 * getGroove(t, angle)) *
     getEndFactor(1 - t, baseFraction);
 
   const colors = [
@@ -61,10 +59,13 @@ export function createStipeMeshes(shape: StipeShape, options: SpecimenOptions): 
   const getCavityDepth = (x: number, y: number) =>
     0.2 *
     stipe.width *
-    smoothStep(0, 0.35, sampleLabyrinth((x * 5) / stipe.width + seed, (y * 1.1) / stipe.width, 0));
+    smoothStep(0, 0.35, sampleMaze((x * 6) / stipe.width + seed, (y * 1.3) / stipe.width));
   const chambers = interior === 'chambered' ? { getCavityDepth } : {};
   const cotton = interior === 'cottony' ? { color: '#f4f1e8', veinColor: '#c9bb9c' } : undefined;
-  const skin = { color: stipe.color, thickness: stipe.width * (cotton ? 0.14 : 0.02) };
+  const skin = {
+    color: stipe.baseColor ?? stipe.color,
+    thickness: stipe.width * (cotton ? 0.14 : 0.02)
+  };
   const cavity = {
     getVertex: createTubeSurface({
       getCenter: (t) => getCenter(t * (1 - baseFraction * 0.6)),

@@ -15,10 +15,10 @@ function createClusterMeshes(morphology: SpineClusterMorphology, options: Specim
   const { seed, isCut, exposure, age } = options;
   const random = createRandom(`spines:${seed}`);
   const materials = {
-    material: createSkinMaterial({ colors: colors.slice(0, 1), size: width, seed }),
+    material: createSkinMaterial({ colors: colors.slice(0, 1), size: width, seed, isThin: true }),
     cutMaterial: createCutMaterial({ flesh, size: width, exposure })
   };
-  const spineMaterial = createSkinMaterial({ colors, size: width, seed });
+  const spineMaterial = createSkinMaterial({ colors, size: width, seed, isThin: true });
   const getLength = () => spineLength * sampleRange(random, 0.6, 1.2);
   if (morphology.shape === 'cushion') {
     const center: Vector3 = [width * 0.22, 0, 0];
@@ -48,14 +48,14 @@ function createClusterMeshes(morphology: SpineClusterMorphology, options: Specim
   }
   const style = {
     trunkRadius: width * 0.06,
-    tipRadius: width * 0.011,
+    tipRadius: width * 0.014,
     forkFraction: 0.24,
     uprightness: 0.1,
     bluntness: 0.7
   };
-  const tips = createDomeDirections(Math.round(85 * age), 0, seed).map(([x, y, z]): Vector3 => {
+  const tips = createDomeDirections(Math.round(120 * age), 0, seed).map(([x, y, z]): Vector3 => {
     const reach = width * sampleRange(random, 0.38, 0.54);
-    return [y * reach * 1.15, x * reach * 0.75, z * reach];
+    return [y * reach * 1.15, x * reach * 0.85, z * reach];
   });
   const branches = growBranches(
     isCut ? tips.filter((_, index) => index % 3 === 0).map(([x, y]): Vector3 => [x, y, 0]) : tips,
@@ -66,7 +66,7 @@ function createClusterMeshes(morphology: SpineClusterMorphology, options: Specim
     .filter(({ progress }) => progress[1] > 0.55)
     .flatMap(({ getCenter }) =>
       Array.from({ length: 11 }, (): Spine => {
-        const length = getLength() * 1.3;
+        const length = getLength() * 1.7;
         const vector: Vector3 = [
           sampleRange(random, -0.3, 0.4) * length,
           -0.5 * length,
@@ -76,7 +76,7 @@ function createClusterMeshes(morphology: SpineClusterMorphology, options: Specim
           base: getCenter(random() ** 1.4),
           vector,
           droop: 0.6 * length,
-          radius: width / 190
+          radius: width / 150
         };
       })
     );
@@ -95,8 +95,8 @@ export function createSpineClusterModel(morphology: SpineClusterMorphology): Spe
     specimenCount: 1,
     createMeshes: (options) => createClusterMeshes(morphology, options),
     getCloseUp: () => ({
-      target: [width * 0.48, -width * 0.14, 0],
-      viewHeight: width * 0.55,
+      target: [width * 0.42, -width * 0.22, 0],
+      viewHeight: width * 0.7,
       pitch: -0.2
     })
   };
