@@ -60,10 +60,10 @@ morphology:
   shape: convex
   width: 11
   thickness: 1.5
-  colors: ['#c9b99a', '#ddd1b6', '#e8e0cb']
+  colors: ['#b8a584', '#d2c3a2', '#e2d7bc']
   waviness: 0.9
   surface: cracked
   scaleColor: '#e3d792'
-  stipe: { length: 4.5, width: 2.2, color: '#ebe4d1', baseColor: '#d6c5a2' }
+  stipe: { length: 5, width: 2.4, color: '#ebe4d1', baseColor: '#d6c5a2' }
   hymenophore: { kind: pores, color: '#eee9d6', poreSize: 0.04, bruiseColor: '#dcd470' }
   flesh: { color: '#f1ecdc', changeColor: '#ebe2a4' }

@@ -37,7 +37,7 @@ summary:
 traits:
   hymenophore: [pores]
   cap-color: [red, orange, pink, dark-brown]
-  pore-color: [white, yellow, pink, brown]
+  pore-color: [white, yellow, pink, red]
   pore-bruising: [brown]
   host-tree: [oak, chestnut]
   flesh-color-change: [none, pink-red]
@@ -53,9 +53,9 @@ morphology:
   form: bracket
   shape: tongue
   width: 16
-  colors: ['#6e211c', '#98302a', '#b9503a']
-  marginColor: '#d9906e'
+  colors: ['#5e1f1a', '#832b24', '#a4452f']
+  marginColor: '#c27a58'
   waviness: 0.4
   surface: lacquered
   hymenophore: { kind: pores, color: '#e8cf9e', poreSize: 0.06, tubeColor: '#e0bd8c', bruiseColor: '#9a4a34' }
-  flesh: { color: '#a3342f', veinColor: '#e5b3a0' }
+  flesh: { color: '#9a3a34', veinColor: '#e5b3a0' }

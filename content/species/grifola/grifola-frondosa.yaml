@@ -62,11 +62,11 @@ morphology:
   form: rosette
   shape: fans
   width: 32
-  lobeWidth: 5.5
-  colors: ['#d9cfba', '#9a8870', '#75624e']
-  marginColor: '#cfc2a8'
+  lobeWidth: 6.2
+  colors: ['#d3c6aa', '#9c8564', '#786044']
+  marginColor: '#bfad8c'
   zones: 0.25
-  waviness: 0.7
+  waviness: 1
   surface: fibrous
   hymenophore: { kind: pores, color: '#eee8d6', poreSize: 0.06 }
   flesh: { color: '#f1ecde' }

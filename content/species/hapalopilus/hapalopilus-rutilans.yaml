@@ -70,7 +70,7 @@ morphology:
   shape: thick
   width: 7
   thickness: 2.2
-  colors: ['#b27a44', '#c08a50', '#c8975e']
+  colors: ['#9c6a3e', '#ad7b4a', '#b98a58']
   waviness: 0.3
   surface: velvety
   hymenophore: { kind: pores, color: '#b07e4e', poreSize: 0.045, tubeColor: '#a87444' }

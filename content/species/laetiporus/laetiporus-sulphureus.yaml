@@ -54,11 +54,11 @@ morphology:
   form: bracket
   shape: thick
   width: 24
-  thickness: 2.6
-  colors: ['#e5a04a', '#e2822c', '#eb9f36']
-  marginColor: '#eed450'
+  thickness: 3.4
+  colors: ['#d99c52', '#d77c32', '#df963c']
+  marginColor: '#e6cd5c'
   zones: 0.25
   waviness: 1
   surface: velvety
-  hymenophore: { kind: pores, color: '#ecd340', poreSize: 0.04 }
+  hymenophore: { kind: pores, color: '#e8d052', poreSize: 0.04 }
   flesh: { color: '#f2e4bf' }
