@@ -8,6 +8,8 @@ import {
   selectBrowserImages
 } from './fakes/browser-pickers';
 import { createFakeImagePicker } from './fakes/fake-image-picker';
+import { FakeLocationProvider } from './fakes/fake-location-provider';
+import { FakeOrientationSensors } from './fakes/fake-orientation-sensors';
 
 /** The browser preview keeps real expo-sqlite and fakes what a browser lacks. */
 export function createPreviewServices() {
@@ -19,6 +21,8 @@ export function createPreviewServices() {
     imagePicker: createFakeImagePicker(selectBrowserImages),
     documentPicker: browserDocumentPicker,
     fileSharing: createBrowserFileSharing(fileStore),
+    locationProvider: new FakeLocationProvider(),
+    orientationSensors: new FakeOrientationSensors(),
     clock: { getTime: Date.now },
     createId: randomUUID
   };

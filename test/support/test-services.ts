@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { FakeLocationProvider } from '../../dev/fakes/fake-location-provider';
+import { FakeOrientationSensors } from '../../dev/fakes/fake-orientation-sensors';
 import { createNodeFileStore } from './node-file-store';
 import { createTemporaryDirectory } from './temporary-directory';
 import { createDatabaseOpener } from './test-database';
@@ -18,6 +20,8 @@ export function createTestServices(directory = createTemporaryDirectory()) {
     imagePicker: createTestImagePicker(directory),
     documentPicker: createTestDocumentPicker(),
     fileSharing: createTestFileSharing(directory),
+    locationProvider: new FakeLocationProvider(),
+    orientationSensors: new FakeOrientationSensors(),
     clock: { getTime: Date.now },
     createId: randomUUID
   };

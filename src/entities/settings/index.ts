@@ -1,1 +1,2 @@
 export * from './model';
+export { useDistanceFormatter } from './ui/use-distance-formatter';

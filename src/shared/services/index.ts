@@ -1,3 +1,5 @@
 export type * from './file-store';
+export type * from './location-provider';
+export type * from './orientation-sensors';
 export type * from './pickers';
 export type * from './types';

@@ -1,5 +1,7 @@
 import type { SqlConnection } from '@/shared/database';
 import type { FileStore } from './file-store';
+import type { LocationProvider } from './location-provider';
+import type { OrientationSensors } from './orientation-sensors';
 import type { DocumentPicker, FileSharing, ImagePicker } from './pickers';
 
 export interface Clock {
@@ -14,6 +16,8 @@ export interface Services {
   imagePicker: ImagePicker;
   documentPicker: DocumentPicker;
   fileSharing: FileSharing;
+  locationProvider: LocationProvider;
+  orientationSensors: OrientationSensors;
   clock: Clock;
   /** Returns a random UUID. */
   createId(): string;

@@ -2,3 +2,4 @@ export { changePreferences, preferencesSlice, selectPreferences } from './prefer
 export type { Preferences } from './preferences-slice';
 export { changeSettings, selectSettings, settingsSlice } from './settings-slice';
 export type { Settings, Units } from './settings-slice';
+export { formatDistance, formatDuration } from './measures';

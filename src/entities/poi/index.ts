@@ -1,0 +1,2 @@
+export * from './api/poi-api';
+export * from './model';

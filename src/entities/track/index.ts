@@ -1,0 +1,2 @@
+export * from './api/track-api';
+export * from './model';
