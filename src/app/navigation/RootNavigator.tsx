@@ -9,7 +9,9 @@ import { HelpScreen } from '@/screens/help';
 import { NoteEditorScreen } from '@/screens/note-editor';
 import { PhotoViewerScreen } from '@/screens/photo-viewer';
 import { ResultsScreen } from '@/screens/results';
+import { SavedIdentificationScreen } from '@/screens/saved-identification';
 import { SpeciesSheetScreen } from '@/screens/species-sheet';
+import { UserPhotoScreen } from '@/screens/user-photo';
 import type { RootRoutes } from '@/shared/navigation';
 
 import { TabNavigator } from './TabNavigator';
@@ -36,6 +38,8 @@ export function RootNavigator() {
         getComponent={() => PhotoViewerScreen}
         options={{ animation: isMotionReduced ? 'none' : 'fade', gestureEnabled: false }}
       />
+      <Stack.Screen name="SavedIdentification" getComponent={() => SavedIdentificationScreen} />
+      <Stack.Screen name="UserPhoto" getComponent={() => UserPhotoScreen} />
       <Stack.Screen name="NoteEditor" getComponent={() => NoteEditorScreen} />
       <Stack.Screen name="Compare" getComponent={() => CompareScreen} />
       <Stack.Screen name="About" getComponent={() => AboutScreen} />

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { EncyclopediaScreen } from '@/screens/encyclopedia';
+import { MyDataScreen } from '@/screens/my-data';
 import { QuestionsScreen } from '@/screens/questions';
 import type { TabRoutes } from '@/shared/navigation';
 
@@ -19,6 +20,7 @@ export function TabNavigator() {
       {/* Order: Encyclopedia, Quiz, Identify, Navigate, MyData. */}
       <Tab.Screen name="Encyclopedia" getComponent={() => EncyclopediaScreen} />
       <Tab.Screen name="Identify" component={QuestionsScreen} />
+      <Tab.Screen name="MyData" getComponent={() => MyDataScreen} />
     </Tab.Navigator>
   );
 }

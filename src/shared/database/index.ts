@@ -5,4 +5,4 @@ export { deleteStoredValue, readStoredValue, writeStoredValue } from './stored-v
 export { getUserDatabase, USER_DATABASE_NAME } from './user-database';
 export type { Orm, UserDatabase } from './user-database';
 export { OFFSET_PAGING, orderNewestFirst, PAGE_SIZE } from './paging';
-export { containsWord, foldText, getSearchWords, isInList } from './text-search';
+export { containsWord, getSearchWords, isInList } from './text-search';

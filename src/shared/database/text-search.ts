@@ -1,6 +1,6 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-import { createLazyValue, groupBy } from '@/shared/lib';
+import { createLazyValue, groupBy, normalizeText } from '@/shared/lib';
 
 const MIN_SEARCH_LENGTH = 2;
 const LAST_LATIN_CODE_POINT = 0x17f;
@@ -12,23 +12,13 @@ const SUBSTITUTIONS = Object.entries({
   æ: 'ae',
   Æ: 'ae',
   ß: 'ss',
-  '’': "'",
   ...Object.fromEntries(COMBINING_ACCENTS.map((accent) => [accent, '']))
 });
 
-/** Removes case, accents and ligatures, and keeps punctuation. */
-export function foldText(text: string): string {
-  const unaccentedText = text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
-  return SUBSTITUTIONS.reduce(
-    (result, [pattern, replacement]) => result.replaceAll(pattern, replacement),
-    unaccentedText.toLowerCase()
-  );
-}
-
-/** The folded words of `searchText`; none while it is too short to filter. */
+/** The normalized words of `searchText`; none while it is too short to filter. */
 export function getSearchWords(searchText: string): string[] {
-  const foldedText = foldText(searchText).trim();
-  return foldedText.length < MIN_SEARCH_LENGTH ? [] : foldedText.split(/\s+/);
+  const normalizedText = normalizeText(searchText);
+  return normalizedText.length < MIN_SEARCH_LENGTH ? [] : normalizedText.split(' ');
 }
 
 const getLatinVariants = createLazyValue(() => {
@@ -37,7 +27,7 @@ const getLatinVariants = createLazyValue(() => {
   );
   return groupBy(
     characters.filter((character) => character.toLowerCase() !== character.toUpperCase()),
-    foldText
+    normalizeText
   );
 });
 

@@ -1,17 +1,16 @@
 import type { Catalog } from '@/shared/content';
-import { foldText } from '@/shared/database';
-import { memoizeByObject } from '@/shared/lib';
+import { memoizeByObject, normalizeText } from '@/shared/lib';
 
-const getFoldedNames = memoizeByObject((catalog: Catalog) =>
+const getNormalizedNames = memoizeByObject((catalog: Catalog) =>
   catalog.species.map(({ id, sciName, synonyms, commonNames }) => ({
     id,
-    names: foldText([sciName, ...synonyms, ...commonNames.en, ...commonNames.fr].join(' '))
+    names: normalizeText([sciName, ...synonyms, ...commonNames.en, ...commonNames.fr].join(' '))
   }))
 );
 
 /** Ids of the species with a name that contains `word`, an item of `getSearchWords`. */
 export function findSpeciesIdsByWord(catalog: Catalog, word: string): string[] {
-  return getFoldedNames(catalog)
+  return getNormalizedNames(catalog)
     .filter(({ names }) => names.includes(word))
     .map(({ id }) => id);
 }

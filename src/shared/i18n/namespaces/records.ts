@@ -26,7 +26,6 @@ export const records = defineMessages({
     },
     notes: {
       sectionTitle: 'Your notes',
-      none: 'No notes yet.',
       add: 'Add note',
       newTitle: 'New note',
       title: 'Note',
@@ -37,7 +36,6 @@ export const records = defineMessages({
       tooLong_other: '{{count}} characters too many. Shorten the note to save it.',
       saved: 'Note saved',
       draft: 'Draft, not saved yet',
-      draftKept: 'Kept as a draft',
       discardDraft: 'Discard the draft',
       draftDiscarded: 'Draft discarded',
       delete: 'Delete the note',
@@ -48,7 +46,6 @@ export const records = defineMessages({
     },
     photos: {
       sectionTitle: 'Your photos',
-      none: 'No photos yet.',
       add: 'Add photo',
       title: 'Your photo',
       camera: 'Take a photo',
@@ -122,7 +119,6 @@ export const records = defineMessages({
     },
     notes: {
       sectionTitle: 'Vos notes',
-      none: 'Pas encore de note.',
       add: 'Ajouter une note',
       newTitle: 'Nouvelle note',
       title: 'Note',
@@ -133,7 +129,6 @@ export const records = defineMessages({
       tooLong_other: '{{count}} caractères de trop. Raccourcissez la note pour l’enregistrer.',
       saved: 'Note enregistrée',
       draft: 'Brouillon, non enregistré',
-      draftKept: 'Gardé en brouillon',
       discardDraft: 'Supprimer le brouillon',
       draftDiscarded: 'Brouillon supprimé',
       delete: 'Supprimer la note',
@@ -145,7 +140,6 @@ export const records = defineMessages({
     },
     photos: {
       sectionTitle: 'Vos photos',
-      none: 'Pas encore de photo.',
       add: 'Ajouter une photo',
       title: 'Votre photo',
       camera: 'Prendre une photo',

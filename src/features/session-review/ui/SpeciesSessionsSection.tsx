@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { useListSpeciesSessionsQuery } from '@/entities/identification-session';
+import { RecordSection } from '@/shared/ui';
+
+import { useSessionDeletion } from '../state/use-session-actions';
+import { SessionCard } from './SessionCard';
+
+/** The user's identifications of one species; nothing while there is none. */
+export function SpeciesSessionsSection({ speciesId }: { speciesId: string }) {
+  const { t } = useTranslation('records');
+  const deleteSession = useSessionDeletion();
+  return (
+    <RecordSection
+      title={t('sessions.sectionTitle')}
+      query={useListSpeciesSessionsQuery(speciesId)}
+      initialCount={3}
+      isHiddenWhenEmpty
+      renderItems={(sessions) =>
+        sessions.map((session) => (
+          <SessionCard key={session.id} session={session} onDelete={deleteSession} />
+        ))
+      }
+    />
+  );
+}

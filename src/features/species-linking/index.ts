@@ -1,0 +1,1 @@
+export { SpeciesLink } from './ui/SpeciesLink';

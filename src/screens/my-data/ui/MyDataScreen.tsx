@@ -1,0 +1,78 @@
+import { useDeferredValue, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { spacing } from '@/shared/theme';
+import { Chip, Screen, TabHeader } from '@/shared/ui';
+
+import { FavouritesTab } from './FavouritesTab';
+import { NotesTab } from './NotesTab';
+import { PhotosTab } from './PhotosTab';
+import { SessionsTab } from './SessionsTab';
+
+/** In display order. Each key also names the tab's label under `records:tabs`. */
+const TABS = {
+  sessions: SessionsTab,
+  notes: NotesTab,
+  photos: PhotosTab,
+  favourites: FavouritesTab
+};
+
+type TabName = keyof typeof TABS;
+
+/** Keeps part of the previous chip in view, to show that the row scrolls. */
+const CHIP_SCROLL_MARGIN = 96;
+
+export function MyDataScreen() {
+  const { t } = useTranslation(['records', 'common']);
+  const [selectedName, setSelectedName] = useState<TabName>('sessions');
+  // The chip answers the touch at once, and the list follows in a later render.
+  const SelectedTab = TABS[useDeferredValue(selectedName)];
+  const chipRow = useRef<ScrollView>(null);
+  const chipOffsets = useRef<Partial<Record<TabName, number>>>({});
+
+  function selectTab(name: TabName) {
+    setSelectedName(name);
+    chipRow.current?.scrollTo({
+      x: Math.max(0, (chipOffsets.current[name] ?? 0) - CHIP_SCROLL_MARGIN)
+    });
+  }
+
+  return (
+    <Screen
+      testID="my-data-screen"
+      isScrollable={false}
+      header={<TabHeader title={t('common:tabs.MyData')} />}
+    >
+      <ScrollView
+        ref={chipRow}
+        role="tablist"
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.chipRow}
+        contentContainerStyle={styles.chips}
+      >
+        {(Object.keys(TABS) as TabName[]).map((name) => (
+          <Chip
+            key={name}
+            testID={`records-${name}`}
+            role="tab"
+            aria-checked={undefined}
+            aria-selected={name === selectedName}
+            isSelected={name === selectedName}
+            label={t(`tabs.${name}`)}
+            onLayout={(event) => (chipOffsets.current[name] = event.nativeEvent.layout.x)}
+            onPress={() => selectTab(name)}
+          />
+        ))}
+      </ScrollView>
+      <SelectedTab />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  chipRow: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md }
+});

@@ -1,0 +1,1 @@
+export { SavedIdentificationScreen } from './ui/SavedIdentificationScreen';

@@ -1,0 +1,1 @@
+export { UserPhotoScreen } from './ui/UserPhotoScreen';
