@@ -1,6 +1,10 @@
 import type { ComponentType } from 'react';
 
 import { PhotoAccessSection } from './PhotoAccessSection';
+import { SampleDataSection } from './SampleDataSection';
 import type { SimulatorSectionProps } from './section-props';
 
-export const SIMULATOR_SECTIONS: ComponentType<SimulatorSectionProps>[] = [PhotoAccessSection];
+export const SIMULATOR_SECTIONS: ComponentType<SimulatorSectionProps>[] = [
+  SampleDataSection,
+  PhotoAccessSection
+];

@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { NotesSection } from '@/features/note-editing';
+import { PhotosSection } from '@/features/photo-capture';
+import { SpeciesSessionsSection } from '@/features/session-review';
 import { useLanguage } from '@/shared/i18n';
 import { AppText, Section } from '@/shared/ui';
 
@@ -18,12 +21,16 @@ import type { SheetSectionProps } from './sheet-section-props';
 export function SheetDetails({ species, isEdibleBadgeHidden }: SheetSectionProps) {
   const { t } = useTranslation('sheet');
   const language = useLanguage();
+  const owner = { speciesId: species.id };
   return (
     <>
       <LookAlikesSection species={species} isEdibleBadgeHidden={isEdibleBadgeHidden} />
       <Section title={t('description')}>
         <AppText selectable>{species.description[language]}</AppText>
       </Section>
+      <SpeciesSessionsSection speciesId={species.id} />
+      <NotesSection owner={owner} hasAddButton={false} />
+      <PhotosSection owner={owner} hasAddButton={false} />
       <SeasonSection species={species} />
       <TraitsSection species={species} />
       {species.forestNote && (
