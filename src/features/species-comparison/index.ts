@@ -1,2 +1,3 @@
 export { ComparedSpeciesCard, EmptySpeciesCard } from './ui/ComparedSpeciesCard';
 export { TraitComparisonSections } from './ui/TraitComparisonSections';
+export { ColumnHeadings } from './ui/ColumnHeadings';

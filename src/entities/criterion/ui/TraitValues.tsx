@@ -22,7 +22,7 @@ export function TraitValues({ criterion, answerIds }: TraitValuesProps) {
     return <AppText>{formatAnswers(criterion, answerIds)}</AppText>;
   }
   return (
-    <Row isWrapping style={styles.values}>
+    <View style={styles.values}>
       {answers.map((answer) => (
         <Row key={answer.id} style={styles.value}>
           {answer.swatchColor && (
@@ -31,13 +31,13 @@ export function TraitValues({ criterion, answerIds }: TraitValuesProps) {
           <AppText style={styles.label}>{getAnswerLabel(answer)}</AppText>
         </Row>
       ))}
-    </Row>
+    </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  values: { columnGap: spacing.md, rowGap: 0 },
-  value: { maxWidth: '100%', gap: 6 },
+  values: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  value: { maxWidth: '100%' },
   label: { flexShrink: 1 },
   swatch: {
     width: 14,

@@ -63,7 +63,7 @@ function LookAlikeFeatures({ pair: [species, otherSpecies] }: { pair: SpeciesPai
         <AppText variant="caption" color="textSecondary">
           {t('keyFeatures')}
         </AppText>
-        <Row style={styles.cells}>
+        <Row gap="xl" style={styles.cells}>
           {[entry, otherEntry].map(({ speciesId, distinguishingFeature }) => (
             <Column key={speciesId} isFlexible>
               <AppText>{distinguishingFeature[language]}</AppText>
@@ -95,7 +95,7 @@ function TraitRow({ criterion, pair, isHighlighted }: TraitRowProps) {
       <AppText variant="caption" color="textSecondary">
         {criterion.label[language]}
       </AppText>
-      <Row style={styles.cells}>
+      <Row gap="xl" style={styles.cells}>
         {pair.map((species, index) => {
           const answerIds = catalog.getTraitValues(species.id, criterion.id);
           // A screen reader cannot tell the species from the column.
@@ -121,5 +121,5 @@ function TraitRow({ criterion, pair, isHighlighted }: TraitRowProps) {
 const useStyles = createStylesHook((colors) => ({
   row: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radii.control },
   highlightedRow: { backgroundColor: colors.brand },
-  cells: { alignItems: 'flex-start', gap: spacing.xl }
+  cells: { alignItems: 'flex-start' }
 }));

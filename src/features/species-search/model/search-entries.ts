@@ -18,6 +18,7 @@ export interface SearchEntry {
   forms: string[];
   /** `forms` in one string. */
   words: string;
+  wordList: string[];
 }
 
 interface SpeciesEntries {
@@ -57,5 +58,6 @@ function createEntry(field: SearchField, text: string, language?: CommonNameLang
   const splitForm = ` ${normalizeText(text)}`;
   const joinedForm = ` ${normalizeText(text, '')}`;
   const forms = splitForm === joinedForm ? [splitForm] : [splitForm, joinedForm];
-  return { field, text, language, forms, words: forms.join('') };
+  const words = forms.join('');
+  return { field, text, language, forms, words, wordList: words.slice(1).split(' ') };
 }

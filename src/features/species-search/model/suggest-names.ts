@@ -16,9 +16,9 @@ export function suggestNames(
   const distanceFunctions = normalizeQuery(query).split(' ').map(createDistanceFunction);
   const candidates: { name: string; distance: number; recordCount: number }[] = [];
   for (const species of speciesList) {
-    for (const { field, text, words } of getSearchEntries(species, language).entries) {
+    for (const { field, text, wordList } of getSearchEntries(species, language).entries) {
       if (field === 'summary') continue;
-      const distance = getNameDistance(words.slice(1).split(' '), distanceFunctions);
+      const distance = getNameDistance(wordList, distanceFunctions);
       if (distance === Infinity) continue;
       candidates.push({ name: text, distance, recordCount: species.franceRecordCount });
     }
@@ -35,7 +35,9 @@ type DistanceFunction = (word: string) => number;
 function getNameDistance(nameWords: string[], distanceFunctions: DistanceFunction[]): number {
   let totalDistance = 0;
   for (const getDistance of distanceFunctions) {
-    totalDistance += Math.min(...nameWords.map(getDistance));
+    let minDistance = Infinity;
+    for (const word of nameWords) minDistance = Math.min(minDistance, getDistance(word));
+    totalDistance += minDistance;
     if (totalDistance === Infinity) break;
   }
   return totalDistance;
@@ -46,6 +48,8 @@ function createDistanceFunction(token: string): DistanceFunction {
   // One edit from 3 letters, two from 5, three from 8.
   const maxDistance = Math.min(3, Math.floor((token.length + 1) / 3));
   return (word) => {
+    // Rejects most words without an edit distance; few misspellings change both first letters.
+    if (word[0] !== token[0] && word[1] !== token[1] && word[0] !== token[1]) return Infinity;
     if (word.startsWith(token)) return 0;
     if (token.length < 3 || Math.abs(word.length - token.length) > maxDistance) return Infinity;
     const distance = getEditDistance(token, word);

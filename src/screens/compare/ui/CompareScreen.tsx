@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { EdibilityBadge, SafetyWarning, SpeciesRow, UnconfirmedNotice } from '@/entities/species';
 import {
+  ColumnHeadings,
   ComparedSpeciesCard,
   EmptySpeciesCard,
   TraitComparisonSections
@@ -11,6 +12,7 @@ import {
 import { SpeciesPickerSheet } from '@/features/species-search';
 import type { ScreenProps } from '@/shared/navigation';
 import { useCatalog } from '@/shared/store';
+import { spacing } from '@/shared/theme';
 import { Row, Screen, Section, StackHeader } from '@/shared/ui';
 
 const MAX_PICTURE_COUNT = 2;
@@ -46,8 +48,12 @@ export function CompareScreen({ route, navigation }: ScreenProps<'Compare'>) {
   return (
     <Screen
       testID="compare-screen"
-      header={<StackHeader title={t('title')} />}
-      scrollKey={otherSpeciesId}
+      header={
+        <>
+          <StackHeader title={t('title')} />
+          {otherSpecies && <ColumnHeadings pair={[species, otherSpecies]} />}
+        </>
+      }
     >
       <Row gap="md" style={styles.cards}>
         <ComparedSpeciesCard
@@ -94,5 +100,5 @@ export function CompareScreen({ route, navigation }: ScreenProps<'Compare'>) {
 }
 
 const styles = StyleSheet.create({
-  cards: { alignItems: 'stretch' }
+  cards: { alignItems: 'stretch', paddingTop: spacing.sm }
 });

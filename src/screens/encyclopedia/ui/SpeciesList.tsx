@@ -49,6 +49,8 @@ export const SpeciesList = memo(function SpeciesList(props: SpeciesListProps) {
           <SpeciesListCard
             species={species}
             match={match}
+            // The first line of a card shows the alphabetical order when the heading does not.
+            overline={sortOrder === 'sciName' ? species.genus : species.family}
             isFavourite={favouriteIds.has(species.id)}
           />
         )}

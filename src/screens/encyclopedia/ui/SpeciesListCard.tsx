@@ -9,12 +9,14 @@ import { spacing } from '@/shared/theme';
 import { Icon, Row } from '@/shared/ui';
 
 interface SpeciesListCardProps extends SearchResult {
+  overline: string;
   isFavourite: boolean;
 }
 
 export const SpeciesListCard = memo(function SpeciesListCard({
   species,
   match,
+  overline,
   isFavourite
 }: SpeciesListCardProps) {
   const { t } = useTranslation('encyclopedia');
@@ -24,7 +26,7 @@ export const SpeciesListCard = memo(function SpeciesListCard({
       <SpeciesCard
         testID={`species-${species.id}`}
         species={species}
-        overline={species.family}
+        overline={overline}
         onPress={() => openSpeciesSheet({ speciesId: species.id })}
       >
         <MatchedText match={match} />

@@ -2,12 +2,14 @@ import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
+import { AddNoteButton } from '@/features/note-editing';
+import { AddPhotoButton } from '@/features/photo-capture';
 import { PictureCarousel, useSpeciesPictures } from '@/features/species-pictures';
 import type { Species } from '@/shared/content';
 import type { ScreenProps } from '@/shared/navigation';
 import { useCatalog } from '@/shared/store';
 import { spacing } from '@/shared/theme';
-import { Column, Screen } from '@/shared/ui';
+import { ButtonRow, Column, Screen } from '@/shared/ui';
 
 import { SheetDetails } from './SheetDetails';
 import { SheetHeader } from './SheetHeader';
@@ -22,7 +24,16 @@ export function SpeciesSheetScreen({ route }: ScreenProps<'SpeciesSheet'>) {
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
 
   return (
-    <Screen testID="species-sheet-screen" isScrollable={false}>
+    <Screen
+      testID="species-sheet-screen"
+      isScrollable={false}
+      footer={
+        <ButtonRow>
+          <AddNoteButton owner={{ speciesId }} />
+          <AddPhotoButton owner={{ speciesId }} />
+        </ButtonRow>
+      }
+    >
       <SheetHeader species={species} scrollOffset={scrollOffset} />
       <Animated.ScrollView
         key={speciesId}

@@ -27,7 +27,7 @@ export const encyclopedia = defineMessages({
     sortOrders: { commonName: 'Common name', sciName: 'Scientific name' },
     noMatchTitle: 'No species found',
     noMatchMessage: 'Check the spelling, or try another name or a feature such as “red pores”.',
-    suggestionsMessage: 'Did you mean one of these?',
+    suggestionsMessage: 'Did you mean…',
     noFavouritesTitle: 'No favourites yet',
     noFavouritesMessage: 'Tap the heart on a species’ page to keep it here.',
     filteredOutTitle: 'No species with these filters',
@@ -63,7 +63,7 @@ export const encyclopedia = defineMessages({
     noMatchTitle: 'Aucune espèce trouvée',
     noMatchMessage:
       'Vérifiez l’orthographe, ou essayez un autre nom ou un caractère comme « pores rouges ».',
-    suggestionsMessage: 'Cherchiez-vous l’un de ces noms ?',
+    suggestionsMessage: 'Vouliez-vous dire…',
     noFavouritesTitle: 'Pas encore de favoris',
     noFavouritesMessage: 'Touchez le cœur sur la fiche d’une espèce pour la retrouver ici.',
     filteredOutTitle: 'Aucune espèce avec ces filtres',

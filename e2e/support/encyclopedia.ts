@@ -1,0 +1,14 @@
+import type { Page } from '@playwright/test';
+
+import { openApp, tapOnTop } from './app';
+
+export async function openEncyclopedia(page: Page) {
+  await openApp(page);
+  await tapOnTop(page, 'tab-Encyclopedia');
+}
+
+export async function openSpeciesSheet(page: Page, sciName: string) {
+  await openEncyclopedia(page);
+  await page.getByTestId('species-search').fill(sciName);
+  await tapOnTop(page, `species-${sciName.toLowerCase().replace(' ', '-')}`);
+}

@@ -1,0 +1,37 @@
+import { getDisplayName } from '@/entities/species';
+import type { Species } from '@/shared/content';
+import { useLanguage } from '@/shared/i18n';
+import { createStylesHook, spacing } from '@/shared/theme';
+import { AppText, Row } from '@/shared/ui';
+
+/** Stays above the scrolled traits, so that a column is never read as the other species. */
+export function ColumnHeadings({ pair }: { pair: [Species, Species] }) {
+  const styles = useStyles();
+  const language = useLanguage();
+  return (
+    <Row aria-hidden gap="xl" style={styles.headings}>
+      {pair.map((species, index) => (
+        <AppText
+          key={index}
+          variant="captionStrong"
+          color="accent"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          style={styles.name}
+        >
+          {getDisplayName(species, language)}
+        </AppText>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  headings: {
+    paddingHorizontal: spacing.lg + spacing.md,
+    paddingBottom: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border
+  },
+  name: { flex: 1 }
+}));

@@ -1,0 +1,131 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+
+import { showResultsFor } from '../support/identify-actions';
+import { pressByTestId, pressByText, renderApp } from '../support/render-app';
+import { createTestServices } from '../support/test-services';
+
+async function openEncyclopedia(options?: Parameters<typeof renderApp>[0]) {
+  const app = await renderApp(options);
+  await pressByTestId('tab-Encyclopedia');
+  return app;
+}
+
+async function typeText(testId: string, text: string) {
+  await act(async () => fireEvent.changeText(screen.getByTestId(testId), text));
+}
+
+async function openCepSheet() {
+  await typeText('species-search', 'Boletus edulis');
+  await pressByTestId('species-boletus-edulis');
+  await screen.findByTestId('common-names-it');
+}
+
+function getCardIds(): string[] {
+  return within(screen.getByTestId('species-list'))
+    .getAllByTestId(/^species-(?!list)/)
+    .map(({ props }) => props.testID.replace('species-', ''));
+}
+
+function getListedCount(): number {
+  return Number(screen.getByText(/^\d+ species$/).props.children.split(' ')[0]);
+}
+
+test('check 5: "cep" finds the Cep, and one character does not filter', async () => {
+  const { content } = await openEncyclopedia();
+
+  await typeText('species-search', 'c');
+  expect(getListedCount()).toBe(content.species.length);
+
+  await typeText('species-search', 'cep');
+  expect(getCardIds()).toContain('boletus-edulis');
+  expect(getListedCount()).toBeLessThan(content.species.length / 2);
+});
+
+test('check 11: French changes the interface and descriptions, and other names remain', async () => {
+  await openEncyclopedia();
+  await openCepSheet();
+  expect(screen.getByText(/^The bun-shaped cap/)).toBeOnTheScreen();
+  await pressByTestId('back-button');
+
+  await pressByTestId('settings-button');
+  await pressByTestId('segment-fr');
+  await pressByTestId('back-button');
+  await openCepSheet();
+
+  expect(screen.getByRole('heading', { name: 'Cèpe de Bordeaux' })).toBeOnTheScreen();
+  expect(screen.getByText('Comment le reconnaître')).toBeOnTheScreen();
+  expect(screen.getByText(/^Chapeau de 8/)).toBeOnTheScreen();
+  expect(screen.getByTestId('common-names-it')).toHaveTextContent(/Porcino/);
+  expect(screen.getByTestId('common-names-de')).toHaveTextContent(/Steinpilz/);
+  expect(screen.getByTestId('common-names-es')).toHaveTextContent(/calabaza/);
+});
+
+test('a misspelled synonym gets a suggestion, whose result shows the synonym', async () => {
+  await openEncyclopedia();
+
+  await typeText('species-search', 'Boletus badiuz');
+  await pressByText('Boletus badius');
+
+  expect(screen.getByTestId('species-imleria-badia')).toHaveTextContent(/Synonym: Boletus badius/);
+});
+
+test('"In season" uses the month of the clock', async () => {
+  const clock = { getTime: () => new Date(2027, 1, 15).getTime() };
+  await openEncyclopedia({ services: { ...createTestServices(), clock } });
+  await typeText('species-search', 'Boletus edulis');
+
+  await pressByTestId('filter-in-season');
+  expect(screen.queryByTestId('species-boletus-edulis')).toBeNull();
+
+  clock.getTime = () => new Date(2027, 8, 15).getTime();
+  await pressByTestId('filter-all');
+  await pressByTestId('filter-in-season');
+  expect(screen.getByTestId('species-boletus-edulis')).toBeOnTheScreen();
+});
+
+test('the favourites filter lists a species marked on its sheet', async () => {
+  await openEncyclopedia();
+  await openCepSheet();
+  await pressByTestId('favourite-button');
+  await pressByTestId('back-button');
+  await typeText('species-search', '');
+
+  await pressByTestId('filter-favourites');
+
+  expect(await screen.findByText('1 species')).toBeOnTheScreen();
+  expect(getCardIds()).toEqual(['boletus-edulis']);
+});
+
+test('Compare opens from a look-alike and replaces a side through the picker', async () => {
+  await openEncyclopedia();
+  await openCepSheet();
+  await pressByTestId('compare-look-alike-tylopilus-felleus');
+
+  await pressByTestId('change-tylopilus-felleus');
+  await typeText('species-picker-search', 'Rubroboletus satanas');
+  await pressByTestId('pick-rubroboletus-satanas');
+
+  const comparison = within(screen.getByTestId('compare-screen'));
+  expect(comparison.getByTestId('compared-rubroboletus-satanas')).toHaveTextContent(/Toxic/);
+  expect(comparison.getByTestId('compared-trait-pore-color')).toHaveTextContent(/Red/);
+  expect(comparison.getByTestId('safety-warning')).toBeOnTheScreen();
+});
+
+test('an unconfirmed identification shows no edible badge on sheets or in Compare', async () => {
+  await renderApp();
+  await showResultsFor({ 'stipe-ornament': 'reticulum', 'pore-color': 'white' });
+  const expectUnconfirmed = () => {
+    expect(screen.getByTestId('unconfirmed-notice')).toBeOnTheScreen();
+    expect(screen.queryByTestId('edibility-badge-edible')).toBeNull();
+  };
+
+  await pressByTestId('candidate-boletus-edulis');
+  expectUnconfirmed();
+  expect(screen.queryByText(/finest edible/)).toBeNull();
+
+  await pressByTestId('look-alike-imleria-badia');
+  expectUnconfirmed();
+
+  await pressByTestId('compare-look-alike-boletus-edulis');
+  expectUnconfirmed();
+});
