@@ -98,3 +98,6 @@
     - Psilocybe
     - Ramaria
     - Scleroderma
+- rating: toxic
+  reason: Gastrointestinal poisoning.
+  species: [Agaricus bresadolanus, Tricholoma filamentosum, Tricholoma josserandii]

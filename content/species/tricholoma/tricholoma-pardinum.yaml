@@ -2,7 +2,7 @@ id: tricholoma-pardinum
 edition: full
 sciName: Tricholoma pardinum
 referenceName: Tricholoma pardalotum
-authority: "ss. auct."
+authority: '(Pers.) Quél.'
 family: Tricholomataceae
 order: Agaricales
 synonyms: [Tricholoma pardalotum]

@@ -3,7 +3,12 @@ import { findNameErrors } from './names';
 
 const ROWS = createReferenceRows({
   synonyms: [
-    { synonym: 'Tubiporus edulis', authority: '(Bull.) P. Karst.', source_id: 'dgfm-taxref' }
+    {
+      synonym: 'Tubiporus edulis',
+      authority: '(Bull.) P. Karst.',
+      relation: 'synonym',
+      source_id: 'dgfm-taxref'
+    }
   ]
 });
 
@@ -11,6 +16,18 @@ test('accepts a displayed synonym with its own authority, ignoring spacing', () 
   const record = createSpeciesRecord('Tubiporus edulis', { authority: '(Bull.) P.Karst.' });
 
   expect(findNameErrors(record, ROWS)).toEqual([]);
+});
+
+test.each([
+  ['misapplied', 'sensu J.E. Lange'],
+  ['synonym', 'ss. auct.']
+])('ignores a row with relation %s and authority "%s"', (relation, authority) => {
+  const rows = createReferenceRows({
+    synonyms: [{ synonym: 'Tubiporus edulis', authority, relation, source_id: 'dgfm-taxref' }]
+  });
+  const record = createSpeciesRecord('Tubiporus edulis', { authority: '(Bull.) P. Karst.' });
+
+  expect(findNameErrors(record, rows)).toEqual([]);
 });
 
 test.each([

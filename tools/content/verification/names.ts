@@ -28,8 +28,10 @@ export function getAuthorities({ taxonomy, synonyms }: ReferenceRows, sciName: s
   const authorities =
     sciName === taxonomy.species
       ? [taxonomy.authority]
-      : synonyms.filter(({ synonym }) => synonym === sciName).map(({ authority }) => authority);
-  // "ss." (sensu) cites an interpretation of the name, not its author.
+      : synonyms
+          .filter(({ synonym, relation }) => synonym === sciName && relation !== 'misapplied')
+          .map(({ authority }) => authority);
+  // "ss." (sensu), like a misapplied row, cites an interpretation of the name, not its author.
   return authorities.filter((authority) => authority !== '' && !authority.startsWith('ss.'));
 }
 

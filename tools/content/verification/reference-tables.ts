@@ -40,7 +40,12 @@ export function readReferenceTables(directory: string) {
       'gbif_family'
     ]),
     genusTaxonomy: readTable(directory, 'taxonomy', 'genus', ['family', 'order']),
-    synonyms: readTable(directory, 'synonyms', 'species', ['synonym', 'authority', 'source_id']),
+    synonyms: readTable(directory, 'synonyms', 'species', [
+      'synonym',
+      'authority',
+      'relation',
+      'source_id'
+    ]),
     commonNames: readTable(directory, 'common-names', 'species', [
       'language',
       'common_name',
