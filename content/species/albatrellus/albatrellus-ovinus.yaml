@@ -55,6 +55,12 @@ traits:
   substrate: [soil]
   clustering: [single, tufted]
   flesh-texture: [fleshy, brittle]
+  woodland-type: [conifer]
+  stipe-thickness: [over-2, under-2]
+  cap-bruising: [none]
+  region: [mountain-or-north, lowland]
+  cap-shade: [pale, deep]
+  stipe-structure: [uniform]
 morphology:
   form: stipitate-polypore
   shape: convex

@@ -51,10 +51,10 @@ traits:
   pore-bruising: [blue]
   stipe-ornament: [reticulum, plain]
   host-tree: [oak, chestnut, cistus]
-  flesh-color-change: [strong-blue]
+  flesh-color-change: [strong-blue, weak-blue]
   flesh-color: [yellow, white]
   pore-size: [fine, wide]
-  cap-surface: [dry]
+  cap-surface: [dry, fibrous]
   cap-diameter: [6-to-12, under-6]
   stipe-color: [yellow, yellow-and-red, brown]
   stipe-shape: [rooting, cylindrical, swollen]
@@ -65,6 +65,15 @@ traits:
   substrate: [soil]
   clustering: [tufted, single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [brown, yellow, red]
+  flesh-change-zone: [everywhere]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [blue-black, none]
+  region: [mediterranean, lowland]
+  cap-shade: [deep]
+  reticulum-mesh: [coarse]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 7.5, heightRatio: 0.55, waviness: 1.3, colors: ['#75563a', '#8a6a42', '#a08454'], mottleColor: '#5c4a34', velvet: 0.5, fibrils: 0.5 }
   hymenophore: { kind: pores, youngColor: '#ead65a', color: '#d4c048', marginColor: '#dccb54', tubeColor: '#b8b040', bruiseColor: '#1f3450', poreSize: 0.085, angularity: 0.7, bulge: 0.06 }

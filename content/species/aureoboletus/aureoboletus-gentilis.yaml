@@ -63,6 +63,12 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-thickness: [under-2]
+  cap-bruising: [none]
+  region: [lowland, mediterranean, mountain-or-north]
+  cap-shade: [deep, pale]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 4.6, heightRatio: 0.6, waviness: 0.6, colors: ['#9c564e', '#b06c62', '#c48c7c'], mottleColor: '#8e4c48', viscidity: 0.85, fibrils: 0.4 }
   hymenophore: { kind: pores, youngColor: '#f6dc2c', color: '#f2cc18', marginColor: '#f4d628', tubeColor: '#e8c620', poreSize: 0.1, angularity: 0.7, bulge: 0.12 }

@@ -70,6 +70,12 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [lowland, mediterranean]
+  cap-shade: [deep, pale]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 6.5, heightRatio: 0.58, waviness: 0.7, colors: ['#a86c34', '#b87e40', '#c89656'], mottleColor: '#c08c4c', velvet: 0.75 }
   hymenophore: { kind: pores, youngColor: '#eee2a0', color: '#e2cc62', marginColor: '#e6d478', tubeColor: '#d0be58', poreSize: 0.085, angularity: 0.6, bulge: 0.08 }

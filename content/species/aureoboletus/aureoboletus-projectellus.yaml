@@ -66,6 +66,13 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [conifer]
+  stipe-ornament-color: [brown, red, yellow]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [lowland, mountain-or-north]
+  cap-shade: [deep]
+  reticulum-mesh: [coarse]
 morphology:
   cap: { diameter: 10, heightRatio: 0.6, waviness: 0.5, colors: ['#6e3c2a', '#834a32', '#9a6242'], mottleColor: '#8c5a44', velvet: 0.8, overhang: 0.35 }
   hymenophore: { kind: pores, youngColor: '#ecdc70', color: '#cfc050', marginColor: '#d9cb5e', tubeColor: '#bab448', poreSize: 0.11, angularity: 0.6, bulge: 0.12 }

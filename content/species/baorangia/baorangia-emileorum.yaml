@@ -5,7 +5,7 @@ referenceName: Boletus emilei
 authority: "(Barbier) Vizzini, Simonini & Gelardi"
 family: Boletaceae
 order: Boletales
-synonyms: ["Boletus emilei", "Baorangia emilei", "Boletus spretus"]
+synonyms: [Boletus emilei]
 commonNames:
   en: []
   fr: []
@@ -73,6 +73,14 @@ traits:
   substrate: [soil]
   clustering: [single, tufted]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [red]
+  flesh-change-zone: [everywhere, cap]
+  stipe-thickness: [over-2]
+  cap-bruising: [none, blue-black]
+  region: [mediterranean, lowland]
+  cap-shade: [deep]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 12.5, heightRatio: 0.55, waviness: 1.35, colors: ['#8c3038', '#98363e', '#a43e46', '#ae4c50', '#b86060'], mottleColor: '#a86854', velvet: 0.75, wrinkles: 0.55 }
   hymenophore: { kind: pores, youngColor: '#ead858', color: '#dcc648', marginColor: '#e2d054', tubeColor: '#c8bc48', bruiseColor: '#456c78', poreSize: 0.08, angularity: 0.5, bulge: 0.02, isDecurrent: true }

@@ -63,6 +63,14 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [conifer]
+  stipe-ornament-color: [yellow, red]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [mountain-or-north]
+  cap-shade: [deep]
+  reticulum-mesh: [coarse, fine]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 8, heightRatio: 0.46, waviness: 0.7, colors: ['#8c2434', '#a43240', '#b84c52'], mottleColor: '#c06464', velvet: 0.9, fibrils: 0.6, scales: { color: '#781c2c', size: 0.22, relief: 0.55 } }
   hymenophore: { kind: pores, youngColor: '#eedc70', color: '#d8bc50', marginColor: '#e4cc60', tubeColor: '#c8b048', poreSize: 0.21, angularity: 1, bulge: 0.01, isDecurrent: true }

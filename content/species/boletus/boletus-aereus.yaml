@@ -53,7 +53,7 @@ lookAlikes:
       fr: "Un chapeau sépia velouté et une chair blanche sous la cuticule."
 traits:
   hymenophore: [pores]
-  cap-color: [dark-brown, light-brown]
+  cap-color: [dark-brown, light-brown, black]
   pore-color: [white, yellow, olive]
   pore-bruising: [none]
   stipe-ornament: [reticulum]
@@ -72,6 +72,13 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [brown, white]
+  stipe-thickness: [over-2]
+  cap-bruising: [none]
+  region: [mediterranean, lowland, mountain-or-north]
+  cap-shade: [deep]
+  reticulum-mesh: [fine]
 morphology:
   cap: { diameter: 14, heightRatio: 0.7, waviness: 0.8, colors: ['#2e211a', '#35251c', '#402c1f', '#4d3523', '#634529'], mottleColor: '#8f6a38', velvet: 1, wrinkles: 0.4 }
   hymenophore: { kind: pores, youngColor: '#f2eee0', color: '#e6d9a8', marginColor: '#ebe2bf', tubeColor: '#cfc078', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

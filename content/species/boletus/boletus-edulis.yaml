@@ -7,10 +7,10 @@ order: Boletales
 synonyms: [Boletus bulbosus, Boletus esculentus, Boletus persoonii]
 commonNames:
   en: ["Cep", "Penny Bun", "King Bolete"]
-  fr: [Cèpe de Bordeaux, Bolet cèpe, Cèpe du Périgord]
+  fr: [Cèpe de Bordeaux, Cèpe du Périgord]
   it: [Porcino]
   de: [Steinpilz, Herrenpilz]
-  es: ["Hongo calabaza"]
+  es: [Hongo blanco, Calabaza]
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 2986
 fruitingMonths: [7, 8, 9, 10, 11]
@@ -79,6 +79,13 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [conifer, broadleaf]
+  stipe-ornament-color: [white]
+  stipe-thickness: [over-2]
+  cap-bruising: [none]
+  region: [lowland, mountain-or-north, mediterranean]
+  cap-shade: [deep, pale]
+  reticulum-mesh: [fine]
 morphology:
   cap: { diameter: 14, heightRatio: 0.68, waviness: 0.8, colors: ['#694023', '#724627', '#82532d', '#96673a', '#b8915f'], mottleColor: '#a07648', rimColor: '#f0e5cb', wrinkles: 1, viscidity: 0.45 }
   hymenophore: { kind: pores, youngColor: '#eee7d0', color: '#dec888', marginColor: '#e2d69c', tubeColor: '#c6b666', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

@@ -57,6 +57,13 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [conifer, broadleaf]
+  stipe-ornament-color: [white, brown, red]
+  stipe-thickness: [over-2]
+  cap-bruising: [none]
+  region: [mountain-or-north, lowland, mediterranean]
+  cap-shade: [deep]
+  reticulum-mesh: [fine]
 morphology:
   cap: { diameter: 15, heightRatio: 0.7, waviness: 1, colors: ['#55231d', '#612920', '#6f3124', '#7d3c2a', '#8f5038'], mottleColor: '#8a4a34', rimColor: '#cfae98', wrinkles: 1, viscidity: 0.3 }
   hymenophore: { kind: pores, youngColor: '#efe8d2', color: '#d8c47e', marginColor: '#dfd198', tubeColor: '#c2b260', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

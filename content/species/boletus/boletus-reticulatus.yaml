@@ -58,6 +58,13 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf, conifer]
+  stipe-ornament-color: [white, brown]
+  stipe-thickness: [over-2]
+  cap-bruising: [none]
+  region: [lowland, mediterranean, mountain-or-north]
+  cap-shade: [deep, pale]
+  reticulum-mesh: [fine, coarse]
 morphology:
   cap: { diameter: 13, heightRatio: 0.62, waviness: 0.7, colors: ['#96703f', '#9d7747', '#a68152', '#ae8b5c', '#b89869'], mottleColor: '#b99c70', velvet: 0.85, wrinkles: 0.2 }
   hymenophore: { kind: pores, youngColor: '#efe9d4', color: '#d9ca84', marginColor: '#e0d59c', tubeColor: '#c2b562', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

@@ -62,7 +62,7 @@ traits:
   pore-size: [fine, wide]
   cap-surface: [dry, cracked]
   cap-diameter: [6-to-12, under-6]
-  stipe-color: [yellow, brown, yellow-and-red]
+  stipe-color: [yellow, brown, yellow-and-red, orange]
   stipe-shape: [cylindrical, rooting]
   stipe-base-flesh: [same, yellow, brown]
   stipe-position: [central, lateral-or-absent]
@@ -71,6 +71,13 @@ traits:
   substrate: [wood, soil]
   clustering: [single, tufted]
   flesh-texture: [fleshy]
+  woodland-type: [conifer]
+  flesh-change-zone: [cap]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [lowland, mountain-or-north, mediterranean]
+  cap-shade: [deep]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 7.5, heightRatio: 0.55, waviness: 1, colors: ['#a8622a', '#b97632', '#c98f42'], mottleColor: '#c48a40', velvet: 1 }
   hymenophore: { kind: pores, youngColor: '#ecd450', color: '#d9bc3c', marginColor: '#e0c848', tubeColor: '#c2b03c', bruiseColor: '#4a7470', poreSize: 0.075, angularity: 0.6, bulge: 0.02, isDecurrent: true }

@@ -55,6 +55,13 @@ traits:
   substrate: [wood]
   clustering: [tufted, single]
   flesh-texture: [fleshy]
+  woodland-type: [conifer]
+  flesh-change-zone: [cap, everywhere]
+  stipe-thickness: [over-2, under-2]
+  cap-bruising: [none, blue-black]
+  region: [lowland, mediterranean]
+  cap-shade: [deep, pale]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 10.5, heightRatio: 0.7, waviness: 0.9, colors: ['#dcb840', '#e4c850', '#ead86c'], mottleColor: '#c89c40', velvet: 0.5, viscidity: 0.2 }
   hymenophore: { kind: pores, youngColor: '#eede58', color: '#dcc840', marginColor: '#e4d24c', tubeColor: '#c6b83c', bruiseColor: '#3c6470', poreSize: 0.065, angularity: 0.4, bulge: 0.03 }

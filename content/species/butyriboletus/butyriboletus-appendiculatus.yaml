@@ -70,6 +70,14 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [yellow, brown]
+  flesh-change-zone: [cap]
+  stipe-thickness: [over-2]
+  cap-bruising: [none]
+  region: [lowland, mediterranean, mountain-or-north]
+  cap-shade: [deep]
+  reticulum-mesh: [fine]
 morphology:
   cap: { diameter: 13, heightRatio: 0.62, waviness: 0.75, colors: ['#80502c', '#8a5830', '#966236', '#a26e3c', '#ae7e46'], mottleColor: '#a87c48', velvet: 0.6, wrinkles: 0.25 }
   hymenophore: { kind: pores, youngColor: '#eed84c', color: '#e2c23c', marginColor: '#e8ce48', tubeColor: '#ccbc40', bruiseColor: '#4c7880', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

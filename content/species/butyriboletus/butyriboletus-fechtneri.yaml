@@ -64,6 +64,14 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf, conifer]
+  stipe-ornament-color: [yellow]
+  flesh-change-zone: [cap, everywhere]
+  stipe-thickness: [over-2]
+  cap-bruising: [none]
+  region: [lowland, mountain-or-north, mediterranean]
+  cap-shade: [pale]
+  reticulum-mesh: [fine]
 morphology:
   cap: { diameter: 12, heightRatio: 0.62, waviness: 0.75, colors: ['#a89c8a', '#b2a896', '#bcb3a2', '#c4bcad', '#cac3b5'], mottleColor: '#a89478', velvet: 0.3, fibrils: 0.3, wrinkles: 0.3 }
   hymenophore: { kind: pores, youngColor: '#eed84c', color: '#e2c23c', marginColor: '#e8ce48', tubeColor: '#ccbc40', bruiseColor: '#44707e', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

@@ -65,6 +65,14 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [yellow, red]
+  flesh-change-zone: [cap]
+  stipe-thickness: [over-2]
+  cap-bruising: [none]
+  region: [lowland, mediterranean]
+  cap-shade: [deep]
+  reticulum-mesh: [fine]
 morphology:
   cap: { diameter: 12, heightRatio: 0.62, waviness: 0.75, colors: ['#8e5448', '#985a4e', '#a26056', '#ac685e', '#b47468'], mottleColor: '#a07c60', velvet: 0.6, wrinkles: 0.25 }
   hymenophore: { kind: pores, youngColor: '#eed84c', color: '#e2c23c', marginColor: '#e8ce48', tubeColor: '#ccbc40', bruiseColor: '#44707e', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

@@ -47,7 +47,7 @@ traits:
   flesh-color-change: [none, weak-blue]
   flesh-color: [yellow]
   pore-size: [fine]
-  cap-surface: [dry, cracked]
+  cap-surface: [dry, cracked, fibrous]
   cap-diameter: [6-to-12, over-12]
   stipe-position: [central]
   stipe-ring: [absent]
@@ -58,6 +58,14 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [yellow]
+  flesh-change-zone: [cap]
+  stipe-thickness: [over-2]
+  cap-bruising: [none]
+  region: [lowland, mediterranean, mountain-or-north]
+  cap-shade: [deep, pale]
+  reticulum-mesh: [fine]
 morphology:
   cap: { diameter: 13, heightRatio: 0.68, waviness: 0.75, colors: ['#b04452', '#b84c5a', '#c05864', '#c6666e', '#cc7a78'], mottleColor: '#d09c80', velvet: 0.4, fibrils: 0.4, wrinkles: 0.2 }
   hymenophore: { kind: pores, youngColor: '#eed84c', color: '#e2c23c', marginColor: '#e8ce48', tubeColor: '#ccbc40', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

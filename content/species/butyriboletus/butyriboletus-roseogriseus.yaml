@@ -72,6 +72,14 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [conifer]
+  stipe-ornament-color: [yellow]
+  flesh-change-zone: [cap]
+  stipe-thickness: [over-2]
+  cap-bruising: [none]
+  region: [mountain-or-north, lowland]
+  cap-shade: [pale, deep]
+  reticulum-mesh: [fine]
 morphology:
   cap: { diameter: 10.5, heightRatio: 0.62, waviness: 0.75, colors: ['#9c8878', '#a68e80', '#b09288', '#ba948c', '#c2908c'], mottleColor: '#a89c8c', velvet: 0.8, wrinkles: 0.2 }
   hymenophore: { kind: pores, youngColor: '#eed84c', color: '#e2c23c', marginColor: '#e8ce48', tubeColor: '#ccbc40', bruiseColor: '#44707e', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

@@ -51,13 +51,21 @@ traits:
   cap-diameter: [6-to-12, over-12]
   stipe-position: [central]
   stipe-ring: [absent]
-  stipe-color: [yellow, brown]
+  stipe-color: [yellow, brown, white]
   stipe-shape: [swollen, cylindrical, rooting]
   stipe-interior: [solid]
   stipe-base-flesh: [brown, same]
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [conifer, broadleaf]
+  stipe-ornament-color: [yellow, white, brown]
+  flesh-change-zone: [cap]
+  stipe-thickness: [over-2]
+  cap-bruising: [none]
+  region: [mountain-or-north]
+  cap-shade: [deep, pale]
+  reticulum-mesh: [fine]
 morphology:
   cap: { diameter: 11, heightRatio: 0.62, waviness: 0.75, colors: ['#9a6c3a', '#a47640', '#ae8248', '#b88e52', '#c29c60'], mottleColor: '#b89460', velvet: 0.65, wrinkles: 0.25 }
   hymenophore: { kind: pores, youngColor: '#eed84c', color: '#e2c23c', marginColor: '#e8ce48', tubeColor: '#ccbc40', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

@@ -8,7 +8,7 @@ synonyms: [Boletus calopus, Boletus olivaceus, Boletus terreus]
 commonNames:
   en: [Bitter Beech Bolete]
   fr: [Bolet à beau pied]
-  it: [Boleto a gambo rosso, Porcino a gambo rosso]
+  it: [Boleto a gambo rosso]
   de: [Schönfuß-Röhrling, Dickfuß-Röhrling]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, wikipedia-mycomorphbox]
@@ -80,6 +80,13 @@ lookAlikes:
       en: "Pores that stay yellow, and a pale net on a carmine stem."
       fr: "Des pores qui restent jaunes et un réseau clair sur un pied carmin."
     isExpertOnly: true
+  - id: albatrellus-ovinus
+    distinguishingFeature:
+      en: "Similar only from above: a thin layer of white pores running down a white stem, and no bluing."
+      fr: "Semblable vu de dessus seulement : une mince couche de pores blancs décurrents sur un pied blanc, sans bleuissement."
+    reverseFeature:
+      en: "A thick layer of yellow tubes that turn blue, and a red, netted stem."
+      fr: "Une épaisse couche de tubes jaunes bleuissants et un pied rouge réticulé."
 traits:
   hymenophore: [pores]
   cap-color: [gray, light-brown, white, olive]
@@ -101,6 +108,14 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [conifer, broadleaf]
+  stipe-ornament-color: [white, yellow, red]
+  flesh-change-zone: [everywhere, cap]
+  stipe-thickness: [over-2, under-2]
+  cap-bruising: [none]
+  region: [mountain-or-north, lowland, mediterranean]
+  cap-shade: [pale, deep]
+  reticulum-mesh: [fine, coarse]
 morphology:
   cap: { diameter: 11.5, heightRatio: 0.64, waviness: 0.9, colors: ['#a0947a', '#aa9f86', '#b4aa92', '#bcb39c', '#c4bca6'], mottleColor: '#958c6c', velvet: 0.7, wrinkles: 0.25 }
   hymenophore: { kind: pores, youngColor: '#ead866', color: '#dcc650', marginColor: '#e2d05c', tubeColor: '#c4b848', bruiseColor: '#456c78', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

@@ -72,6 +72,14 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [yellow]
+  flesh-change-zone: [everywhere, cap]
+  stipe-thickness: [over-2]
+  cap-bruising: [none]
+  region: [lowland]
+  cap-shade: [pale, deep]
+  reticulum-mesh: [fine]
 morphology:
   cap: { diameter: 12, heightRatio: 0.62, waviness: 1, colors: ['#c4a498', '#c89c94', '#c88e8c', '#c68488', '#cc9c98'], mottleColor: '#cfc2b0', velvet: 0.5, wrinkles: 0.3 }
   hymenophore: { kind: pores, youngColor: '#ead866', color: '#dcc650', marginColor: '#e2d05c', tubeColor: '#c4b848', bruiseColor: '#456c78', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

@@ -50,7 +50,6 @@ lookAlikes:
     reverseFeature:
       en: "A whitish to pale grey cap, and pale flesh that quickly turns sky blue."
       fr: "Un chapeau blanchâtre à gris pâle et une chair pâle vite bleu ciel."
-    isExpertOnly: true
   - id: butyriboletus-fechtneri
     distinguishingFeature:
       en: "Usually a pink-red belt on the stem, and pinkish flesh in its base. Doubtful specimens need an expert."
@@ -73,22 +72,6 @@ lookAlikes:
     reverseFeature:
       en: "Yellow pores and a pale yellow stem."
       fr: "Des pores jaunes et un pied jaune pâle."
-  - id: imleria-badia
-    distinguishingFeature:
-      en: "A bay-brown cap, pale yellow pores, and a streaked brown stem with no net."
-      fr: "Un chapeau bai, des pores jaune pâle et un pied brun fibrilleux, sans réseau."
-    reverseFeature:
-      en: "A whitish cap, lemon-yellow pores, and a swollen, rooting stem, usually finely netted."
-      fr: "Un chapeau blanchâtre, des pores jaune citron et un pied ventru, radicant, d’ordinaire finement réticulé."
-    isExpertOnly: true
-  - id: xerocomellus-pruinatus
-    distinguishingFeature:
-      en: "A smaller, dark, frosted cap, yellow pores, and a slimmer stem with no net."
-      fr: "Un chapeau plus petit, sombre et pruineux, des pores jaunes et un pied plus mince, sans réseau."
-    reverseFeature:
-      en: "A whitish cap, lemon-yellow pores, and a swollen, rooting stem, usually finely netted."
-      fr: "Un chapeau blanchâtre, des pores jaune citron et un pied ventru, radicant, d’ordinaire finement réticulé."
-    isExpertOnly: true
   - id: gyroporus-cyanescens
     distinguishingFeature:
       en: "Whitish pores, and a brittle stem that becomes chambered and has no net."
@@ -96,7 +79,6 @@ lookAlikes:
     reverseFeature:
       en: "Lemon-yellow pores and a solid, rooting stem."
       fr: "Des pores jaune citron et un pied plein, radicant."
-    isExpertOnly: true
   - id: butyriboletus-subappendiculatus
     distinguishingFeature:
       en: "An ochre-brown cap and flesh that hardly blues, under mountain conifers."
@@ -105,6 +87,13 @@ lookAlikes:
       en: "A whitish cap and flesh that quickly blues, under broadleaved trees."
       fr: "Un chapeau blanchâtre et une chair vite bleuissante, sous feuillus."
     isExpertOnly: true
+  - id: hemileccinum-depilatum
+    distinguishingFeature:
+      en: "A dented, browner cap, and pores and flesh that do not turn blue."
+      fr: "Un chapeau martelé, plus brun, des pores et une chair qui ne bleuissent pas."
+    reverseFeature:
+      en: "A whitish cap, and pores and flesh that turn blue."
+      fr: "Un chapeau blanchâtre, des pores et une chair qui bleuissent."
 traits:
   hymenophore: [pores]
   cap-color: [white, gray, light-brown]
@@ -126,6 +115,15 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [yellow, white, brown]
+  flesh-change-zone: [everywhere, cap]
+  stipe-thickness: [over-2]
+  cap-bruising: [none, blue-black]
+  region: [lowland, mediterranean, mountain-or-north]
+  cap-shade: [pale]
+  reticulum-mesh: [fine]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 16, heightRatio: 0.62, waviness: 1.1, colors: ['#b8ae98', '#c2b9a5', '#cac3b0', '#d0c9b8', '#d4cebc'], mottleColor: '#a89c82', velvet: 0.5, wrinkles: 0.4 }
   hymenophore: { kind: pores, youngColor: '#ead866', color: '#dcc650', marginColor: '#e2d05c', tubeColor: '#c4b848', bruiseColor: '#456c78', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

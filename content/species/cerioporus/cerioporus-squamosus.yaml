@@ -57,6 +57,10 @@ traits:
   substrate: [wood]
   clustering: [single, tufted]
   flesh-texture: [fleshy, leathery]
+  woodland-type: [broadleaf]
+  cap-bruising: [none]
+  region: [lowland, mountain-or-north, mediterranean]
+  cap-shade: [pale, deep]
 morphology:
   form: bracket
   shape: thick

@@ -64,6 +64,12 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [conifer]
+  stipe-thickness: [under-2]
+  cap-bruising: [none]
+  region: [mountain-or-north, mediterranean, lowland]
+  cap-shade: [pale, deep]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 4.2, heightRatio: 0.56, waviness: 0.8, colors: ['#c09c68', '#cfae7c', '#d8b094'], mottleColor: '#c8a478', viscidity: 0.2 }
   hymenophore: { kind: pores, youngColor: '#d06470', color: '#bc5c5c', marginColor: '#cc7070', tubeColor: '#c4806a', poreSize: 0.1, angularity: 0.9, bulge: 0.04 }

@@ -61,7 +61,7 @@ traits:
   pore-size: [wide, fine]
   cap-surface: [dry, viscid, cracked]
   cap-diameter: [under-6, 6-to-12]
-  stipe-color: [brown, yellow]
+  stipe-color: [brown, yellow, orange]
   stipe-shape: [cylindrical, rooting]
   stipe-base-flesh: [yellow]
   stipe-position: [central]
@@ -70,6 +70,12 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [conifer, broadleaf]
+  stipe-thickness: [under-2]
+  cap-bruising: [none]
+  region: [lowland, mountain-or-north, mediterranean]
+  cap-shade: [deep]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 5, heightRatio: 0.54, waviness: 0.6, colors: ['#a2622f', '#b2743a', '#c28c50'], mottleColor: '#b8804a', viscidity: 0.4 }
   hymenophore: { kind: pores, youngColor: '#c47c40', color: '#a4562e', marginColor: '#b46a38', tubeColor: '#b06c3a', poreSize: 0.11, angularity: 0.95, bulge: 0.04 }

@@ -63,6 +63,13 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [red]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [lowland, mediterranean]
+  cap-shade: [deep, pale]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 5.5, heightRatio: 0.52, waviness: 0.9, colors: ['#a47c50', '#b48c5e', '#bc8470'], mottleColor: '#ac845c', velvet: 0.6 }
   hymenophore: { kind: pores, youngColor: '#cc4858', color: '#b43848', marginColor: '#c4505a', tubeColor: '#bc6060', poreSize: 0.095, angularity: 0.8, bulge: 0.04 }

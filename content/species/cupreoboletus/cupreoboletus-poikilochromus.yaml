@@ -5,7 +5,7 @@ referenceName: Boletus poikilochromus
 authority: "(Pöder, Cetto & Zuccher.) Simonini, Gelardi & Vizzini"
 family: Boletaceae
 order: Boletales
-synonyms: ["Boletus poikilochromus", "Cyanoboletus poikilochromus"]
+synonyms: [Boletus poikilochromus]
 commonNames:
   en: []
   fr: ["Bolet multicolore", "Bolet polychrome"]
@@ -73,6 +73,15 @@ traits:
   substrate: [soil]
   clustering: [single, tufted]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf, conifer]
+  stipe-ornament-color: [yellow, brown, red]
+  flesh-change-zone: [everywhere]
+  stipe-thickness: [over-2, under-2]
+  cap-bruising: [blue-black]
+  region: [mediterranean]
+  cap-shade: [deep, pale]
+  reticulum-mesh: [fine]
+  line-above-tubes: [none]
 morphology:
   cap: { diameter: 9, heightRatio: 0.6, waviness: 0.9, colors: ['#9c5c30', '#aa6c34', '#b6803c', '#c09446', '#c8a650'], mottleColor: '#94482c', velvet: 0.35, wrinkles: 0.3 }
   hymenophore: { kind: pores, youngColor: '#e8d254', color: '#d6b844', marginColor: '#dec650', tubeColor: '#c0b444', bruiseColor: '#1c2c48', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

@@ -7,7 +7,7 @@ order: Boletales
 synonyms: [Boletus pulverulentus, Xerocomus pulverulentus, Boletus hortensis]
 commonNames:
   en: [Inkstain Bolete]
-  fr: [Bolet bleu-noir, Bolet pulvérulent, Bolet saphir]
+  fr: [Bolet bleu-noir, Bolet pulvérulent]
   it: []
   de: [Schwarzblauender Röhrling]
   es: []
@@ -77,6 +77,14 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf, conifer]
+  stipe-ornament-color: [red, yellow, brown]
+  flesh-change-zone: [everywhere]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [blue-black]
+  region: [lowland, mountain-or-north, mediterranean]
+  cap-shade: [deep]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 7.5, heightRatio: 0.52, waviness: 1, colors: ['#5f432c', '#71523a', '#886a46'], mottleColor: '#4a4038', velvet: 0.5 }
   hymenophore: { kind: pores, youngColor: '#ecdc58', color: '#d8c644', marginColor: '#e0d052', tubeColor: '#bfb63e', bruiseColor: '#121c38', poreSize: 0.085, angularity: 0.7, bulge: 0.06 }

@@ -66,13 +66,22 @@ traits:
   cap-diameter: [6-to-12, under-6, over-12]
   stipe-position: [central]
   stipe-ring: [absent]
-  stipe-color: [yellow-and-red, red]
+  stipe-color: [yellow-and-red, red, orange]
   stipe-shape: [rooting, cylindrical, swollen]
   stipe-interior: [solid]
   stipe-base-flesh: [wine-red, same]
   substrate: [soil]
   clustering: [tufted, single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [red]
+  flesh-change-zone: [everywhere]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [blue-black]
+  region: [mediterranean]
+  cap-shade: [deep]
+  reticulum-mesh: [coarse, fine]
+  line-above-tubes: [none]
 morphology:
   cap: { diameter: 8.5, heightRatio: 0.55, waviness: 1, colors: ['#901e22', '#9e2424', '#ac2c26', '#b6382a', '#c04c30'], mottleColor: '#b05838', viscidity: 0.45, wrinkles: 0.35 }
   hymenophore: { kind: pores, youngColor: '#dc9430', color: '#b83022', marginColor: '#d0642c', tubeColor: '#c6b440', bruiseColor: '#1c2c48', poreSize: 0.085, angularity: 0.4, bulge: 0.04, hasDroplets: true }

@@ -49,6 +49,10 @@ traits:
   substrate: [wood]
   clustering: [single, tufted]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  cap-bruising: [none]
+  region: [lowland, mediterranean, mountain-or-north]
+  cap-shade: [deep]
 morphology:
   form: bracket
   shape: tongue

@@ -58,6 +58,10 @@ traits:
   substrate: [wood, soil]
   clustering: [tufted]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  cap-bruising: [none]
+  region: [lowland, mediterranean, mountain-or-north]
+  cap-shade: [deep, pale]
 morphology:
   form: rosette
   shape: fans

@@ -65,6 +65,13 @@ traits:
   substrate: [soil]
   clustering: [single, tufted]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  flesh-change-zone: [cap, everywhere]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [lowland, mountain-or-north, mediterranean]
+  cap-shade: [pale, deep]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 9, heightRatio: 0.36, waviness: 1.4, colors: ['#b08c54', '#c0a068', '#d0b880'], mottleColor: '#a87848', viscidity: 0.45, fibrils: 0.3 }
   hymenophore: { kind: pores, youngColor: '#ecdc50', color: '#d8c644', marginColor: '#e2d24c', tubeColor: '#c4b840', bruiseColor: '#4c7074', poreSize: 0.11, angularity: 1, bulge: 0.01, isDecurrent: true }

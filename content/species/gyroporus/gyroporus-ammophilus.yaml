@@ -52,22 +52,6 @@ lookAlikes:
     reverseFeature:
       en: "A salmon to cinnamon cap and flesh with no rapid bluing."
       fr: "Un chapeau saumoné à cannelle et une chair sans bleuissement rapide."
-  - id: hemileccinum-impolitum
-    distinguishingFeature:
-      en: "Lemon-yellow pores, a stem that stays solid and an iodine smell. Have any find from coastal sand checked by an expert."
-      fr: "Des pores jaune citron, un pied toujours plein et une odeur iodée. Faites contrôler par un spécialiste toute récolte des sables littoraux."
-    reverseFeature:
-      en: "Cream pores, salmon tints and a spongy, then chambered stem. Have any find from coastal sand checked by an expert."
-      fr: "Des pores crème, des tons saumonés, un pied spongieux puis caverneux. Faites contrôler par un spécialiste toute récolte des sables littoraux."
-    isExpertOnly: true
-  - id: hemileccinum-depilatum
-    distinguishingFeature:
-      en: "A dented cap, bright yellow pores and a solid stem smelling of iodine. Have any find from coastal sand checked by an expert."
-      fr: "Un chapeau martelé, des pores jaune vif et un pied plein à odeur iodée. Faites contrôler par un spécialiste toute récolte des sables littoraux."
-    reverseFeature:
-      en: "Cream pores and a spongy, then chambered stem. Have any find from coastal sand checked by an expert."
-      fr: "Des pores crème et un pied spongieux puis caverneux. Faites contrôler par un spécialiste toute récolte des sables littoraux."
-    isExpertOnly: true
 traits:
   hymenophore: [pores]
   cap-color: [light-brown, orange, pink, dark-brown]
@@ -80,7 +64,7 @@ traits:
   pore-size: [fine]
   cap-surface: [dry, cracked]
   cap-diameter: [6-to-12, over-12, under-6]
-  stipe-color: [brown, white]
+  stipe-color: [brown, white, orange]
   stipe-shape: [swollen, cylindrical]
   stipe-base-flesh: [same, brown]
   stipe-position: [central]
@@ -89,6 +73,13 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [brittle, fleshy]
+  woodland-type: [conifer, broadleaf]
+  flesh-change-zone: [everywhere, cap]
+  stipe-thickness: [over-2, under-2]
+  cap-bruising: [none]
+  region: [lowland, mediterranean]
+  cap-shade: [pale, deep]
+  stipe-structure: [rind]
 morphology:
   cap: { diameter: 10, heightRatio: 0.52, waviness: 1.3, colors: ['#ac7048', '#bf865c', '#d0a07c'], mottleColor: '#c89470', velvet: 0.6 }
   hymenophore: { kind: pores, youngColor: '#f2e8d4', color: '#e8d4ac', marginColor: '#ecdcc0', tubeColor: '#e4d2ac', poreSize: 0.06, angularity: 0.2, bulge: 0.06 }

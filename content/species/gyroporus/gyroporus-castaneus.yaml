@@ -14,11 +14,10 @@ commonNames:
 references: [dgfm-lists, dgfm-taxref, fongibase, svampeatlas, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 737
 fruitingMonths: [7, 8, 9, 10, 11]
-edibility: edible
-isToxicRaw: true
+edibility: inedible
 edibilityNote:
-  en: "Eaten well cooked, but not tolerated by everyone, and the sources disagree. Never take it from coastal sand or pine woods, where the poisonous Gyroporus ammophilus grows."
-  fr: "Consommé bien cuit, mais parfois mal toléré, et les sources divergent. Ne le récoltez jamais sur les sables ou dans les pinèdes du littoral, où pousse le toxique Gyroporus ammophilus."
+  en: "Traditionally eaten, but it upsets some people and the sources disagree. Only an expert can tell it from the poisonous Gyroporus ammophilus, so do not eat it."
+  fr: "Traditionnellement consommé, il est parfois mal toléré et les sources divergent. Seul un expert le distingue du toxique Gyroporus ammophilus : ne le consommez pas."
 description:
   en: >-
     The dry, finely velvety cap is 3 to 10 cm wide, cinnamon to chestnut brown. The small pores are white, turning
@@ -55,7 +54,7 @@ traits:
   pore-size: [fine]
   cap-surface: [dry, cracked]
   cap-diameter: [6-to-12, under-6]
-  stipe-color: [brown]
+  stipe-color: [brown, orange]
   stipe-shape: [cylindrical, swollen]
   stipe-base-flesh: [same]
   stipe-position: [central]
@@ -64,6 +63,12 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [brittle, fleshy]
+  woodland-type: [broadleaf, conifer]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [lowland, mediterranean, mountain-or-north]
+  cap-shade: [deep]
+  stipe-structure: [rind]
 morphology:
   cap: { diameter: 6.8, heightRatio: 0.5, waviness: 1, colors: ['#8a4e2a', '#9e6034', '#b47a46'], mottleColor: '#a86c3c', velvet: 0.8 }
   hymenophore: { kind: pores, youngColor: '#f4f0e0', color: '#ece2b8', marginColor: '#f0e8cc', tubeColor: '#e8dfb4', poreSize: 0.06, angularity: 0.2, bulge: 0.07 }

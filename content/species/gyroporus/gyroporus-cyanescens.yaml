@@ -57,13 +57,20 @@ traits:
   cap-diameter: [6-to-12, under-6, over-12]
   stipe-color: [white, yellow, brown]
   stipe-shape: [swollen, cylindrical]
-  stipe-base-flesh: [same, blue-green]
+  stipe-base-flesh: [same]
   stipe-position: [central]
   stipe-ring: [absent]
   stipe-interior: [hollow, solid]
   substrate: [soil]
   clustering: [single]
   flesh-texture: [brittle, fleshy]
+  woodland-type: [broadleaf, conifer]
+  flesh-change-zone: [everywhere]
+  stipe-thickness: [over-2, under-2]
+  cap-bruising: [blue-black, none]
+  region: [lowland, mountain-or-north, mediterranean]
+  cap-shade: [pale]
+  stipe-structure: [rind]
 morphology:
   cap: { diameter: 8.5, heightRatio: 0.58, waviness: 0.9, colors: ['#c4b07c', '#d2c092', '#dfd2ac'], mottleColor: '#b8a068', velvet: 1, fibrils: 0.7 }
   hymenophore: { kind: pores, youngColor: '#f4f0de', color: '#eae2b8', marginColor: '#efe8cc', tubeColor: '#e6deb4', bruiseColor: '#3458a8', poreSize: 0.06, angularity: 0.2, bulge: 0.07 }

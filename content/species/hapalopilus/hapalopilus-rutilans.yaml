@@ -65,6 +65,10 @@ traits:
   substrate: [wood]
   clustering: [single, tufted]
   flesh-texture: [fleshy, woody]
+  woodland-type: [broadleaf, conifer]
+  cap-bruising: [none]
+  region: [lowland, mountain-or-north, mediterranean]
+  cap-shade: [deep, pale]
 morphology:
   form: bracket
   shape: thick

@@ -39,7 +39,7 @@ traits:
   cap-color: [light-brown, yellow, dark-brown]
   pore-color: [yellow, olive]
   pore-bruising: [none]
-  stipe-ornament: [plain, dots]
+  stipe-ornament: [plain, dots, scabers]
   host-tree: [hornbeam, oak, beech]
   flesh-color-change: [none]
   flesh-color: [yellow, white]
@@ -55,6 +55,13 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [yellow, white, brown, red]
+  stipe-thickness: [over-2]
+  cap-bruising: [none]
+  region: [lowland, mediterranean, mountain-or-north]
+  cap-shade: [deep, pale]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 10, heightRatio: 0.6, waviness: 1.1, colors: ['#98693e', '#ab7f4e', '#c29e6c'], mottleColor: '#c4a474', wrinkles: 1 }
   hymenophore: { kind: pores, youngColor: '#eee070', color: '#e0ca48', marginColor: '#e6d65c', tubeColor: '#c6bb46', poreSize: 0.065, angularity: 0.2, bulge: 0.1 }

@@ -47,7 +47,7 @@ traits:
   cap-color: [light-brown, yellow, gray, olive]
   pore-color: [yellow, olive]
   pore-bruising: [none]
-  stipe-ornament: [plain, dots]
+  stipe-ornament: [plain, dots, scabers]
   host-tree: [oak, beech, hornbeam, chestnut]
   flesh-color-change: [none]
   flesh-color: [white, yellow]
@@ -63,6 +63,13 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [yellow, brown, red]
+  stipe-thickness: [over-2]
+  cap-bruising: [none]
+  region: [lowland, mediterranean]
+  cap-shade: [pale, deep]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 12.5, heightRatio: 0.6, waviness: 0.8, colors: ['#ad8c5e', '#bb9d6e', '#cbb386'], mottleColor: '#a68a62', velvet: 0.5, wrinkles: 0.2 }
   hymenophore: { kind: pores, youngColor: '#eee070', color: '#e2cb48', marginColor: '#e8d65c', tubeColor: '#c9bd46', poreSize: 0.065, angularity: 0.2, bulge: 0.09 }

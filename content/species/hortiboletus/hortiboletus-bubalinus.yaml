@@ -63,6 +63,14 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf, conifer]
+  stipe-ornament-color: [red, brown]
+  flesh-change-zone: [cap]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [lowland, mediterranean]
+  cap-shade: [deep, pale]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 6.2, heightRatio: 0.54, waviness: 0.9, colors: ['#946844', '#ac7e58', '#c49c7c'], mottleColor: '#b47c64', velvet: 0.55 }
   hymenophore: { kind: pores, youngColor: '#ead86c', color: '#d8c658', marginColor: '#e0d062', tubeColor: '#beb448', bruiseColor: '#486c7c', poreSize: 0.1, angularity: 1, bulge: 0.08 }

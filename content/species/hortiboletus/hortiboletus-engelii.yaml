@@ -64,6 +64,14 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [red, yellow]
+  flesh-change-zone: [cap, everywhere]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none, blue-black]
+  region: [lowland, mediterranean]
+  cap-shade: [deep, pale]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 6.2, heightRatio: 0.52, waviness: 1, colors: ['#7c5c42', '#927050', '#ac8066'], mottleColor: '#a06c58', velvet: 0.7 }
   hymenophore: { kind: pores, youngColor: '#ead866', color: '#d8c454', marginColor: '#e0ce5e', tubeColor: '#beb446', bruiseColor: '#50747a', poreSize: 0.1, angularity: 1, bulge: 0.08 }

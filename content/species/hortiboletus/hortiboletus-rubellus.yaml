@@ -65,6 +65,14 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [red]
+  flesh-change-zone: [cap, everywhere]
+  stipe-thickness: [under-2]
+  cap-bruising: [none, blue-black]
+  region: [lowland, mediterranean]
+  cap-shade: [deep]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 5.5, heightRatio: 0.54, waviness: 0.9, colors: ['#982c30', '#ac383a', '#c05450'], mottleColor: '#a85450', velvet: 0.9 }
   hymenophore: { kind: pores, youngColor: '#ecda60', color: '#dcc850', marginColor: '#e2d25a', tubeColor: '#c2b844', bruiseColor: '#4c7078', poreSize: 0.095, angularity: 0.9, bulge: 0.08 }

@@ -8,12 +8,12 @@ synonyms: [Boletus badius, Xerocomus badius, Rostkovites badia]
 commonNames:
   en: [Bay Bolete]
   fr: [Bolet bai]
-  it: [Boleto baio, Porcino badio]
+  it: [Boleto baio]
   de: [Maronenröhrling]
   es: [Boleto bayo]
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, wikidata, wikipedia-mycomorphbox]
 franceRecordCount: 3188
-fruitingMonths: [8, 9, 10, 11]
+fruitingMonths: [7, 8, 9, 10, 11]
 edibility: edible
 isToxicRaw: true
 edibilityNote:
@@ -36,6 +36,7 @@ description:
 summary:
   en: ["Bay-brown cap, slimy when wet", "Pale yellow pores that bruise blue-green", "Brown-streaked stem without a net"]
   fr: ["Chapeau brun bai, visqueux par temps humide", "Pores jaune pâle bleuissant au toucher", "Pied fibrillé de brun, sans réseau"]
+hasNoKnownToxicLookAlike: true
 lookAlikes:
   - id: xerocomus-ferrugineus
     distinguishingFeature:
@@ -72,6 +73,13 @@ traits:
   substrate: [soil, wood]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [conifer, broadleaf]
+  flesh-change-zone: [cap]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [lowland, mountain-or-north, mediterranean]
+  cap-shade: [deep]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 10, heightRatio: 0.58, waviness: 0.6, colors: ['#4f2c1b', '#63371f', '#7b4828'], mottleColor: '#6d4126', velvet: 0.35, viscidity: 0.4 }
   hymenophore: { kind: pores, youngColor: '#ece4b4', color: '#d6cc72', marginColor: '#ddd68a', tubeColor: '#bfba5a', bruiseColor: '#3f6468', poreSize: 0.08, angularity: 0.6, bulge: 0.1 }

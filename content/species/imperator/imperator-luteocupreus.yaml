@@ -81,13 +81,22 @@ traits:
   cap-diameter: [6-to-12, over-12]
   stipe-position: [central]
   stipe-ring: [absent]
-  stipe-color: [yellow-and-red, yellow, red]
+  stipe-color: [yellow-and-red, yellow, red, orange]
   stipe-shape: [swollen]
   stipe-interior: [solid]
   stipe-base-flesh: [wine-red, same]
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [red]
+  flesh-change-zone: [everywhere]
+  stipe-thickness: [over-2]
+  cap-bruising: [blue-black]
+  region: [mediterranean, lowland]
+  cap-shade: [deep]
+  reticulum-mesh: [fine]
+  line-above-tubes: [none]
 morphology:
   cap: { diameter: 13, heightRatio: 0.64, waviness: 0.95, colors: ['#b86434', '#c47836', '#d09038', '#d8a63c', '#dcb642'], mottleColor: '#a05434', velvet: 0.35, wrinkles: 0.45 }
   hymenophore: { kind: pores, youngColor: '#b43424', color: '#9e2020', marginColor: '#c4542a', tubeColor: '#c6b840', bruiseColor: '#141e38', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

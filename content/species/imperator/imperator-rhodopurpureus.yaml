@@ -60,14 +60,6 @@ lookAlikes:
     reverseFeature:
       en: "A cap that turns blue-black at a touch, and flesh that turns inky blue."
       fr: "Un chapeau bleu-noir au toucher et une chair virant au bleu d’encre."
-  - id: butyriboletus-fechtneri
-    distinguishingFeature:
-      en: "A silvery cap that does not blacken, and flesh that turns sky blue mainly in the cap."
-      fr: "Un chapeau argenté qui ne noircit pas et une chair bleu ciel surtout dans le chapeau."
-    reverseFeature:
-      en: "A cap that turns blue-black at a touch, and flesh that turns inky blue throughout."
-      fr: "Un chapeau bleu-noir au toucher et une chair virant tout entière au bleu d’encre."
-    isExpertOnly: true
 traits:
   hymenophore: [pores]
   cap-color: [pink, purple, red, yellow, orange, light-brown]
@@ -82,13 +74,22 @@ traits:
   cap-diameter: [over-12, 6-to-12]
   stipe-position: [central]
   stipe-ring: [absent]
-  stipe-color: [yellow-and-red, red, yellow]
+  stipe-color: [yellow-and-red, red, yellow, orange]
   stipe-shape: [swollen, cylindrical]
   stipe-interior: [solid]
   stipe-base-flesh: [wine-red, same]
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [red, yellow]
+  flesh-change-zone: [everywhere]
+  stipe-thickness: [over-2]
+  cap-bruising: [blue-black]
+  region: [lowland, mediterranean, mountain-or-north]
+  cap-shade: [deep, pale]
+  reticulum-mesh: [fine]
+  line-above-tubes: [none]
 morphology:
   cap: { diameter: 14, heightRatio: 0.64, waviness: 1.2, colors: ['#974a52', '#a2525a', '#ad5e62', '#b66c68', '#c08468'], mottleColor: '#6c4c58', velvet: 0.35, wrinkles: 1 }
   hymenophore: { kind: pores, youngColor: '#dc9c34', color: '#ac2c24', marginColor: '#d07430', tubeColor: '#c6b840', bruiseColor: '#141e38', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

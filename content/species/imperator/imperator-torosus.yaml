@@ -67,7 +67,6 @@ lookAlikes:
     reverseFeature:
       en: "A cap that turns blue-black at a touch, and flesh that turns inky blue throughout."
       fr: "Un chapeau bleu-noir au toucher et une chair virant tout entière au bleu d’encre."
-    isExpertOnly: true
 traits:
   hymenophore: [pores]
   cap-color: [yellow, olive, gray, light-brown, dark-brown, red]
@@ -89,6 +88,15 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf, conifer]
+  stipe-ornament-color: [yellow, red, brown]
+  flesh-change-zone: [everywhere]
+  stipe-thickness: [over-2]
+  cap-bruising: [blue-black]
+  region: [mountain-or-north, lowland, mediterranean]
+  cap-shade: [deep, pale]
+  reticulum-mesh: [fine]
+  line-above-tubes: [none]
 morphology:
   cap: { diameter: 14, heightRatio: 0.68, waviness: 1, colors: ['#867c4c', '#94884c', '#a6964c', '#b6a24c', '#c2aa4c'], mottleColor: '#5f6050', velvet: 0.45, wrinkles: 0.6 }
   hymenophore: { kind: pores, youngColor: '#e6cc44', color: '#deb23a', marginColor: '#e2c444', tubeColor: '#c6ba40', bruiseColor: '#141e38', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

@@ -50,6 +50,10 @@ traits:
   substrate: [wood]
   clustering: [tufted, single]
   flesh-texture: [fleshy, brittle]
+  woodland-type: [broadleaf, conifer]
+  cap-bruising: [none]
+  region: [lowland, mediterranean, mountain-or-north]
+  cap-shade: [deep, pale]
 morphology:
   form: bracket
   shape: thick

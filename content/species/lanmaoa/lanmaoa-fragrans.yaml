@@ -72,6 +72,14 @@ traits:
   substrate: [soil]
   clustering: [tufted, single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [yellow, red, brown]
+  flesh-change-zone: [cap, everywhere]
+  stipe-thickness: [over-2]
+  cap-bruising: [none, blue-black]
+  region: [mediterranean, lowland]
+  cap-shade: [deep]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 11.5, heightRatio: 0.6, waviness: 1.3, colors: ['#4c3222', '#563826', '#62422a', '#6e4c30', '#7c5838'], mottleColor: '#7a5636', velvet: 0.95, wrinkles: 0.45 }
   hymenophore: { kind: pores, youngColor: '#eed84c', color: '#e2c23c', marginColor: '#e8ce48', tubeColor: '#ccbc40', bruiseColor: '#4c7478', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

@@ -45,7 +45,7 @@ lookAlikes:
       fr: "Petit et trapu ; sous les cistes."
 traits:
   hymenophore: [pores]
-  cap-color: [dark-brown, light-brown]
+  cap-color: [dark-brown, light-brown, black]
   pore-color: [yellow, olive]
   pore-bruising: [brown]
   stipe-ornament: [scabers]
@@ -64,6 +64,12 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [yellow, brown]
+  stipe-thickness: [over-2, under-2]
+  cap-bruising: [none]
+  region: [mediterranean]
+  cap-shade: [deep]
 morphology:
   cap: { diameter: 6.5, heightRatio: 0.68, waviness: 0.6, colors: ['#452c1c', '#5a3a22', '#7a542e'], mottleColor: '#805c32', wrinkles: 0.5, viscidity: 0.3 }
   hymenophore: { kind: pores, youngColor: '#ecd856', color: '#dcc24c', marginColor: '#e4ce5c', tubeColor: '#c9b648', bruiseColor: '#96703e', poreSize: 0.055, angularity: 0.1, bulge: 0.13 }

@@ -66,6 +66,12 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [yellow, brown]
+  stipe-thickness: [over-2, under-2]
+  cap-bruising: [none, blue-black]
+  region: [lowland, mediterranean]
+  cap-shade: [deep]
 morphology:
   cap: { diameter: 8.5, heightRatio: 0.7, waviness: 0.7, colors: ['#7e5e2c', '#987434', '#b49242'], mottleColor: '#7a6634', velvet: 0.6, wrinkles: 0.4, cracks: { cellSize: 0.7, color: '#dcc880', edgeColor: '#6a4e2a' } }
   hymenophore: { kind: pores, youngColor: '#ecd850', color: '#dcc44c', marginColor: '#e4d05c', tubeColor: '#c9b84c', bruiseColor: '#86643c', poreSize: 0.055, angularity: 0.1, bulge: 0.14 }

@@ -59,6 +59,12 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [yellow, brown]
+  stipe-thickness: [over-2, under-2]
+  cap-bruising: [none]
+  region: [mediterranean, lowland]
+  cap-shade: [deep]
 morphology:
   cap: { diameter: 10, heightRatio: 0.64, waviness: 0.7, colors: ['#66401f', '#80552a', '#a47a3a'], mottleColor: '#ab8440', wrinkles: 0.8, viscidity: 0.45 }
   hymenophore: { kind: pores, youngColor: '#eeda54', color: '#e0c84e', marginColor: '#e6d260', tubeColor: '#cdbb4a', bruiseColor: '#a07840', poreSize: 0.055, angularity: 0.1, bulge: 0.13 }

@@ -46,7 +46,7 @@ lookAlikes:
       fr: "Des pores crème à grisâtres et un pied blanc sale ; sous charmes ou noisetiers."
 traits:
   hymenophore: [pores]
-  cap-color: [dark-brown, light-brown, gray, olive]
+  cap-color: [dark-brown, light-brown, gray, olive, black]
   pore-color: [white, gray, brown, yellow]
   pore-bruising: [brown]
   stipe-ornament: [scabers]
@@ -65,6 +65,12 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [black, brown]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none, blue-black]
+  region: [lowland, mediterranean, mountain-or-north]
+  cap-shade: [deep]
 morphology:
   cap: { diameter: 8, heightRatio: 0.68, waviness: 0.9, colors: ['#56432e', '#6a553a', '#85704e'], mottleColor: '#8c7850', wrinkles: 1, velvet: 0.15 }
   hymenophore: { kind: pores, youngColor: '#e9e2ca', color: '#d0c4a0', marginColor: '#dcd2b4', tubeColor: '#c6ba98', bruiseColor: '#6e5e52', poreSize: 0.06, angularity: 0.15, bulge: 0.18 }

@@ -45,7 +45,7 @@ traits:
   pore-bruising: [brown]
   stipe-ornament: [scabers]
   host-tree: [poplar]
-  flesh-color-change: [gray-black, pink-red]
+  flesh-color-change: [gray-black, pink-red, weak-blue]
   flesh-color: [white]
   pore-size: [fine]
   cap-surface: [dry, viscid]
@@ -59,6 +59,13 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [white, red, brown]
+  flesh-change-zone: [stipe]
+  stipe-thickness: [over-2, under-2]
+  cap-bruising: [none]
+  region: [lowland, mountain-or-north]
+  cap-shade: [deep]
 morphology:
   cap: { diameter: 11.5, heightRatio: 0.68, waviness: 0.4, colors: ['#cb5f20', '#d67028', '#de883c'], mottleColor: '#e0934c', velvet: 0.4, overhang: 0.45 }
   hymenophore: { kind: pores, youngColor: '#f0ead8', color: '#e0d6bc', marginColor: '#e8e0ca', tubeColor: '#d4caac', bruiseColor: '#927868', poreSize: 0.06, angularity: 0.1, bulge: 0.1 }

@@ -2,7 +2,7 @@ id: leccinum-aurantiacum
 edition: lite
 sciName: Leccinum aurantiacum
 referenceName: Leccinum quercinum
-authority: 'ss. Šutara, den Bakker & Noordel.'
+authority: '(Bull.) Gray'
 family: Boletaceae
 order: Boletales
 synonyms: ["Leccinum quercinum"]
@@ -80,6 +80,12 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [red, brown]
+  stipe-thickness: [over-2, under-2]
+  cap-bruising: [none]
+  region: [lowland, mountain-or-north, mediterranean]
+  cap-shade: [deep]
 morphology:
   cap: { diameter: 13, heightRatio: 0.66, waviness: 0.5, colors: ['#96391f', '#a84725', '#b95c30'], mottleColor: '#bd6c3e', velvet: 0.5, wrinkles: 0.2, overhang: 0.4 }
   hymenophore: { kind: pores, youngColor: '#ece5d2', color: '#d8ccb0', marginColor: '#e2d8c2', tubeColor: '#cdc2a2', bruiseColor: '#8d7062', poreSize: 0.06, angularity: 0.1, bulge: 0.11 }

@@ -70,6 +70,13 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [white, black, brown]
+  flesh-change-zone: [stipe]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [lowland, mountain-or-north]
+  cap-shade: [deep, pale]
 morphology:
   cap: { diameter: 7.5, heightRatio: 0.62, waviness: 0.5, colors: ['#7e6a54', '#917d65', '#a89680'], mottleColor: '#9c8a72', velvet: 0.5 }
   hymenophore: { kind: pores, youngColor: '#ece8dc', color: '#d5ccba', marginColor: '#e0d9ca', tubeColor: '#ccc3ae', bruiseColor: '#9a8066', poreSize: 0.06, angularity: 0.1, bulge: 0.17 }

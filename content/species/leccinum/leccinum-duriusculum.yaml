@@ -51,7 +51,7 @@ traits:
   pore-bruising: [brown]
   stipe-ornament: [scabers]
   host-tree: [poplar]
-  flesh-color-change: [pink-red, gray-black]
+  flesh-color-change: [pink-red, gray-black, weak-blue]
   flesh-color: [white]
   pore-size: [fine]
   cap-surface: [dry, cracked]
@@ -65,6 +65,13 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [black, brown, white]
+  flesh-change-zone: [stipe]
+  stipe-thickness: [over-2, under-2]
+  cap-bruising: [none]
+  region: [lowland, mediterranean, mountain-or-north]
+  cap-shade: [deep, pale]
 morphology:
   cap: { diameter: 11, heightRatio: 0.64, waviness: 0.45, colors: ['#77634f', '#8a7660', '#a08d76'], mottleColor: '#9a8a78', velvet: 0.55, wrinkles: 0.15 }
   hymenophore: { kind: pores, youngColor: '#eee8d6', color: '#d9cfb6', marginColor: '#e3dbc6', tubeColor: '#cfc5aa', bruiseColor: '#8f775a', poreSize: 0.055, angularity: 0.1, bulge: 0.1 }

@@ -57,7 +57,7 @@ traits:
   pore-bruising: [brown, none]
   stipe-ornament: [scabers]
   host-tree: [birch]
-  flesh-color-change: [none, pink-red]
+  flesh-color-change: [none, pink-red, weak-blue]
   flesh-color: [white]
   pore-size: [fine]
   cap-surface: [dry, viscid]
@@ -71,6 +71,13 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [white, brown]
+  flesh-change-zone: [stipe]
+  stipe-thickness: [under-2]
+  cap-bruising: [none]
+  region: [mountain-or-north, lowland]
+  cap-shade: [pale]
 morphology:
   cap: { diameter: 6.5, heightRatio: 0.66, waviness: 0.45, colors: ['#d3cdb4', '#dfdac6', '#e6e3d4'], mottleColor: '#bfc4ac', viscidity: 0.25, velvet: 0.15 }
   hymenophore: { kind: pores, youngColor: '#efebdf', color: '#dcd4c0', marginColor: '#e6e0d0', tubeColor: '#d2cab4', bruiseColor: '#a88e6e', poreSize: 0.06, angularity: 0.15, bulge: 0.2 }

@@ -7,7 +7,7 @@ order: Boletales
 synonyms: [Boletus melaneus]
 commonNames:
   en: []
-  fr: [Bolet rude noirâtre, Bolet noir, Bolet rude sombre]
+  fr: [Bolet rude noirâtre, Bolet rude sombre]
   it: []
   de: [Schwarzbrauner Birkenpilz]
   es: []
@@ -51,7 +51,7 @@ lookAlikes:
       fr: "Un chapeau uniformément sombre et pas de bleu-vert à la base."
 traits:
   hymenophore: [pores]
-  cap-color: [dark-brown, gray]
+  cap-color: [dark-brown, gray, black]
   pore-color: [white, gray, brown]
   pore-bruising: [brown]
   stipe-ornament: [scabers]
@@ -62,7 +62,7 @@ traits:
   cap-surface: [dry, viscid]
   cap-diameter: [6-to-12, under-6]
   stipe-ring: [absent]
-  stipe-color: [gray, white]
+  stipe-color: [gray, white, black]
   stipe-shape: [cylindrical, swollen]
   stipe-interior: [solid]
   stipe-base-flesh: [same, yellow]
@@ -70,6 +70,12 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [black]
+  stipe-thickness: [over-2, under-2]
+  cap-bruising: [none]
+  region: [lowland, mountain-or-north]
+  cap-shade: [deep]
 morphology:
   cap: { diameter: 8.5, heightRatio: 0.64, waviness: 0.5, colors: ['#2e2520', '#3b2f27', '#524236'], mottleColor: '#54463a', velvet: 0.4, viscidity: 0.15 }
   hymenophore: { kind: pores, youngColor: '#e2dccc', color: '#c4b9a4', marginColor: '#d2c9b6', tubeColor: '#c2b8a2', bruiseColor: '#8a6e54', poreSize: 0.06, angularity: 0.1, bulge: 0.16 }

@@ -70,6 +70,12 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [conifer]
+  stipe-ornament-color: [black, brown]
+  stipe-thickness: [over-2, under-2]
+  cap-bruising: [none]
+  region: [mountain-or-north]
+  cap-shade: [deep]
 morphology:
   cap: { diameter: 10, heightRatio: 0.68, waviness: 0.45, colors: ['#944a26', '#a65a2e', '#b6703e'], mottleColor: '#b87846', velvet: 0.6, overhang: 0.3 }
   hymenophore: { kind: pores, youngColor: '#ddd5c0', color: '#cdc1a8', marginColor: '#d9cfb9', tubeColor: '#c6bba0', bruiseColor: '#866c5c', poreSize: 0.06, angularity: 0.1, bulge: 0.1 }

@@ -79,6 +79,12 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [black, brown]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [lowland, mountain-or-north]
+  cap-shade: [deep, pale]
 morphology:
   cap: { diameter: 9.5, heightRatio: 0.62, waviness: 0.5, colors: ['#80603f', '#94734f', '#a98b66'], mottleColor: '#a2835e', velvet: 0.2, viscidity: 0.2, wrinkles: 0.2 }
   hymenophore: { kind: pores, youngColor: '#ebe6d8', color: '#cfc4ae', marginColor: '#dcd4c2', tubeColor: '#c9bfa8', bruiseColor: '#97795c', poreSize: 0.06, angularity: 0.1, bulge: 0.18 }

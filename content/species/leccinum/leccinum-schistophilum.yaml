@@ -56,7 +56,7 @@ traits:
   pore-bruising: [brown]
   stipe-ornament: [scabers]
   host-tree: [birch]
-  flesh-color-change: [pink-red, none]
+  flesh-color-change: [pink-red, none, weak-blue]
   flesh-color: [white]
   pore-size: [fine]
   cap-surface: [dry]
@@ -70,6 +70,13 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [black, brown, white]
+  flesh-change-zone: [stipe]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [lowland]
+  cap-shade: [deep, pale]
 morphology:
   cap: { diameter: 5.8, heightRatio: 0.62, waviness: 0.45, colors: ['#83735e', '#978872', '#ab9e88'], mottleColor: '#a59882', velvet: 0.5 }
   hymenophore: { kind: pores, youngColor: '#e6e2d6', color: '#cec5b2', marginColor: '#dad3c3', tubeColor: '#c8bfaa', bruiseColor: '#94795e', poreSize: 0.055, angularity: 0.1, bulge: 0.17 }

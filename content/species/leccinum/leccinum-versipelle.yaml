@@ -58,7 +58,7 @@ traits:
   pore-bruising: [brown]
   stipe-ornament: [scabers]
   host-tree: [birch]
-  flesh-color-change: [gray-black, pink-red]
+  flesh-color-change: [gray-black, pink-red, weak-blue]
   flesh-color: [white]
   pore-size: [fine]
   cap-surface: [dry, viscid]
@@ -72,6 +72,13 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [black]
+  flesh-change-zone: [stipe]
+  stipe-thickness: [over-2, under-2]
+  cap-bruising: [none]
+  region: [mountain-or-north, lowland]
+  cap-shade: [deep, pale]
 morphology:
   cap: { diameter: 12.5, heightRatio: 0.64, waviness: 0.45, colors: ['#c06a2a', '#cb7c34', '#d6934a'], mottleColor: '#d89f58', velvet: 0.35, wrinkles: 0.2, overhang: 0.45 }
   hymenophore: { kind: pores, youngColor: '#9c9484', color: '#d0c4ae', marginColor: '#ddd1bc', tubeColor: '#cbc2a4', bruiseColor: '#7d6a62', poreSize: 0.06, angularity: 0.1, bulge: 0.11 }

@@ -49,6 +49,10 @@ traits:
   substrate: [wood, soil]
   clustering: [tufted]
   flesh-texture: [fleshy, leathery]
+  woodland-type: [broadleaf]
+  cap-bruising: [blue-black, none]
+  region: [lowland, mountain-or-north, mediterranean]
+  cap-shade: [deep, pale]
 morphology:
   form: rosette
   shape: fans

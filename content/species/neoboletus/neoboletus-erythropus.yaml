@@ -8,7 +8,7 @@ synonyms: [Boletus erythropus, Boletus luridiformis, Boletus miniatoporus, Neobo
 commonNames:
   en: [Scarletina Bolete, Dotted Stem Bolete]
   fr: [Bolet à pied rouge]
-  it: [Boleto dal piede rosso, Porcino dal piede rosso]
+  it: [Boleto dal piede rosso]
   de: [Flockenstieliger Hexenröhrling]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
@@ -66,13 +66,21 @@ traits:
   cap-diameter: [6-to-12, over-12, under-6]
   stipe-position: [central]
   stipe-ring: [absent]
-  stipe-color: [yellow-and-red, red]
+  stipe-color: [yellow-and-red, red, orange]
   stipe-shape: [swollen, cylindrical]
   stipe-interior: [solid]
   stipe-base-flesh: [same, wine-red]
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [conifer, broadleaf]
+  stipe-ornament-color: [red]
+  flesh-change-zone: [everywhere]
+  stipe-thickness: [over-2]
+  cap-bruising: [blue-black, none]
+  region: [lowland, mountain-or-north, mediterranean]
+  cap-shade: [deep]
+  line-above-tubes: [none]
 morphology:
   cap: { diameter: 13, heightRatio: 0.62, waviness: 0.7, colors: ['#3e261a', '#44291b', '#4c2e1c', '#58351f', '#6a4124'], mottleColor: '#5c3e26', rimColor: '#a87840', velvet: 1, wrinkles: 0.2 }
   hymenophore: { kind: pores, youngColor: '#bb5420', color: '#962a1b', marginColor: '#c86a2e', tubeColor: '#c9bb3e', bruiseColor: '#141e38', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

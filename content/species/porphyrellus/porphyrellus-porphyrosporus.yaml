@@ -51,7 +51,7 @@ lookAlikes:
       fr: "Un pied velouté aussi sombre que le chapeau, sans mèches."
 traits:
   hymenophore: [pores]
-  cap-color: [dark-brown, gray, light-brown, olive]
+  cap-color: [dark-brown, gray, light-brown, olive, black]
   pore-color: [brown, gray, pink]
   pore-bruising: [blue, brown]
   stipe-ornament: [plain]
@@ -61,7 +61,7 @@ traits:
   pore-size: [fine, wide]
   cap-surface: [dry, cracked]
   cap-diameter: [6-to-12, under-6, over-12]
-  stipe-color: [brown, gray]
+  stipe-color: [brown, gray, black]
   stipe-shape: [cylindrical, swollen]
   stipe-base-flesh: [same, brown, blue-green]
   stipe-position: [central]
@@ -70,6 +70,13 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [conifer, broadleaf]
+  flesh-change-zone: [cap, everywhere]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none, blue-black]
+  region: [mountain-or-north, lowland]
+  cap-shade: [deep]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 10, heightRatio: 0.58, waviness: 0.7, colors: ['#43352c', '#524236', '#685646'], mottleColor: '#5a5040', velvet: 0.95 }
   hymenophore: { kind: pores, youngColor: '#aa9c8c', color: '#836a5c', marginColor: '#948070', tubeColor: '#8a7466', bruiseColor: '#2f4446', poreSize: 0.08, angularity: 0.5, bulge: 0.12 }

@@ -65,6 +65,13 @@ traits:
   substrate: [fungus]
   clustering: [tufted, single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf, conifer]
+  stipe-ornament-color: [brown, yellow]
+  stipe-thickness: [under-2]
+  cap-bruising: [none]
+  region: [lowland, mountain-or-north]
+  cap-shade: [deep, pale]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 4.8, heightRatio: 0.62, waviness: 0.7, colors: ['#8f7a40', '#a08a4a', '#b29c5a'], mottleColor: '#8a7c48', velvet: 0.8 }
   hymenophore: { kind: pores, youngColor: '#e2d068', color: '#c9ae4c', marginColor: '#d4be58', tubeColor: '#b8a644', poreSize: 0.11, angularity: 0.9, bulge: 0.04 }

@@ -64,6 +64,15 @@ traits:
   substrate: [soil]
   clustering: [tufted, single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [red, brown, yellow]
+  flesh-change-zone: [everywhere, cap]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none, blue-black]
+  region: [mediterranean]
+  cap-shade: [pale, deep]
+  reticulum-mesh: [coarse]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 7.5, heightRatio: 0.56, waviness: 1.1, colors: ['#c97c80', '#d69a98', '#e6c4ba'], mottleColor: '#e6cfc4', velvet: 0.7 }
   hymenophore: { kind: pores, youngColor: '#ecda60', color: '#d9c64c', marginColor: '#e0d058', tubeColor: '#bdb444', bruiseColor: '#2c4a64', poreSize: 0.085, angularity: 0.7, bulge: 0.06 }

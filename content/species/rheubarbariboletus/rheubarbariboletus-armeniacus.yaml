@@ -9,7 +9,7 @@ synonyms: [Xerocomellus armeniacus, Boletus armeniacus, Xerocomus armeniacus]
 commonNames:
   en: []
   fr: [Bolet abricot]
-  it: [Porcino albicocca]
+  it: []
   de: [Aprikosenfarbener Röhrling]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, wikidata]
@@ -56,7 +56,7 @@ traits:
   pore-size: [wide, fine]
   cap-surface: [dry, cracked]
   cap-diameter: [under-6, 6-to-12]
-  stipe-color: [yellow-and-red, yellow, red]
+  stipe-color: [yellow-and-red, yellow, red, orange]
   stipe-shape: [rooting, cylindrical]
   stipe-base-flesh: [orange, yellow]
   stipe-position: [central]
@@ -65,6 +65,14 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf, conifer]
+  stipe-ornament-color: [red, yellow]
+  flesh-change-zone: [cap, everywhere]
+  stipe-thickness: [under-2]
+  cap-bruising: [none, blue-black]
+  region: [mediterranean, lowland]
+  cap-shade: [deep, pale]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 5.8, heightRatio: 0.55, waviness: 0.9, colors: ['#c06c44', '#d0844e', '#dca064'], mottleColor: '#c46454', velvet: 0.85 }
   hymenophore: { kind: pores, youngColor: '#ecda60', color: '#dec850', marginColor: '#e4d25a', tubeColor: '#c4b844', bruiseColor: '#50767c', poreSize: 0.095, angularity: 0.9, bulge: 0.08 }

@@ -55,7 +55,7 @@ traits:
   pore-size: [wide, fine]
   cap-surface: [dry, cracked]
   cap-diameter: [under-6, 6-to-12]
-  stipe-color: [yellow, yellow-and-red]
+  stipe-color: [yellow, yellow-and-red, orange]
   stipe-shape: [rooting, cylindrical]
   stipe-base-flesh: [orange, yellow]
   stipe-position: [central]
@@ -64,6 +64,14 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf, conifer]
+  stipe-ornament-color: [red, yellow]
+  flesh-change-zone: [cap, everywhere]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none, blue-black]
+  region: [mediterranean, lowland]
+  cap-shade: [deep, pale]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 5.4, heightRatio: 0.56, waviness: 0.8, colors: ['#cc7460', '#da906c', '#e4b07c'], mottleColor: '#dcae68', velvet: 0.7 }
   hymenophore: { kind: pores, youngColor: '#ecdc64', color: '#dec852', marginColor: '#e4d25c', tubeColor: '#c4b844', bruiseColor: '#50767c', poreSize: 0.095, angularity: 0.9, bulge: 0.08 }

@@ -80,6 +80,15 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [red]
+  flesh-change-zone: [cap, everywhere]
+  stipe-thickness: [over-2]
+  cap-bruising: [none, blue-black]
+  region: [mediterranean, mountain-or-north]
+  cap-shade: [deep, pale]
+  reticulum-mesh: [fine, coarse]
+  line-above-tubes: [none]
 morphology:
   cap: { diameter: 13, heightRatio: 0.64, waviness: 0.95, colors: ['#8e2434', '#9a2838', '#a62c3e', '#b03848', '#b85060'], mottleColor: '#b4807c', velvet: 0.2, wrinkles: 0.3, viscidity: 0.25 }
   hymenophore: { kind: pores, youngColor: '#b83426', color: '#981a22', marginColor: '#bc4a2a', tubeColor: '#c4b446', bruiseColor: '#22344c', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

@@ -54,7 +54,7 @@ lookAlikes:
     isExpertOnly: true
 traits:
   hymenophore: [pores]
-  cap-color: [red, pink, orange]
+  cap-color: [red, pink, orange, yellow]
   pore-color: [red, orange]
   pore-bruising: [blue]
   stipe-ornament: [dots, plain]
@@ -66,13 +66,22 @@ traits:
   cap-diameter: [6-to-12, under-6, over-12]
   stipe-position: [central]
   stipe-ring: [absent]
-  stipe-color: [yellow-and-red, red]
+  stipe-color: [yellow-and-red, red, orange]
   stipe-shape: [swollen, cylindrical]
   stipe-interior: [solid]
   stipe-base-flesh: [same, wine-red]
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [red]
+  flesh-change-zone: [everywhere, cap]
+  stipe-thickness: [over-2]
+  cap-bruising: [none, blue-black]
+  region: [mediterranean, lowland, mountain-or-north]
+  cap-shade: [deep]
+  line-above-tubes: [none]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 9.5, heightRatio: 0.6, waviness: 0.6, colors: ['#951a1e', '#a41e20', '#b22422', '#bc2e26', '#c4402c'], mottleColor: '#c45438', viscidity: 0.95, wrinkles: 0.15 }
   hymenophore: { kind: pores, youngColor: '#cf6a2c', color: '#a82a22', marginColor: '#cc6830', tubeColor: '#c4b548', bruiseColor: '#24384e', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

@@ -66,7 +66,6 @@ lookAlikes:
     reverseFeature:
       en: "A red net, and pores that are yellow only when very young, then red."
       fr: "Un réseau rouge et des pores jaunes seulement au tout début, puis rouges."
-    isExpertOnly: true
   - id: butyriboletus-regius
     distinguishingFeature:
       en: "A yellow net, pores that never turn red, and flesh that hardly ever blues."
@@ -74,7 +73,6 @@ lookAlikes:
     reverseFeature:
       en: "A red net, and pores that are yellow only when very young, then red."
       fr: "Un réseau rouge et des pores jaunes seulement au tout début, puis rouges."
-    isExpertOnly: true
 traits:
   hymenophore: [pores]
   cap-color: [pink, gray, light-brown, white, red, purple, olive]
@@ -89,13 +87,22 @@ traits:
   cap-diameter: [6-to-12, over-12]
   stipe-position: [central]
   stipe-ring: [absent]
-  stipe-color: [yellow-and-red, red]
+  stipe-color: [yellow-and-red, red, orange]
   stipe-shape: [swollen, cylindrical]
   stipe-interior: [solid]
   stipe-base-flesh: [same, wine-red]
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [red]
+  flesh-change-zone: [everywhere, cap]
+  stipe-thickness: [over-2]
+  cap-bruising: [none, blue-black]
+  region: [lowland, mediterranean, mountain-or-north]
+  cap-shade: [pale, deep]
+  reticulum-mesh: [fine]
+  line-above-tubes: [none]
 morphology:
   cap: { diameter: 13, heightRatio: 0.64, waviness: 0.9, colors: ['#a89480', '#b09a86', '#b8988a', '#be8c86', '#bd7878'], mottleColor: '#9c8c74', velvet: 0.5, wrinkles: 0.3 }
   hymenophore: { kind: pores, youngColor: '#e0a83a', color: '#bb4228', marginColor: '#dc9038', tubeColor: '#c4b548', bruiseColor: '#2a4058', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

@@ -59,25 +59,9 @@ lookAlikes:
     reverseFeature:
       en: "A dry, matt pink cap and a mostly yellow stem."
       fr: "Un chapeau rose, sec et mat, et un pied presque tout jaune."
-  - id: imleria-badia
-    distinguishingFeature:
-      en: "A bay-brown cap, pale yellow pores, and a streaked brown stem with no net."
-      fr: "Un chapeau bai, des pores jaune pâle et un pied brun fibrilleux, sans réseau."
-    reverseFeature:
-      en: "A pinkish cap, and pores that soon turn orange-red."
-      fr: "Un chapeau rosé et des pores vite rouge orangé."
-    isExpertOnly: true
-  - id: xerocomellus-pruinatus
-    distinguishingFeature:
-      en: "A smaller, dark, frosted cap, yellow pores, and a slimmer stem with no net."
-      fr: "Un chapeau plus petit, sombre et pruineux, des pores jaunes et un pied plus mince, sans réseau."
-    reverseFeature:
-      en: "A pinkish cap, and pores that soon turn orange-red."
-      fr: "Un chapeau rosé et des pores vite rouge orangé."
-    isExpertOnly: true
 traits:
   hymenophore: [pores]
-  cap-color: [pink, red, gray, light-brown, white]
+  cap-color: [pink, red, gray, light-brown, white, yellow]
   pore-color: [red, orange, yellow]
   pore-bruising: [blue]
   stipe-ornament: [plain, dots]
@@ -89,13 +73,22 @@ traits:
   cap-diameter: [6-to-12, over-12]
   stipe-position: [central]
   stipe-ring: [absent]
-  stipe-color: [yellow, yellow-and-red]
-  stipe-shape: [swollen, cylindrical]
+  stipe-color: [yellow, yellow-and-red, orange]
+  stipe-shape: [swollen, cylindrical, rooting]
   stipe-interior: [solid]
   stipe-base-flesh: [same, brown]
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [yellow, red, brown]
+  flesh-change-zone: [everywhere]
+  stipe-thickness: [over-2]
+  cap-bruising: [none, blue-black]
+  region: [mediterranean, lowland, mountain-or-north]
+  cap-shade: [deep, pale]
+  line-above-tubes: [none]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 12, heightRatio: 0.64, waviness: 0.9, colors: ['#bf8c80', '#c4807c', '#c8727a', '#c86674', '#c45c6c'], mottleColor: '#c4a690', velvet: 0.35, wrinkles: 0.35 }
   hymenophore: { kind: pores, youngColor: '#cf6a2c', color: '#a82a22', marginColor: '#cc6830', tubeColor: '#c4b548', bruiseColor: '#24384e', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

@@ -51,7 +51,6 @@ lookAlikes:
     reverseFeature:
       en: "A whitish cap edged with pink, a fine blood-red net, and flesh that blues only in the cap."
       fr: "Un chapeau blanchâtre bordé de rose, un fin réseau rouge sang et une chair ne bleuissant que dans le chapeau."
-    isExpertOnly: true
   - id: rubroboletus-satanas
     distinguishingFeature:
       en: "Whitish flesh that blues in the stem too, and a foul smell with age."
@@ -59,14 +58,6 @@ lookAlikes:
     reverseFeature:
       en: "Bright yellow flesh that blues only in the cap."
       fr: "Une chair jaune vif qui ne bleuit que dans le chapeau."
-  - id: butyriboletus-fechtneri
-    distinguishingFeature:
-      en: "A silvery cap, a yellow net, and pores that never turn red."
-      fr: "Un chapeau argenté, un réseau jaune et des pores jamais rouges."
-    reverseFeature:
-      en: "A red net, and pores that are yellow only when very young, then red."
-      fr: "Un réseau rouge et des pores jaunes seulement au tout début, puis rouges."
-    isExpertOnly: true
   - id: butyriboletus-regius
     distinguishingFeature:
       en: "A yellow net, pores that never turn red, and flesh that hardly ever blues."
@@ -74,7 +65,6 @@ lookAlikes:
     reverseFeature:
       en: "A red net, and pores that are yellow only when very young, then red."
       fr: "Un réseau rouge et des pores jaunes seulement au tout début, puis rouges."
-    isExpertOnly: true
 traits:
   hymenophore: [pores]
   cap-color: [white, pink, gray, light-brown]
@@ -89,13 +79,22 @@ traits:
   cap-diameter: [over-12, 6-to-12]
   stipe-position: [central]
   stipe-ring: [absent]
-  stipe-color: [yellow-and-red, red]
+  stipe-color: [yellow-and-red, red, orange]
   stipe-shape: [swollen, cylindrical]
   stipe-interior: [solid]
   stipe-base-flesh: [same, wine-red]
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [red]
+  flesh-change-zone: [cap]
+  stipe-thickness: [over-2]
+  cap-bruising: [none]
+  region: [mediterranean, lowland, mountain-or-north]
+  cap-shade: [pale, deep]
+  reticulum-mesh: [fine, coarse]
+  line-above-tubes: [none]
 morphology:
   cap: { diameter: 14, heightRatio: 0.64, waviness: 0.8, colors: ['#c6b8a4', '#cdbfae', '#d2c0b2', '#d4b0a8', '#d08e94'], mottleColor: '#bcaa94', velvet: 0.3, wrinkles: 0.25, viscidity: 0.15 }
   hymenophore: { kind: pores, youngColor: '#dca034', color: '#a42024', marginColor: '#c0482c', tubeColor: '#c8b844', bruiseColor: '#263a54', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

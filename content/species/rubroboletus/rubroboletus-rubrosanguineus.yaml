@@ -59,22 +59,6 @@ lookAlikes:
     reverseFeature:
       en: "A cap that ends blood red, under mountain conifers."
       fr: "Un chapeau à la fin rouge sang, sous conifères de montagne."
-  - id: butyriboletus-fechtneri
-    distinguishingFeature:
-      en: "A silvery cap, a yellow net, and pores that never turn red."
-      fr: "Un chapeau argenté, un réseau jaune et des pores jamais rouges."
-    reverseFeature:
-      en: "A red net, and pores that are yellow only when very young, then red."
-      fr: "Un réseau rouge et des pores jaunes seulement au tout début, puis rouges."
-    isExpertOnly: true
-  - id: butyriboletus-regius
-    distinguishingFeature:
-      en: "A yellow net, pores that never turn red, and flesh that hardly ever blues."
-      fr: "Un réseau jaune, des pores jamais rouges et une chair presque immuable."
-    reverseFeature:
-      en: "A red net, and pores that are yellow only when very young, then red."
-      fr: "Un réseau rouge et des pores jaunes seulement au tout début, puis rouges."
-    isExpertOnly: true
   - id: boletus-pinophilus
     distinguishingFeature:
       en: "White to olive pores, and white flesh that never turns blue."
@@ -103,6 +87,15 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [conifer, broadleaf]
+  stipe-ornament-color: [red]
+  flesh-change-zone: [everywhere]
+  stipe-thickness: [over-2]
+  cap-bruising: [none, blue-black]
+  region: [mountain-or-north, lowland]
+  cap-shade: [deep, pale]
+  reticulum-mesh: [fine]
+  line-above-tubes: [none]
 morphology:
   cap: { diameter: 13, heightRatio: 0.64, waviness: 0.85, colors: ['#8e5c56', '#964e4e', '#9a4248', '#9e3a44', '#a23c46'], mottleColor: '#a08878', velvet: 0.4, wrinkles: 0.3 }
   hymenophore: { kind: pores, youngColor: '#c0502a', color: '#8e1c22', marginColor: '#b0402a', tubeColor: '#c0b246', bruiseColor: '#22344c', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

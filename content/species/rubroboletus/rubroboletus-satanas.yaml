@@ -108,6 +108,14 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [red, yellow]
+  flesh-change-zone: [everywhere, cap]
+  stipe-thickness: [over-2]
+  cap-bruising: [none, blue-black]
+  region: [lowland, mediterranean, mountain-or-north]
+  cap-shade: [pale]
+  reticulum-mesh: [fine]
 morphology:
   cap: { diameter: 18, heightRatio: 0.68, waviness: 1.15, colors: ['#bdb29a', '#c5bca8', '#ccc4b3', '#cfc6b6', '#d2c2b0'], mottleColor: '#a99e82', velvet: 0.35, wrinkles: 0.45 }
   hymenophore: { kind: pores, youngColor: '#dd9a35', color: '#ab3226', marginColor: '#d88a3c', tubeColor: '#c4b548', bruiseColor: '#2c4258', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

@@ -56,6 +56,13 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf, conifer]
+  stipe-ornament-color: [black, brown]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none, blue-black]
+  region: [mountain-or-north, lowland]
+  cap-shade: [deep, pale]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 9, heightRatio: 0.66, waviness: 0.7, colors: ['#7c746a', '#999186', '#b5aea2'], mottleColor: '#5c544c', velvet: 0.8, overhang: 0.4, scales: { color: '#302a27', size: 1.1, relief: 1 } }
   hymenophore: { kind: pores, youngColor: '#ddd9d0', color: '#9c958a', marginColor: '#b4aea4', tubeColor: '#8c857c', bruiseColor: '#5c3c34', poreSize: 0.13, angularity: 0.9, bulge: 0.08 }

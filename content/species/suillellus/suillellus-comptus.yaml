@@ -72,6 +72,16 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [red, yellow]
+  flesh-change-zone: [everywhere]
+  stipe-thickness: [over-2, under-2]
+  cap-bruising: [blue-black, none]
+  region: [mediterranean]
+  cap-shade: [deep, pale]
+  reticulum-mesh: [fine]
+  line-above-tubes: [none, red]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 9.5, heightRatio: 0.6, waviness: 0.85, colors: ['#a08c68', '#aa9270', '#b49478', '#bc927e', '#c48e80'], mottleColor: '#98905e', velvet: 0.2, wrinkles: 0.35 }
   hymenophore: { kind: pores, youngColor: '#dca83c', color: '#cc682e', marginColor: '#dc9c3c', tubeColor: '#c0b644', bruiseColor: '#1c2c44', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

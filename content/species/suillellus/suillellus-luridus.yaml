@@ -59,13 +59,22 @@ traits:
   cap-diameter: [6-to-12, over-12, under-6]
   stipe-position: [central]
   stipe-ring: [absent]
-  stipe-color: [yellow-and-red, red, yellow]
+  stipe-color: [yellow-and-red, red, yellow, orange]
   stipe-shape: [swollen, cylindrical]
   stipe-interior: [solid]
   stipe-base-flesh: [wine-red]
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf, conifer]
+  stipe-ornament-color: [red, brown]
+  flesh-change-zone: [everywhere]
+  stipe-thickness: [over-2, under-2]
+  cap-bruising: [blue-black, none]
+  region: [lowland, mediterranean, mountain-or-north]
+  cap-shade: [deep, pale]
+  reticulum-mesh: [coarse, fine]
+  line-above-tubes: [red, none]
 morphology:
   cap: { diameter: 13, heightRatio: 0.58, waviness: 0.8, colors: ['#8c7440', '#967c44', '#a4864a', '#b48e50', '#c49858'], mottleColor: '#7c7444', velvet: 0.7, wrinkles: 0.2 }
   hymenophore: { kind: pores, youngColor: '#d48a34', color: '#bf5428', marginColor: '#d68e3c', tubeColor: '#bdb444', bruiseColor: '#1c2c44', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

@@ -23,15 +23,14 @@ description:
     This double of the Lurid Bolete has a felted cap of 5 to 13 cm, buff to olive-brown and often flushed
     crimson or pinkish red. The fine pores are orange to red and bruise dark blue. The stem is yellow at the
     top and wine-red below; its fine net is usually confined to the upper part and gives way to red dots lower
-    down. The yellow flesh blues strongly, is dark red in the base, and generally shows a red line above the
+    down. The yellow flesh blues strongly, is dark red in the base, and may or may not show a red line above the
     tubes. It favours acid soils under beech, sweet chestnut and oak in summer and autumn. Its narrow spores
     confirm it under the microscope.
   fr: >-
     Sosie du bolet blafard, au chapeau de 5 à 13 cm, feutré, chamois à brun olivâtre, souvent lavé de cramoisi
     ou de rouge rosé. Pores fins, orangés à rouges, très bleuissants. Le pied, jaune au sommet, vineux plus
     bas, ne porte d’ordinaire un fin réseau que dans sa partie haute, relayé au-dessous par des ponctuations
-    rouges. Chair jaune, fortement bleuissante, rouge sombre à la base, généralement rouge au-dessus des
-    tubes. Il préfère les sols acides, sous hêtres, châtaigniers et chênes, en été et en automne. Ses spores
+    rouges. Chair jaune, fortement bleuissante, rouge sombre à la base, rouge ou jaune au-dessus des tubes. Il préfère les sols acides, sous hêtres, châtaigniers et chênes, en été et en automne. Ses spores
     étroites confirment la détermination au microscope.
 summary:
   en: ["Net on the upper stem only, red dots below", "Felted cap often flushed crimson", "Strongly bluing flesh, dark red at the base"]
@@ -65,13 +64,22 @@ traits:
   cap-diameter: [6-to-12, over-12, under-6]
   stipe-position: [central]
   stipe-ring: [absent]
-  stipe-color: [yellow-and-red, red]
-  stipe-shape: [cylindrical, swollen]
+  stipe-color: [yellow-and-red, red, orange]
+  stipe-shape: [cylindrical, swollen, rooting]
   stipe-interior: [solid]
   stipe-base-flesh: [wine-red]
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf, conifer]
+  stipe-ornament-color: [red]
+  flesh-change-zone: [everywhere]
+  stipe-thickness: [over-2, under-2]
+  cap-bruising: [blue-black, none]
+  region: [lowland, mediterranean, mountain-or-north]
+  cap-shade: [deep, pale]
+  reticulum-mesh: [fine, coarse]
+  line-above-tubes: [red, none]
 morphology:
   cap: { diameter: 10, heightRatio: 0.58, waviness: 0.75, colors: ['#8a6244', '#966446', '#a0604a', '#aa5c4c', '#b26c52'], mottleColor: '#8c784c', velvet: 0.8, wrinkles: 0.2 }
   hymenophore: { kind: pores, youngColor: '#d48434', color: '#b43c26', marginColor: '#d07c38', tubeColor: '#bdb444', bruiseColor: '#1c2c44', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

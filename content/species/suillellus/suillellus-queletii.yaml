@@ -52,13 +52,22 @@ traits:
   cap-diameter: [6-to-12, over-12, under-6]
   stipe-position: [central]
   stipe-ring: [absent]
-  stipe-color: [yellow-and-red, yellow]
+  stipe-color: [yellow-and-red, yellow, orange]
   stipe-shape: [cylindrical, swollen, rooting]
   stipe-interior: [solid]
   stipe-base-flesh: [wine-red]
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [red, yellow]
+  flesh-change-zone: [everywhere]
+  stipe-thickness: [over-2, under-2]
+  cap-bruising: [blue-black, none]
+  region: [lowland, mediterranean, mountain-or-north]
+  cap-shade: [deep]
+  line-above-tubes: [none]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 11, heightRatio: 0.6, waviness: 0.7, colors: ['#94432a', '#9f4c2b', '#ac592e', '#b86a34', '#c47e3e'], mottleColor: '#93622f', velvet: 0.7, wrinkles: 0.2 }
   hymenophore: { kind: pores, youngColor: '#dfb040', color: '#d07c30', marginColor: '#dca040', tubeColor: '#c4b844', bruiseColor: '#20324a', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

@@ -70,6 +70,12 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [conifer]
+  stipe-ornament-color: [brown, red]
+  stipe-thickness: [under-2]
+  cap-bruising: [none]
+  region: [mountain-or-north, lowland]
+  cap-shade: [pale, deep]
 morphology:
   cap: { diameter: 6.5, heightRatio: 0.5, waviness: 0.75, colors: ['#d2ac44', '#dec056', '#e6d074'], mottleColor: '#c49848', rimColor: '#efe6c4', viscidity: 0.9, scales: { color: '#a8603a', size: 0.35, relief: 0.12 } }
   hymenophore: { kind: pores, youngColor: '#e8d260', color: '#d2b044', marginColor: '#dec254', tubeColor: '#c8aa40', bruiseColor: '#9c6a40', poreSize: 0.145, angularity: 1, bulge: 0.03 }

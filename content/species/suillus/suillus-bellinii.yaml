@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets]
 franceRecordCount: 147
-fruitingMonths: [1,4,10,11,12]
+fruitingMonths: [1, 2, 3, 4, 10, 11, 12]
 edibility: unknown
 edibilityNote:
   en: "Only one of the lists consulted rates it edible, which is too little to recommend it; its close relatives are laxative. Do not eat it."
@@ -51,7 +51,7 @@ lookAlikes:
       fr: "Un pied court ; sous les pins méditerranéens à deux aiguilles."
 traits:
   hymenophore: [pores]
-  cap-color: [white, light-brown, gray, dark-brown]
+  cap-color: [white, light-brown, gray, dark-brown, yellow]
   pore-color: [yellow, white, olive]
   pore-bruising: [none]
   stipe-ornament: [dots]
@@ -70,6 +70,12 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [conifer]
+  stipe-ornament-color: [red, brown]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [mediterranean, lowland]
+  cap-shade: [pale, deep]
 morphology:
   cap: { diameter: 8.5, heightRatio: 0.5, waviness: 0.85, colors: ['#8a6848', '#b0987a', '#e6dfcc'], mottleColor: '#dcd2bc', rimColor: '#f0ebdc', viscidity: 0.95 }
   hymenophore: { kind: pores, youngColor: '#f0ead0', color: '#e2d07c', marginColor: '#ebdfa2', tubeColor: '#d4c262', poreSize: 0.068, angularity: 0.45, bulge: 0.03, hasDroplets: true }

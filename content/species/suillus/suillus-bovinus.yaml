@@ -63,7 +63,7 @@ traits:
   cap-surface: [viscid, dry]
   cap-diameter: [6-to-12, under-6]
   stipe-ring: [absent]
-  stipe-color: [brown, yellow]
+  stipe-color: [brown, yellow, orange]
   stipe-shape: [cylindrical]
   stipe-interior: [solid]
   stipe-base-flesh: [same, brown]
@@ -71,6 +71,13 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [conifer]
+  flesh-change-zone: [cap]
+  stipe-thickness: [under-2]
+  cap-bruising: [none]
+  region: [lowland, mountain-or-north, mediterranean]
+  cap-shade: [deep, pale]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 7, heightRatio: 0.42, waviness: 1.15, colors: ['#b9783e', '#c68c50', '#d6a66c'], mottleColor: '#cf9a68', rimColor: '#ecdcbc', viscidity: 0.7 }
   hymenophore: { kind: pores, youngColor: '#cdbd7e', color: '#b39c50', marginColor: '#c4ae68', tubeColor: '#a8944a', poreSize: 0.16, angularity: 1, bulge: 0.02, isDecurrent: true }

@@ -23,13 +23,13 @@ description:
     An alpine relative of the Sticky Bolete, sometimes ranked as a variety of it. The slimy cap, 4–10 cm wide, is
     chestnut to reddish brown, paler and yellower at the edge, where scraps of yellow veil may hang. The wide, angular
     pores are yellowish grey, then grey-brown. The stem is yellowish above a fragile yellow ring and stained reddish
-    brown below. The flesh is yellowish, especially in the stem, and changes little. The smell is faint. It grows with
+    brown below. The flesh is yellowish, especially in the stem, and may turn greenish or bluish in places. The smell is faint. It grows with
     larch at high altitude, mostly on limestone, from summer to early autumn.
   fr: >-
     Parent alpin du Bolet gris des mélèzes, dont on fait parfois une simple variété. Chapeau visqueux de 4 à 10 cm,
     châtain à brun-roux, plus pâle et plus jaune à la marge, où peuvent pendre des lambeaux de voile jaune. Pores
     amples, anguleux, gris jaunâtre puis gris-brun. Pied jaunâtre au-dessus d’un anneau jaune fragile, taché de
-    brun-roux en dessous. Chair jaunâtre, surtout dans le pied, peu changeante. Odeur faible. Sous les mélèzes, en
+    brun-roux en dessous. Chair jaunâtre, surtout dans le pied, parfois verdissante ou bleuissante par endroits. Odeur faible. Sous les mélèzes, en
     altitude, surtout sur calcaire, de l’été au début de l’automne.
 summary:
   en: ["Slimy chestnut cap", "Wide greyish pores", "Yellow veil and ring", "With larch at high altitude"]
@@ -53,7 +53,7 @@ traits:
   hymenophore: [pores]
   cap-color: [dark-brown, light-brown, yellow]
   pore-color: [gray, yellow, brown]
-  pore-bruising: [brown, none]
+  pore-bruising: [brown, none, blue]
   stipe-ornament: [plain, reticulum]
   host-tree: [larch]
   flesh-color-change: [none, pink-red, weak-blue]
@@ -65,11 +65,20 @@ traits:
   stipe-color: [brown, yellow]
   stipe-shape: [cylindrical, swollen]
   stipe-interior: [solid]
-  stipe-base-flesh: [same, yellow, brown]
+  stipe-base-flesh: [same, yellow, brown, blue-green]
   clustering: [single]
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [conifer]
+  stipe-ornament-color: [yellow, brown, black]
+  flesh-change-zone: [stipe, everywhere, cap]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [mountain-or-north]
+  cap-shade: [deep]
+  reticulum-mesh: [coarse, fine]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 7, heightRatio: 0.56, waviness: 0.7, colors: ['#683c26', '#84532f', '#b08c4c'], mottleColor: '#9c7040', rimColor: '#dcc870', viscidity: 0.95, wrinkles: 0.5 }
   hymenophore: { kind: pores, youngColor: '#d8d0a0', color: '#aca284', marginColor: '#c4ba8c', tubeColor: '#a2987c', bruiseColor: '#7c6850', poreSize: 0.135, angularity: 0.95, bulge: 0.05 }

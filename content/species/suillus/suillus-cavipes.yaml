@@ -58,6 +58,14 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [conifer]
+  stipe-ornament-color: [yellow, brown]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [mountain-or-north, lowland]
+  cap-shade: [deep]
+  reticulum-mesh: [coarse, fine]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 8, heightRatio: 0.44, waviness: 0.8, colors: ['#6c3c22', '#86502a', '#a06a38'], mottleColor: '#a87440', rimColor: '#e0d0ac', velvet: 0.9, fibrils: 0.6, scales: { color: '#5c321c', size: 0.22, relief: 0.55 } }
   hymenophore: { kind: pores, youngColor: '#ece08c', color: '#cdbe58', marginColor: '#dccd6c', tubeColor: '#bcb04c', poreSize: 0.22, angularity: 1, bulge: 0.01, isDecurrent: true }

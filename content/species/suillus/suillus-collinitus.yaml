@@ -53,7 +53,7 @@ traits:
   flesh-color-change: [none]
   flesh-color: [yellow, white]
   pore-size: [fine, wide]
-  cap-surface: [viscid, dry]
+  cap-surface: [viscid, dry, fibrous]
   cap-diameter: [6-to-12, under-6]
   stipe-ring: [absent]
   stipe-color: [yellow, brown, yellow-and-red]
@@ -64,6 +64,12 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [conifer]
+  stipe-ornament-color: [brown, red]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [mediterranean, lowland, mountain-or-north]
+  cap-shade: [deep]
 morphology:
   cap: { diameter: 8.5, heightRatio: 0.52, waviness: 0.75, colors: ['#563422', '#6e462a', '#8e653c'], mottleColor: '#946c44', viscidity: 0.9, fibrils: 0.95 }
   hymenophore: { kind: pores, youngColor: '#eedc6c', color: '#dcc250', marginColor: '#e4ce5e', tubeColor: '#cdb640', poreSize: 0.075, angularity: 0.5, bulge: 0.05 }

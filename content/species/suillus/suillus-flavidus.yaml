@@ -70,6 +70,13 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [conifer]
+  stipe-ornament-color: [brown, yellow]
+  stipe-thickness: [under-2]
+  cap-bruising: [none]
+  region: [mountain-or-north, lowland]
+  cap-shade: [pale, deep]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 4.8, heightRatio: 0.55, waviness: 0.55, colors: ['#b09450', '#c4b068', '#d4c684'], mottleColor: '#b0a468', viscidity: 1, fibrils: 0.35, wrinkles: 0.3 }
   hymenophore: { kind: pores, youngColor: '#e6d264', color: '#d4b848', marginColor: '#dec65a', tubeColor: '#c8b044', poreSize: 0.14, angularity: 1, bulge: 0.03, isDecurrent: true }

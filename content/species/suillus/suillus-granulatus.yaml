@@ -57,6 +57,12 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [conifer]
+  stipe-ornament-color: [white, yellow, brown]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [lowland, mountain-or-north, mediterranean]
+  cap-shade: [deep, pale]
 morphology:
   cap: { diameter: 7.5, heightRatio: 0.55, waviness: 0.6, colors: ['#9a5a2c', '#ae7036', '#c48e4a'], mottleColor: '#c08c4c', viscidity: 0.95 }
   hymenophore: { kind: pores, youngColor: '#f2e8a6', color: '#e8d272', marginColor: '#eedd8a', tubeColor: '#dcc452', poreSize: 0.062, angularity: 0.35, bulge: 0.04, hasDroplets: true }

@@ -49,7 +49,7 @@ traits:
   cap-surface: [viscid, dry]
   cap-diameter: [6-to-12, under-6, over-12]
   stipe-ring: [present, absent]
-  stipe-color: [yellow, brown]
+  stipe-color: [yellow, brown, orange]
   stipe-shape: [cylindrical, swollen]
   stipe-interior: [solid]
   stipe-base-flesh: [same, brown, blue-green]
@@ -57,6 +57,14 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [conifer]
+  stipe-ornament-color: [yellow, brown]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [mountain-or-north, lowland]
+  cap-shade: [deep]
+  reticulum-mesh: [fine]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 8, heightRatio: 0.56, waviness: 0.5, colors: ['#cc7c22', '#dc9a2c', '#e8bc44'], mottleColor: '#e2aa3a', viscidity: 1 }
   hymenophore: { kind: pores, youngColor: '#f2e068', color: '#e8cc48', marginColor: '#eed858', tubeColor: '#dcc03c', bruiseColor: '#a87444', poreSize: 0.062, angularity: 0.5, bulge: 0.04 }

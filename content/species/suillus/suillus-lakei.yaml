@@ -70,6 +70,15 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [conifer]
+  stipe-ornament-color: [yellow, brown]
+  flesh-change-zone: [stipe]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [lowland, mountain-or-north, mediterranean]
+  cap-shade: [deep]
+  reticulum-mesh: [fine, coarse]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 9, heightRatio: 0.5, waviness: 0.7, colors: ['#a85c3c', '#bc7a4c', '#d0a064'], mottleColor: '#d4ac6c', velvet: 0.7, fibrils: 0.6, scales: { color: '#923e2a', size: 0.28, relief: 0.5 } }
   hymenophore: { kind: pores, youngColor: '#ecd664', color: '#dab64c', marginColor: '#e4c85a', tubeColor: '#ceb044', bruiseColor: '#9c5c3a', poreSize: 0.15, angularity: 1, bulge: 0.02, isDecurrent: true }

@@ -7,13 +7,13 @@ order: Boletales
 synonyms: [Boletus luteus]
 commonNames:
   en: ["Slippery Jack"]
-  fr: [Nonnette voilée, Bolet nonnette, Bolet couleur de boue]
+  fr: [Nonnette voilée, Bolet nonnette]
   it: ["Pinarolo"]
   de: [Butterpilz, Butter-Röhrling]
   es: ["Boleto anillado"]
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 1099
-fruitingMonths: [9,10,11,12]
+fruitingMonths: [8, 9, 10, 11, 12]
 edibility: edible
 edibilityNote:
   en: "Edible once the slimy skin is peeled off and the flesh well cooked. It is laxative for many people and occasionally causes allergy, so keep portions small."
@@ -78,6 +78,12 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [conifer]
+  stipe-ornament-color: [brown]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [lowland, mountain-or-north, mediterranean]
+  cap-shade: [deep]
 morphology:
   cap: { diameter: 10, heightRatio: 0.58, waviness: 0.6, colors: ['#45261c', '#5b3421', '#7f5530'], mottleColor: '#7d5530', viscidity: 1, fibrils: 0.55, wrinkles: 0.3 }
   hymenophore: { kind: pores, youngColor: '#efdf88', color: '#ebc95c', marginColor: '#e8d06a', tubeColor: '#d9bb3c', poreSize: 0.066, angularity: 0.4, bulge: 0.04 }

@@ -77,6 +77,12 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [conifer]
+  stipe-ornament-color: [brown, red, yellow]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [mediterranean]
+  cap-shade: [deep, pale]
 morphology:
   cap: { diameter: 8.5, heightRatio: 0.54, waviness: 0.7, colors: ['#94703a', '#ae8c48', '#ccb068'], mottleColor: '#9c8c4c', viscidity: 0.9, fibrils: 0.25 }
   hymenophore: { kind: pores, youngColor: '#f0e080', color: '#dcc454', marginColor: '#e6d268', tubeColor: '#ccb844', poreSize: 0.068, angularity: 0.45, bulge: 0.05 }

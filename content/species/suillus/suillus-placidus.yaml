@@ -57,6 +57,12 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [conifer]
+  stipe-ornament-color: [red, brown]
+  stipe-thickness: [under-2]
+  cap-bruising: [none]
+  region: [mountain-or-north, lowland]
+  cap-shade: [pale]
 morphology:
   cap: { diameter: 6.8, heightRatio: 0.5, waviness: 0.7, colors: ['#e0d4b0', '#eae2c8', '#efeadb'], mottleColor: '#d6c8a8', viscidity: 0.95 }
   hymenophore: { kind: pores, youngColor: '#f0ead0', color: '#e6d484', marginColor: '#ece0a6', tubeColor: '#dcc868', poreSize: 0.085, angularity: 0.6, bulge: 0.03, isDecurrent: true, hasDroplets: true }

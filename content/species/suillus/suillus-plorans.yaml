@@ -59,10 +59,10 @@ traits:
   flesh-color-change: [none, weak-blue]
   flesh-color: [yellow, orange-red]
   pore-size: [fine, wide]
-  cap-surface: [viscid, dry]
+  cap-surface: [viscid, dry, fibrous]
   cap-diameter: [6-to-12, under-6, over-12]
   stipe-ring: [absent]
-  stipe-color: [yellow, brown]
+  stipe-color: [yellow, brown, orange]
   stipe-shape: [cylindrical, swollen]
   stipe-interior: [solid]
   stipe-base-flesh: [same, orange, brown]
@@ -70,6 +70,13 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [conifer]
+  stipe-ornament-color: [brown, red]
+  flesh-change-zone: [cap, stipe]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [mountain-or-north]
+  cap-shade: [deep]
 morphology:
   cap: { diameter: 8.5, heightRatio: 0.58, waviness: 0.65, colors: ['#74492a', '#906234', '#b48642'], mottleColor: '#b88c44', viscidity: 0.55, fibrils: 0.9 }
   hymenophore: { kind: pores, youngColor: '#c8923e', color: '#a47c38', marginColor: '#bc9040', tubeColor: '#a88c3c', poreSize: 0.085, angularity: 0.6, bulge: 0.04, hasDroplets: true }

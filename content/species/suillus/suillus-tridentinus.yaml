@@ -60,10 +60,10 @@ traits:
   flesh-color-change: [none, pink-red]
   flesh-color: [yellow, orange-red]
   pore-size: [wide]
-  cap-surface: [viscid, scaly, dry]
+  cap-surface: [viscid, scaly, dry, fibrous]
   cap-diameter: [6-to-12, under-6]
   stipe-ring: [present, absent]
-  stipe-color: [brown, yellow, yellow-and-red]
+  stipe-color: [brown, yellow, yellow-and-red, orange]
   stipe-shape: [cylindrical, swollen]
   stipe-interior: [solid]
   stipe-base-flesh: [same, brown, orange]
@@ -71,6 +71,14 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [conifer]
+  stipe-ornament-color: [red, brown, yellow]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [mountain-or-north, lowland]
+  cap-shade: [deep]
+  reticulum-mesh: [fine, coarse]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 8, heightRatio: 0.56, waviness: 0.65, colors: ['#ad5e2a', '#c27434', '#d6944c'], mottleColor: '#d29450', viscidity: 0.7, fibrils: 0.6, scales: { color: '#8c4824', size: 0.28, relief: 0.15 } }
   hymenophore: { kind: pores, youngColor: '#eaa848', color: '#d67c34', marginColor: '#e09440', tubeColor: '#cc8c3c', bruiseColor: '#9c5430', poreSize: 0.14, angularity: 0.95, bulge: 0.04, isDecurrent: true }

@@ -37,12 +37,11 @@ summary:
 lookAlikes:
   - id: gyroporus-ammophilus
     distinguishingFeature:
-      en: Cream pores, an unspeckled cap and a stem that becomes chambered. On coastal sand, only an expert can rule it out.
-      fr: Des pores crème, un chapeau non moucheté et un pied devenant caverneux. Sur les sables littoraux, seul un spécialiste peut l’écarter.
+      en: "Cream pores, an unspeckled cap, and a brittle stem that becomes chambered."
+      fr: "Des pores crème, un chapeau non moucheté et un pied cassant, vite caverneux."
     reverseFeature:
-      en: Dark olive-brown pores, a speckled cap and a solid stem. On coastal sand, only an expert can confirm it.
-      fr: Des pores brun olive sombre, un chapeau moucheté et un pied plein. Sur les sables littoraux, seul un spécialiste peut le confirmer.
-    isExpertOnly: true
+      en: "Dark olive-brown pores, a speckled cap and a solid stem."
+      fr: "Des pores brun olive sombre, un chapeau moucheté et un pied plein."
 traits:
   hymenophore: [pores]
   cap-color: [light-brown, yellow, orange, olive]
@@ -64,6 +63,13 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [conifer]
+  flesh-change-zone: [cap, everywhere]
+  stipe-thickness: [over-2, under-2]
+  cap-bruising: [none]
+  region: [mountain-or-north, lowland]
+  cap-shade: [deep, pale]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 9.5, heightRatio: 0.6, waviness: 0.55, colors: ['#a67c38', '#b68e44', '#c4a056'], mottleColor: '#9c7c40', velvet: 0.7, scales: { color: '#7a562c', size: 0.14, relief: 0.25 } }
   hymenophore: { kind: pores, youngColor: '#8e7238', color: '#826c34', marginColor: '#9c8442', tubeColor: '#988438', bruiseColor: '#56666a', poreSize: 0.07, angularity: 0.5, bulge: 0.04 }

@@ -64,6 +64,15 @@ traits:
   stipe-position: [central]
   substrate: [soil]
   flesh-texture: [fleshy]
+  woodland-type: [conifer]
+  stipe-ornament-color: [white, black, brown]
+  flesh-change-zone: [stipe, everywhere, cap]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [mountain-or-north, lowland]
+  cap-shade: [pale, deep]
+  reticulum-mesh: [fine, coarse]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 7.5, heightRatio: 0.52, waviness: 0.8, colors: ['#988c72', '#ada48a', '#c6c0aa'], mottleColor: '#857c60', viscidity: 0.95, wrinkles: 0.6, fibrils: 0.3 }
   hymenophore: { kind: pores, youngColor: '#dcd8ca', color: '#a59c8c', marginColor: '#bcb5a5', tubeColor: '#9c9282', bruiseColor: '#74705c', poreSize: 0.14, angularity: 0.95, bulge: 0.05 }

@@ -100,6 +100,13 @@ traits:
   substrate: [soil, wood]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [conifer, broadleaf]
+  stipe-ornament-color: [brown, black]
+  stipe-thickness: [over-2, under-2]
+  cap-bruising: [none]
+  region: [lowland, mountain-or-north]
+  cap-shade: [deep, pale]
+  reticulum-mesh: [coarse]
 morphology:
   cap: { diameter: 11.5, heightRatio: 0.62, waviness: 0.75, colors: ['#9a7547', '#a27d4e', '#aa8656', '#b18f5f', '#b99a6c'], mottleColor: '#957a4c', velvet: 0.6, wrinkles: 0.15 }
   hymenophore: { kind: pores, youngColor: '#eee4da', color: '#e4beb1', marginColor: '#ead0c5', tubeColor: '#dcb7ad', bruiseColor: '#a5705a', poreSize: 0.075, angularity: 0.5, bulge: 0.14 }

@@ -8,7 +8,7 @@ synonyms: [Boletus chrysenteron, Xerocomus chrysenteron]
 commonNames:
   en: [Red Cracking Bolete]
   fr: [Bolet à chair jaune]
-  it: [Boleto dorato, Porcino dorato]
+  it: [Boleto dorato]
   de: [Rotfußröhrling, Echter Rotfußröhrling]
   es: [Boleto de carne amarilla]
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
@@ -78,6 +78,14 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf, conifer]
+  stipe-ornament-color: [red]
+  flesh-change-zone: [cap, everywhere, stipe]
+  stipe-thickness: [under-2]
+  cap-bruising: [none]
+  region: [lowland, mountain-or-north, mediterranean]
+  cap-shade: [deep]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 7, heightRatio: 0.55, waviness: 1, colors: ['#5c4730', '#6f5a3b', '#86704a'], mottleColor: '#77704a', velvet: 0.8, cracks: { cellSize: 0.42, color: '#d2b988', edgeColor: '#ae5f52' } }
   hymenophore: { kind: pores, youngColor: '#e8d668', color: '#ddc460', marginColor: '#dccb5e', tubeColor: '#bfb244', bruiseColor: '#58787a', poreSize: 0.092, angularity: 1, bulge: 0.12 }

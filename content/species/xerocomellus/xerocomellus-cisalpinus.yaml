@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist]
 franceRecordCount: 66
-fruitingMonths: [6, 8, 9, 10, 11]
+fruitingMonths: [6, 7, 8, 9, 10, 11]
 edibility: edible
 edibilityNote:
   en: "Edible cooked when young, but soft and of little merit. Reject specimens with any white or yellow mould."
@@ -37,25 +37,33 @@ summary:
 hasNoKnownToxicLookAlike: true
 traits:
   hymenophore: [pores]
-  cap-color: [light-brown, olive, gray, dark-brown]
+  cap-color: [light-brown, olive, gray, dark-brown, red]
   pore-color: [yellow, olive]
   pore-bruising: [blue]
   stipe-ornament: [dots, plain]
   host-tree: [oak, beech, pine, chestnut, other-broadleaf]
-  flesh-color-change: [strong-blue, weak-blue]
+  flesh-color-change: [weak-blue, strong-blue]
   flesh-color: [yellow, white]
   pore-size: [wide]
   cap-surface: [cracked, dry]
   cap-diameter: [under-6, 6-to-12]
   stipe-color: [yellow-and-red, red, yellow]
   stipe-shape: [cylindrical]
-  stipe-base-flesh: [blue-green, wine-red]
+  stipe-base-flesh: [blue-green, wine-red, brown]
   stipe-position: [central]
   stipe-ring: [absent]
   stipe-interior: [solid]
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf, conifer]
+  stipe-ornament-color: [red]
+  flesh-change-zone: [stipe]
+  stipe-thickness: [under-2]
+  cap-bruising: [none]
+  region: [lowland, mediterranean]
+  cap-shade: [deep, pale]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 6, heightRatio: 0.53, waviness: 0.9, colors: ['#6c5c44', '#7e6c50', '#94805e'], mottleColor: '#807858', velvet: 0.8, cracks: { cellSize: 0.28, color: '#dcc0a0', edgeColor: '#bc7c70' } }
   hymenophore: { kind: pores, youngColor: '#ead864', color: '#d8c456', marginColor: '#e0ce5c', tubeColor: '#bcb244', bruiseColor: '#40647c', poreSize: 0.1, angularity: 1, bulge: 0.1 }

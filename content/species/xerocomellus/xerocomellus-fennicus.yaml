@@ -21,13 +21,13 @@ edibilityNote:
 description:
   en: >-
     A small, rare bolete described from Finland and known from a few other parts of northern and central Europe.
-    The dry, velvety cap, about 2 to 6 cm wide, is bright red when young, then browner and finely cracked. The
+    The dry, velvety cap, about 2 to 6 cm wide, is bright red when young, then brownish to olive-grey and finely cracked. The
     angular yellow pores bruise blue. The slender stem is yellowish at the top and covered with fine red flecks
     below. The pale yellow flesh turns blue when cut. It fruits in summer and early autumn with birch or alder,
     often on damp ground. Only its finely striped spores with a cut-off tip identify it for certain.
   fr: >-
     Petit bolet rare, décrit de Finlande et connu de quelques autres régions d’Europe du Nord et centrale. Chapeau
-    de 2 à 6 cm environ, sec et velouté, rouge vif dans la jeunesse, puis plus brun et finement craquelé. Pores
+    de 2 à 6 cm environ, sec et velouté, rouge vif dans la jeunesse, puis brunâtre à gris olivâtre et finement craquelé. Pores
     jaunes, anguleux, bleuissant au toucher. Pied grêle, jaunâtre au sommet, couvert plus bas de fins flocons
     rouges. Chair jaune pâle, bleuissant à la coupe. Il vient en été et au début de l’automne sous les bouleaux ou
     les aulnes, souvent en terrain frais. Seules ses spores, tronquées et finement striées, permettent une
@@ -37,7 +37,7 @@ summary:
   fr: ["Petit chapeau rouge vif se craquelant", "Pores et chair jaunes, bleuissants", "Sous bouleaux ou aulnes, surtout dans le Nord"]
 traits:
   hymenophore: [pores]
-  cap-color: [red, light-brown, dark-brown, pink]
+  cap-color: [red, light-brown, dark-brown, pink, olive, gray]
   pore-color: [yellow, olive]
   pore-bruising: [blue]
   stipe-ornament: [dots, plain]
@@ -56,6 +56,14 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [red]
+  flesh-change-zone: [everywhere, cap, stipe]
+  stipe-thickness: [under-2]
+  cap-bruising: [none, blue-black]
+  region: [mountain-or-north, lowland]
+  cap-shade: [deep]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 4.5, heightRatio: 0.56, waviness: 0.8, colors: ['#983c34', '#b03c38', '#bc5448'], mottleColor: '#985c48', velvet: 0.85, cracks: { cellSize: 0.25, color: '#e2cc98', edgeColor: '#c47460' } }
   hymenophore: { kind: pores, youngColor: '#ead868', color: '#dac658', marginColor: '#e0d060', tubeColor: '#c0b646', bruiseColor: '#486c7c', poreSize: 0.095, angularity: 1, bulge: 0.09 }

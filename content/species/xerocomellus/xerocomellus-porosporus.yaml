@@ -57,6 +57,14 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [brown, black, red]
+  flesh-change-zone: [cap, everywhere]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [lowland, mediterranean]
+  cap-shade: [deep]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 6.2, heightRatio: 0.55, waviness: 0.9, colors: ['#524634', '#625540', '#786a50'], mottleColor: '#6a6448', velvet: 0.8, cracks: { cellSize: 0.55, color: '#ddd0a4', edgeColor: '#b8a880' } }
   hymenophore: { kind: pores, youngColor: '#e4d66c', color: '#ccbe58', marginColor: '#d6c862', tubeColor: '#b4ac46', bruiseColor: '#486c74', poreSize: 0.1, angularity: 1, bulge: 0.11 }

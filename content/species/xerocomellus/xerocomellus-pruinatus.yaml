@@ -8,7 +8,7 @@ synonyms: [Boletellus pruinatus, Boletus pruinatus, Xerocomus pruinatus, Boletel
 commonNames:
   en: [Matt Bolete]
   fr: [Bolet pruineux]
-  it: [Boleto opaco, Porcino opaco]
+  it: []
   de: [Bereifter Rotfußröhrling, Dunkler Rotfußröhrling, Herbstrotfuß]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
@@ -35,9 +35,10 @@ description:
 summary:
   en: ["Dark cap with a bloom and often a red rim", "Firm, bright yellow flesh", "Yellow stem that reddens with age"]
   fr: ["Chapeau sombre et pruineux, souvent liseré de rouge", "Chair ferme, jaune vif", "Pied jaune rougissant avec l’âge"]
+hasNoKnownToxicLookAlike: true
 traits:
   hymenophore: [pores]
-  cap-color: [dark-brown, red, purple, olive, light-brown]
+  cap-color: [dark-brown, red, purple, olive, light-brown, black]
   pore-color: [yellow, olive]
   pore-bruising: [blue, none]
   stipe-ornament: [plain, dots]
@@ -56,6 +57,14 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf, conifer]
+  stipe-ornament-color: [red, yellow]
+  flesh-change-zone: [stipe, cap]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [lowland, mountain-or-north, mediterranean]
+  cap-shade: [deep]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 7.5, heightRatio: 0.58, waviness: 0.7, colors: ['#3e2a26', '#4e302a', '#6c3a32'], mottleColor: '#6a5652', rimColor: '#ac4c40', velvet: 0.8, wrinkles: 0.7 }
   hymenophore: { kind: pores, youngColor: '#eede70', color: '#e2cc54', marginColor: '#e8d662', tubeColor: '#cbbe48', bruiseColor: '#6c8c84', poreSize: 0.09, angularity: 0.8, bulge: 0.08 }

@@ -23,13 +23,13 @@ description:
     A southern bolete, long known in Europe under the American name dryophilus. The velvety cap, 3 to 8 cm wide,
     is dark red to reddish brown, often paler at the edge, and rarely cracks much. The angular pores are yellow,
     then olive, and bruise blue. The stem is bright yellow above and deep blood red below, without a net. The cut
-    flesh repeats this pattern: yellow in the cap and upper stem, where it blues moderately, and dark beetroot red
+    flesh repeats this pattern: yellow in the cap and upper stem, where it blues slowly, and dark beetroot red
     in the lower stem. It fruits mainly in autumn under Mediterranean oaks, especially evergreen ones.
   fr: >-
     Bolet méridional longtemps désigné en Europe sous le nom américain de dryophilus. Chapeau de 3 à 8 cm,
     velouté, rouge sombre à brun-rouge, souvent plus clair au bord, peu enclin à se craqueler. Pores anguleux,
     jaunes puis olivacés, bleuissants. Pied sans réseau, jaune vif en haut, rouge sang foncé en bas. La coupe
-    reproduit ce contraste : chair jaune et modérément bleuissante dans le chapeau et le haut du pied, rouge
+    reproduit ce contraste : chair jaune et lentement bleuissante dans le chapeau et le haut du pied, rouge
     betterave sombre dans la partie inférieure. Surtout automnal, il accompagne les chênes méditerranéens, en
     particulier ceux à feuillage persistant.
 summary:
@@ -50,7 +50,7 @@ traits:
   pore-bruising: [blue]
   stipe-ornament: [plain, dots]
   host-tree: [oak, chestnut, cistus]
-  flesh-color-change: [weak-blue, strong-blue]
+  flesh-color-change: [weak-blue]
   flesh-color: [yellow]
   pore-size: [wide]
   cap-surface: [dry, cracked]
@@ -64,6 +64,14 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [red]
+  flesh-change-zone: [cap, everywhere]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [mediterranean, lowland]
+  cap-shade: [deep]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 5.8, heightRatio: 0.58, waviness: 0.8, colors: ['#702c2c', '#883432', '#a44c44'], mottleColor: '#7c483c', velvet: 0.9, rimColor: '#d0a080' }
   hymenophore: { kind: pores, youngColor: '#ecd85c', color: '#dcc650', marginColor: '#e2d058', tubeColor: '#c0b644', bruiseColor: '#486c7c', poreSize: 0.1, angularity: 1, bulge: 0.09 }

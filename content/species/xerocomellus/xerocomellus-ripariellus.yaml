@@ -4,7 +4,7 @@ sciName: Xerocomellus ripariellus
 authority: "(Redeuilh) Šutara"
 family: Boletaceae
 order: Boletales
-synonyms: [Boletellus ripariellus, Boletus ripariellus, Xerocomus ripariellus, Boletellus catalaunicus, Boletus fraternus]
+synonyms: [Boletellus ripariellus, Boletus ripariellus, Xerocomus ripariellus, Boletellus catalaunicus]
 commonNames:
   en: [Riverine Bolete]
   fr: [Bolet des bords de mares, Bolet des rives]
@@ -71,6 +71,14 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [red]
+  flesh-change-zone: [stipe, everywhere]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none, blue-black]
+  region: [lowland, mediterranean]
+  cap-shade: [deep]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 5.5, heightRatio: 0.55, waviness: 0.9, colors: ['#844038', '#9c3638', '#b04a48'], mottleColor: '#8c5c4c', velvet: 0.8, cracks: { cellSize: 0.28, color: '#e0c898', edgeColor: '#bc6c5c' } }
   hymenophore: { kind: pores, youngColor: '#ead868', color: '#dac658', marginColor: '#e0d060', tubeColor: '#c0b646', bruiseColor: '#486c7c', poreSize: 0.1, angularity: 1, bulge: 0.09 }

@@ -63,6 +63,14 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [brown, red, yellow]
+  stipe-thickness: [under-2]
+  cap-bruising: [none]
+  region: [lowland, mediterranean]
+  cap-shade: [deep, pale]
+  reticulum-mesh: [coarse]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 5.5, heightRatio: 0.56, waviness: 0.8, colors: ['#8c7838', '#a08a40', '#b49e50'], mottleColor: '#967644', velvet: 1 }
   hymenophore: { kind: pores, youngColor: '#f0da44', color: '#e4ca36', marginColor: '#ead240', tubeColor: '#d0be3a', poreSize: 0.12, angularity: 1, bulge: 0.08 }

@@ -57,6 +57,15 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [conifer, broadleaf]
+  stipe-ornament-color: [brown, red, yellow]
+  flesh-change-zone: [cap]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [mountain-or-north, lowland, mediterranean]
+  cap-shade: [deep]
+  reticulum-mesh: [coarse]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 7.5, heightRatio: 0.55, waviness: 0.8, colors: ['#69412a', '#7a5030', '#8c683c'], mottleColor: '#726238', velvet: 1 }
   hymenophore: { kind: pores, youngColor: '#eeda50', color: '#e0c63c', marginColor: '#e6d048', tubeColor: '#cbbb40', poreSize: 0.125, angularity: 1, bulge: 0.09 }

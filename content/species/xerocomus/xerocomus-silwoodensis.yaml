@@ -7,7 +7,7 @@ order: Boletales
 synonyms: []
 commonNames:
   en: [Poplar Bolete]
-  fr: [Bolet brun-rouge des peupliers, Bolet du Silwood]
+  fr: [Bolet brun-rouge des peupliers]
   it: []
   de: []
   es: []
@@ -64,6 +64,15 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf]
+  stipe-ornament-color: [brown, red, yellow]
+  flesh-change-zone: [cap]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [lowland, mediterranean]
+  cap-shade: [deep]
+  reticulum-mesh: [coarse]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 6.5, heightRatio: 0.56, waviness: 0.8, colors: ['#783a26', '#8a482c', '#a06238'], mottleColor: '#94583a', velvet: 0.9 }
   hymenophore: { kind: pores, youngColor: '#eed84c', color: '#e0c63e', marginColor: '#e6d048', tubeColor: '#cbbb40', poreSize: 0.12, angularity: 1, bulge: 0.08 }

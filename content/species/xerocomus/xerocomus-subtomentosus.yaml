@@ -70,6 +70,15 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
+  woodland-type: [broadleaf, conifer]
+  stipe-ornament-color: [brown, red, yellow]
+  flesh-change-zone: [cap]
+  stipe-thickness: [under-2, over-2]
+  cap-bruising: [none]
+  region: [lowland, mediterranean, mountain-or-north]
+  cap-shade: [deep, pale]
+  reticulum-mesh: [coarse]
+  stipe-structure: [uniform]
 morphology:
   cap: { diameter: 8, heightRatio: 0.54, waviness: 0.8, colors: ['#7c6c3c', '#8c7c46', '#a08f56'], mottleColor: '#86804c', velvet: 1 }
   hymenophore: { kind: pores, youngColor: '#f0da48', color: '#e4c836', marginColor: '#ead242', tubeColor: '#cfbe3c', bruiseColor: '#7c9880', poreSize: 0.13, angularity: 1, bulge: 0.1 }
