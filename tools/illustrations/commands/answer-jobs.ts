@@ -59,6 +59,8 @@ function getRenderOptions(
 ): RenderJob['options'] {
   const { criterionId, answerId } = example;
   if (criterionId === 'host-tree') return { treeId: answerId, ...SIZE };
+  if (criterionId === 'woodland-type')
+    return { treeId: answerId === 'conifer' ? 'spruce' : 'beech', ...SIZE };
   const svg = drawAnswerDiagram(criterionId, answerId);
   if (svg) return { svg };
   const record = getExampleRecord(example, recordPaths);

@@ -21,7 +21,7 @@ const PENCIL =
   drawLine('M-7 0V-240M7 0V-240') +
   drawSolid('M-21-240L0-310L21-240Z', '#ecd3a2') +
   drawFill('M-7-287L0-312L7-287Z', '#35302a');
-const FINGER =
+export const FINGER =
   drawSolid('M-58 90C-58-90-52-170-48-250C-46-322 46-322 48-250C52-170 58-90 58 90Z', '#dca67e') +
   drawSolid('M-28-222C-34-300 34-300 28-222C16-206-16-206-28-222Z', '#f0cdb8') +
   drawLine('M-26-166q26 8 52 0M-20-154q20 6 40 0M-32-52q32-12 64 0M-34-38h68M-30-24q30 12 60 0');
