@@ -111,6 +111,19 @@ test('Compare opens from a look-alike and replaces a side through the picker', a
   expect(comparison.getByTestId('safety-warning')).toBeOnTheScreen();
 });
 
+test('a sheet says when only an expert can separate a look-alike', async () => {
+  const { content } = await openEncyclopedia();
+  const species = content.species.find(({ lookAlikes }) =>
+    lookAlikes.some(({ isExpertOnly }) => isExpertOnly)
+  );
+  await typeText('species-search', species.sciName);
+
+  await pressByTestId(`species-${species.id}`);
+
+  const [notice] = await screen.findAllByTestId('expert-only-notice');
+  expect(notice).toHaveTextContent(/Only an expert/);
+});
+
 test('an unconfirmed identification shows no edible badge on sheets or in Compare', async () => {
   await renderApp();
   await showResultsFor({ 'stipe-ornament': 'reticulum', 'pore-color': 'white' });

@@ -34,3 +34,4 @@ export { RecordLoader } from './composites/RecordLoader';
 export { RecordSection } from './composites/RecordSection';
 export { SearchModal } from './composites/SearchModal';
 export { SearchResultList } from './composites/SearchResultList';
+export { useIsNarrowLayout } from './composites/use-is-narrow-layout';

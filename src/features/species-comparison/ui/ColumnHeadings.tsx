@@ -1,11 +1,12 @@
 import { getDisplayName } from '@/entities/species';
-import type { Species } from '@/shared/content';
 import { useLanguage } from '@/shared/i18n';
 import { createStylesHook, spacing } from '@/shared/theme';
 import { AppText, Row } from '@/shared/ui';
 
+import type { SpeciesPair } from './PairCells';
+
 /** Stays above the scrolled traits, so that a column is never read as the other species. */
-export function ColumnHeadings({ pair }: { pair: [Species, Species] }) {
+export function ColumnHeadings({ pair }: { pair: SpeciesPair }) {
   const styles = useStyles();
   const language = useLanguage();
   return (
@@ -16,7 +17,6 @@ export function ColumnHeadings({ pair }: { pair: [Species, Species] }) {
           variant="captionStrong"
           color="accent"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
           style={styles.name}
         >
           {getDisplayName(species, language)}

@@ -13,7 +13,7 @@ import { EnlargeablePicture, useSpeciesPictures } from '@/features/species-pictu
 import type { Species } from '@/shared/content';
 import { useLanguage } from '@/shared/i18n';
 import { createStylesHook, spacing } from '@/shared/theme';
-import { AppText, Button, Card, Icon, Touchable } from '@/shared/ui';
+import { AppText, Button, Card, Icon, Touchable, useIsNarrowLayout } from '@/shared/ui';
 
 interface ComparedSpeciesCardProps {
   species: Species;
@@ -30,11 +30,17 @@ export function ComparedSpeciesCard(props: ComparedSpeciesCardProps) {
   const language = useLanguage();
   const pictures = useSpeciesPictures(species);
   const openSpeciesSheet = useOpenSpeciesSheet();
+  const isNarrow = useIsNarrowLayout();
   return (
-    <Card isFlush style={styles.card}>
-      <View style={styles.pictures}>
+    <Card isFlush style={!isNarrow && styles.column}>
+      <View style={[styles.pictures, isNarrow && styles.pictureRow]}>
         {pictures.slice(0, pictureCount).map((picture) => (
-          <EnlargeablePicture key={picture.id} picture={picture} pictures={pictures} />
+          <EnlargeablePicture
+            key={picture.id}
+            picture={picture}
+            pictures={pictures}
+            style={isNarrow && styles.column}
+          />
         ))}
       </View>
       <Touchable
@@ -62,8 +68,14 @@ export function ComparedSpeciesCard(props: ComparedSpeciesCardProps) {
 export function EmptySpeciesCard({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation('comparison');
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   return (
-    <Card isFlush testID="choose-species" onPress={onPress} style={[styles.card, styles.emptyCard]}>
+    <Card
+      isFlush
+      testID="choose-species"
+      onPress={onPress}
+      style={[!isNarrow && styles.column, styles.emptyCard]}
+    >
       <Icon glyph={Plus} size={32} color="accent" />
       <AppText variant="bodyStrong" color="accent" isCentered>
         {t('chooseSpecies')}
@@ -73,8 +85,11 @@ export function EmptySpeciesCard({ onPress }: { onPress: () => void }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  card: { flex: 1 },
+  column: { flex: 1 },
+  pictureRow: { flexDirection: 'row' },
   emptyCard: {
+    minHeight: 160,
+    padding: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,

@@ -2,16 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TraitValues, useAnswerLabels } from '@/entities/criterion';
-import { ExpertOnlyNotice, getDisplayName } from '@/entities/species';
+import { ExpertOnlyNotice } from '@/entities/species';
 import type { Criterion, Species } from '@/shared/content';
 import { useLanguage } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 import { createStylesHook, radii, spacing } from '@/shared/theme';
-import { AppText, Column, Row, Section } from '@/shared/ui';
+import { AppText, Section } from '@/shared/ui';
 
 import { compareTraits } from '../model/compare-traits';
-
-type SpeciesPair = [Species, Species];
+import { PairCells, type SpeciesPair } from './PairCells';
 
 export function TraitComparisonSections({ pair }: { pair: SpeciesPair }) {
   const { t } = useTranslation('comparison');
@@ -48,7 +47,8 @@ export function TraitComparisonSections({ pair }: { pair: SpeciesPair }) {
 }
 
 /** The distinguishing features written for a look-alike pair; nothing for any other pair. */
-function LookAlikeFeatures({ pair: [species, otherSpecies] }: { pair: SpeciesPair }) {
+function LookAlikeFeatures({ pair }: { pair: SpeciesPair }) {
+  const [species, otherSpecies] = pair;
   const { t } = useTranslation('comparison');
   const styles = useStyles();
   const language = useLanguage();
@@ -63,13 +63,12 @@ function LookAlikeFeatures({ pair: [species, otherSpecies] }: { pair: SpeciesPai
         <AppText variant="caption" color="textSecondary">
           {t('keyFeatures')}
         </AppText>
-        <Row gap="xl" style={styles.cells}>
-          {[entry, otherEntry].map(({ speciesId, distinguishingFeature }) => (
-            <Column key={speciesId} isFlexible>
-              <AppText>{distinguishingFeature[language]}</AppText>
-            </Column>
-          ))}
-        </Row>
+        <PairCells
+          pair={pair}
+          getText={(side) =>
+            (side === species ? entry : otherEntry).distinguishingFeature[language]
+          }
+        />
       </View>
     </>
   );
@@ -87,6 +86,7 @@ function TraitRow({ criterion, pair, isHighlighted }: TraitRowProps) {
   const catalog = useCatalog();
   const language = useLanguage();
   const { formatAnswers } = useAnswerLabels();
+  const getAnswerIds = (species: Species) => catalog.getTraitValues(species.id, criterion.id);
   return (
     <View
       testID={`compared-trait-${criterion.id}`}
@@ -95,31 +95,20 @@ function TraitRow({ criterion, pair, isHighlighted }: TraitRowProps) {
       <AppText variant="caption" color="textSecondary">
         {criterion.label[language]}
       </AppText>
-      <Row gap="xl" style={styles.cells}>
-        {pair.map((species, index) => {
-          const answerIds = catalog.getTraitValues(species.id, criterion.id);
-          // A screen reader cannot tell the species from the column.
-          const label = t('traitValues', {
-            name: getDisplayName(species, language),
-            values: formatAnswers(criterion, answerIds) || t('notApplicable')
-          });
-          return (
-            <Column key={index} isFlexible accessible role="group" aria-label={label}>
-              {answerIds.length > 0 ? (
-                <TraitValues criterion={criterion} answerIds={answerIds} />
-              ) : (
-                <AppText color="textSecondary">{t('notApplicable')}</AppText>
-              )}
-            </Column>
-          );
-        })}
-      </Row>
+      <PairCells
+        pair={pair}
+        getText={(species) => formatAnswers(criterion, getAnswerIds(species)) || t('notApplicable')}
+        renderCell={(species) =>
+          getAnswerIds(species).length > 0 ? (
+            <TraitValues criterion={criterion} answerIds={getAnswerIds(species)} />
+          ) : undefined
+        }
+      />
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   row: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radii.control },
-  highlightedRow: { backgroundColor: colors.brand },
-  cells: { alignItems: 'flex-start' }
+  highlightedRow: { backgroundColor: colors.brand }
 }));

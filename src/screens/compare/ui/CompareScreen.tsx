@@ -13,7 +13,7 @@ import { SpeciesPickerSheet } from '@/features/species-search';
 import type { ScreenProps } from '@/shared/navigation';
 import { useCatalog } from '@/shared/store';
 import { spacing } from '@/shared/theme';
-import { Row, Screen, Section, StackHeader } from '@/shared/ui';
+import { Column, Screen, Section, StackHeader, useIsNarrowLayout } from '@/shared/ui';
 
 const MAX_PICTURE_COUNT = 2;
 
@@ -23,6 +23,7 @@ export function CompareScreen({ route, navigation }: ScreenProps<'Compare'>) {
   const { speciesId, otherSpeciesId, isEdibleBadgeHidden } = route.params;
   const { t } = useTranslation('comparison');
   const catalog = useCatalog();
+  const isNarrow = useIsNarrowLayout();
   const [pickedSide, setPickedSide] = useState<Side>();
   // False in the first render only, so that the pictures appear before the trait rows render.
   const areTraitsRendered = useDeferredValue(true, false);
@@ -51,11 +52,11 @@ export function CompareScreen({ route, navigation }: ScreenProps<'Compare'>) {
       header={
         <>
           <StackHeader title={t('title')} />
-          {otherSpecies && <ColumnHeadings pair={[species, otherSpecies]} />}
+          {otherSpecies && !isNarrow && <ColumnHeadings pair={[species, otherSpecies]} />}
         </>
       }
     >
-      <Row gap="md" style={styles.cards}>
+      <Column gap="md" style={[styles.cards, !isNarrow && styles.columns]}>
         <ComparedSpeciesCard
           {...cardProps}
           species={species}
@@ -70,7 +71,7 @@ export function CompareScreen({ route, navigation }: ScreenProps<'Compare'>) {
         ) : (
           <EmptySpeciesCard onPress={() => setPickedSide('otherSpeciesId')} />
         )}
-      </Row>
+      </Column>
       <SafetyWarning />
       {isEdibleBadgeHidden && <UnconfirmedNotice />}
       {otherSpecies && areTraitsRendered && (
@@ -100,5 +101,6 @@ export function CompareScreen({ route, navigation }: ScreenProps<'Compare'>) {
 }
 
 const styles = StyleSheet.create({
-  cards: { alignItems: 'stretch', paddingTop: spacing.sm }
+  cards: { paddingTop: spacing.sm },
+  columns: { flexDirection: 'row' }
 });

@@ -14,6 +14,13 @@ import { AppText, BackButton, Column, IconButton, Row, useBottomClearance } from
 import { ViewerImage } from './ViewerImage';
 
 const MAX_SCALE = 4;
+// The caption bar covers the picture, so its font scale is limited.
+const CAPTION_PROPS = {
+  variant: 'caption',
+  color: 'textSecondary',
+  isCentered: true,
+  maxFontSizeMultiplier: 1.4
+} as const;
 
 const renderPicture = (picture: ViewerPicture) => <ViewerImage picture={picture} />;
 
@@ -34,7 +41,6 @@ function PhotoViewer({ pictures, initialIndex }: ScreenProps<'PhotoViewer'>['rou
   const galleryRef = useRef<GalleryRefType>(null);
   const [activeIndex, setActiveIndex] = useState(initialIndex);
   const activePicture = pictures[activeIndex];
-  const hasSeveralPictures = pictures.length > 1;
 
   return (
     <View testID="photo-viewer-screen" style={styles.screen}>
@@ -53,39 +59,37 @@ function PhotoViewer({ pictures, initialIndex }: ScreenProps<'PhotoViewer'>['rou
       <View style={[styles.closeButton, { top: top + spacing.sm, left: left + spacing.lg }]}>
         <BackButton isModal />
       </View>
-      <Row style={[styles.captionBar, { paddingBottom }]}>
-        {hasSeveralPictures && (
-          <IconButton
-            testID="previous-picture"
-            icon={ChevronLeft}
-            label={t('previousPicture')}
-            disabled={activeIndex === 0}
-            onPress={() => galleryRef.current?.setIndex(activeIndex - 1)}
-          />
-        )}
-        <Column isFlexible aria-live="polite">
-          <AppText variant="captionStrong" color="onViewer" isCentered numberOfLines={4}>
+      <Column gap="xs" style={[styles.captionBar, { paddingBottom }]}>
+        <Column aria-live="polite">
+          <AppText {...CAPTION_PROPS} variant="captionStrong" color="onViewer">
             {activePicture?.caption}
           </AppText>
-          <AppText testID="picture-credit" variant="caption" color="textSecondary" isCentered>
+          <AppText {...CAPTION_PROPS} testID="picture-credit">
             {activePicture?.credit}
           </AppText>
-          {hasSeveralPictures && (
-            <AppText testID="picture-index" variant="caption" color="textSecondary" isCentered>
+        </Column>
+        {pictures.length > 1 && (
+          <Row style={styles.pager}>
+            <IconButton
+              testID="previous-picture"
+              icon={ChevronLeft}
+              label={t('previousPicture')}
+              disabled={activeIndex === 0}
+              onPress={() => galleryRef.current?.setIndex(activeIndex - 1)}
+            />
+            <AppText {...CAPTION_PROPS} testID="picture-index">
               {t('pictureIndex', { number: activeIndex + 1, total: pictures.length })}
             </AppText>
-          )}
-        </Column>
-        {hasSeveralPictures && (
-          <IconButton
-            testID="next-picture"
-            icon={ChevronRight}
-            label={t('nextPicture')}
-            disabled={activeIndex === pictures.length - 1}
-            onPress={() => galleryRef.current?.setIndex(activeIndex + 1)}
-          />
+            <IconButton
+              testID="next-picture"
+              icon={ChevronRight}
+              label={t('nextPicture')}
+              disabled={activeIndex === pictures.length - 1}
+              onPress={() => galleryRef.current?.setIndex(activeIndex + 1)}
+            />
+          </Row>
         )}
-      </Row>
+      </Column>
     </View>
   );
 }
@@ -93,6 +97,7 @@ function PhotoViewer({ pictures, initialIndex }: ScreenProps<'PhotoViewer'>['rou
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.viewerBackground },
   closeButton: { position: 'absolute' },
+  pager: { justifyContent: 'space-between' },
   captionBar: {
     position: 'absolute',
     bottom: 0,

@@ -52,32 +52,34 @@ function SheetTitle({ species, isEdibleBadgeHidden }: SheetSectionProps) {
         {species.order} · {species.family}
       </AppText>
       <Row isWrapping style={styles.titleRow}>
-        <AppText
-          role="heading"
-          variant="display"
-          style={[styles.title, !isTitleCommonName && styles.scientificTitle]}
-        >
-          {getDisplayName(species, language)}
-        </AppText>
+        <Column gap="xs" style={styles.names}>
+          <AppText
+            role="heading"
+            variant="display"
+            style={!isTitleCommonName && styles.scientificTitle}
+          >
+            {getDisplayName(species, language)}
+          </AppText>
+          <AppText color="textSecondary">
+            {isTitleCommonName && (
+              <AppText variant="bodyItalic" color="textSecondary">
+                {species.sciName}{' '}
+              </AppText>
+            )}
+            {species.authority}
+          </AppText>
+        </Column>
         <View style={styles.badge}>
           <EdibilityBadge species={species} isEdibleBadgeHidden={isEdibleBadgeHidden} />
         </View>
       </Row>
-      <AppText color="textSecondary">
-        {isTitleCommonName && (
-          <AppText variant="bodyItalic" color="textSecondary">
-            {species.sciName}{' '}
-          </AppText>
-        )}
-        {species.authority}
-      </AppText>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  titleRow: { justifyContent: 'space-between', rowGap: 4 },
-  title: { flexShrink: 1 },
+  titleRow: { justifyContent: 'space-between' },
+  names: { flexShrink: 1 },
   scientificTitle: { fontFamily: fontFamilies.italic },
   badge: { maxWidth: '100%' },
   feature: { alignItems: 'flex-start' },

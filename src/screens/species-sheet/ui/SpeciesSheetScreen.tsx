@@ -2,15 +2,14 @@ import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
-import { AddNoteButton } from '@/features/note-editing';
-import { AddPhotoButton } from '@/features/photo-capture';
 import { PictureCarousel, useSpeciesPictures } from '@/features/species-pictures';
 import type { Species } from '@/shared/content';
 import type { ScreenProps } from '@/shared/navigation';
 import { useCatalog } from '@/shared/store';
 import { spacing } from '@/shared/theme';
-import { ButtonRow, Column, Screen } from '@/shared/ui';
+import { Column, Screen, useBottomClearance, useIsNarrowLayout } from '@/shared/ui';
 
+import { SheetActions } from './SheetActions';
 import { SheetDetails } from './SheetDetails';
 import { SheetHeader } from './SheetHeader';
 import { SheetOverview } from './SheetOverview';
@@ -20,6 +19,9 @@ export function SpeciesSheetScreen({ route }: ScreenProps<'SpeciesSheet'>) {
   const species = useCatalog().getSpecies(speciesId);
   // False in the first render only, which therefore holds just the content above the fold.
   const areDetailsRendered = useDeferredValue(true, false);
+  // Under large text a fixed footer would cover a third of the screen, so its actions scroll.
+  const isNarrow = useIsNarrowLayout();
+  const bottomClearance = useBottomClearance();
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
 
@@ -27,22 +29,19 @@ export function SpeciesSheetScreen({ route }: ScreenProps<'SpeciesSheet'>) {
     <Screen
       testID="species-sheet-screen"
       isScrollable={false}
-      footer={
-        <ButtonRow>
-          <AddNoteButton owner={{ speciesId }} />
-          <AddPhotoButton owner={{ speciesId }} />
-        </ButtonRow>
-      }
+      footer={!isNarrow && <SheetActions speciesId={speciesId} />}
     >
       <SheetHeader species={species} scrollOffset={scrollOffset} />
       <Animated.ScrollView
         key={speciesId}
         onScroll={handleScroll}
         keyboardShouldPersistTaps="handled"
+        contentContainerStyle={isNarrow && { paddingBottom: bottomClearance }}
       >
         <SheetPictures species={species} />
         <Column gap="xl" style={styles.content}>
           <SheetOverview species={species} isEdibleBadgeHidden={isEdibleBadgeHidden} />
+          {isNarrow && <SheetActions speciesId={speciesId} isStacked />}
           {areDetailsRendered && (
             <SheetDetails species={species} isEdibleBadgeHidden={isEdibleBadgeHidden} />
           )}

@@ -13,8 +13,7 @@ export const comparison = defineMessages({
     overlapping: 'What can be alike',
     overlappingHint: 'They overlap here, so these features do not settle it.',
     identical: 'What they share',
-    notApplicable: 'Does not apply',
-    traitValues: '{{name}}: {{values}}'
+    notApplicable: 'Does not apply'
   },
   fr: {
     title: 'Comparer',
@@ -28,7 +27,6 @@ export const comparison = defineMessages({
     overlapping: 'Ce qui peut se ressembler',
     overlappingHint: 'Ces caractères se recoupent : ils ne permettent pas de trancher.',
     identical: 'Ce qu’elles ont en commun',
-    notApplicable: 'Sans objet',
-    traitValues: '{{name}} : {{values}}'
+    notApplicable: 'Sans objet'
   }
 });
