@@ -1,129 +1,20 @@
-import { addScaled, type Random, type Vector3 } from '../../core/math';
+import { addScaled, normalizeVector, type Random } from '../../core/math';
 import { createCamera } from '../../render/camera';
 import type { Scene } from '../../render/renderer';
 import { createShadowCatcher, KEY_DIRECTION } from '../../scene/framing';
-import type { SceneView } from '../scene-request';
 import { createHalfBody, createWholeBody } from './body';
+import { getCloseUp, type CloseUpName } from './close-up-frames';
 import { createCutFaces } from './cut-face';
 import type { Model } from './model';
-import { getRingY } from './ring';
-import { createSpecimen, type Specimen } from './specimen';
-import {
-  createUprightPose,
-  SECTION_KEY_DIRECTION,
-  UNDERSIDE_KEY_DIRECTION
-} from './specimen-scenes';
+import { createSpecimen } from './specimen';
+import { createUprightPose, SECTION_KEY_DIRECTION } from './specimen-scenes';
 
-export type CloseUpName = Exclude<SceneView, 'habit' | 'section' | 'underside'>;
-
-interface CloseUp {
-  pitch: number;
-  roll?: number;
-  /** Returns the camera target and the visible height. */
-  getFrame(specimen: Specimen): [Vector3, number];
-}
-
-function getCapFrame(specimen: Specimen): [Vector3, number] {
-  const [topY, marginY] = [specimen.getCuticle(0)[1], specimen.getCuticle(1)[1]];
-  const { capRadius } = specimen;
-  const target = specimen.getCapPosition([0, (topY + marginY) / 2 - 0.18 * capRadius], 0);
-  return [target, Math.max(1.7 * capRadius, Math.abs(topY - marginY) + capRadius)];
-}
-
-const getAxisPoint = (specimen: Specimen, y: number) => specimen.getStipePosition([0, y], 0);
-
-function getBaseFrame(specimen: Specimen): [Vector3, number] {
-  const height = Math.max(3, specimen.stipeRadius * 7.5);
-  return [getAxisPoint(specimen, height * 0.44), height];
-}
-
-function getWholeFrame(specimen: Specimen): [Vector3, number] {
-  const height =
-    specimen.stipeHeight + Math.max(specimen.getCuticle(0)[1], specimen.getCuticle(0.8)[1]);
-  return [getAxisPoint(specimen, height * 0.53), Math.max(height * 1.25, specimen.capRadius * 1.7)];
-}
-
-const CLOSE_UPS: Record<CloseUpName, CloseUp> = {
-  specimen: { pitch: -0.1, getFrame: getWholeFrame },
-  size: { pitch: 0.1, getFrame: getWholeFrame },
-  cap: { pitch: 0.45, roll: 0.08, getFrame: getCapFrame },
-  'cap-profile': { pitch: 0.26, getFrame: getCapFrame },
-  'cap-surface': {
-    pitch: 0.65,
-    roll: 0.1,
-    getFrame: (specimen) => [
-      specimen.getCapPosition(specimen.getCuticle(0.42), 0.3),
-      specimen.capRadius * 1.2
-    ]
-  },
-  'cap-margin': {
-    pitch: 0.6,
-    getFrame: (specimen) => [
-      specimen.getCapPosition(specimen.getCuticle(0.72), 0.45),
-      specimen.capRadius * 0.85
-    ]
-  },
-  pores: {
-    pitch: -1,
-    roll: 0.3,
-    getFrame: (specimen) => [
-      specimen.getCapPosition(specimen.getUnderside(0.68), 0.9),
-      specimen.capRadius * 1.05
-    ]
-  },
-  stipe: {
-    pitch: -0.15,
-    roll: 0.2,
-    getFrame: (specimen) => [
-      getAxisPoint(specimen, specimen.stipeHeight * 0.6),
-      specimen.stipeHeight * 1.05
-    ]
-  },
-  'stipe-surface': {
-    pitch: -0.1,
-    roll: 0.55,
-    getFrame: (specimen) => [
-      getAxisPoint(specimen, specimen.stipeHeight * 0.48),
-      Math.max(2.4, specimen.stipeRadius * 4.4)
-    ]
-  },
-  ring: {
-    pitch: -0.35,
-    roll: 0.1,
-    getFrame: (specimen) => [
-      getAxisPoint(specimen, getRingY(specimen) * 1.02),
-      Math.max(specimen.stipeRadius * 7, specimen.capRadius)
-    ]
-  },
-  base: { pitch: 0.2, roll: 0.15, getFrame: getBaseFrame },
-  'section-cap': { pitch: -0.04, getFrame: getCapFrame },
-  'section-gills': {
-    pitch: 0,
-    getFrame: (specimen) => [
-      specimen.getCapPosition(
-        [0, 0.4 * specimen.getCuticle(0.5)[1] - 0.15 * specimen.capRadius],
-        0
-      ),
-      specimen.capRadius * 1.58
-    ]
-  },
-  'section-stipe': { pitch: 0, getFrame: getWholeFrame },
-  'section-base': { pitch: 0, getFrame: getBaseFrame }
-};
-
-/** Ridges and spines show their relief only from the side. */
-const RELIEF_CLOSE_UP: CloseUp = {
-  pitch: -0.55,
-  roll: -0.15,
-  getFrame: (specimen) => [
-    specimen.getCapPosition(specimen.getUnderside(0.55), 0.5),
-    specimen.capRadius * (specimen.model.hymenophore.kind === 'spines' ? 1.05 : 1.55)
-  ]
-};
+/** Light from above would leave white gills grey. */
+const FRONT_KEY_DIRECTION = normalizeVector([-0.3, -0.02, 0.95]);
+const SIDE_KEY_DIRECTION = normalizeVector([-0.65, 0.2, 0.73]);
 
 export function createCloseUpScene(model: Model, name: CloseUpName, random: Random): Scene {
-  const hasRelief = name === 'pores' && model.hymenophore.kind !== 'gills';
-  const { pitch, roll = 0, getFrame } = hasRelief ? RELIEF_CLOSE_UP : CLOSE_UPS[name];
+  const { pitch, roll = 0, getFrame } = getCloseUp(model, name);
   // A cortina is intact only on a young specimen.
   const age = name === 'ring' && model.stipe.ring === 'cortina' ? 0.45 : 1;
   const pose = {
@@ -149,7 +40,8 @@ export function createCloseUpScene(model: Model, name: CloseUpName, random: Rand
     );
     return { meshes, camera, rig, shadowCatcher, isCatcherBehind: true };
   }
-  const keyDirection = pitch < -0.3 ? UNDERSIDE_KEY_DIRECTION : KEY_DIRECTION;
+  const lowKeyDirection = pitch < -0.9 ? FRONT_KEY_DIRECTION : SIDE_KEY_DIRECTION;
+  const keyDirection = pitch < -0.3 ? lowKeyDirection : KEY_DIRECTION;
   return {
     meshes: createWholeBody(specimen, 1.6, name === 'pores'),
     camera,

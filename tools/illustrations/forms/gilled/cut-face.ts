@@ -125,7 +125,7 @@ export function createCutFaces(specimen: Specimen, exposure: number): Mesh[] {
   const gillMaterial: Material = ({ x, y, u }, surface) => {
     const rib = sampleNoise(x * 9, y * 0.5, 2);
     copyColor(surface.color, gillColor);
-    adjustDensity(surface.color, paleness * 0.7 + 0.4 * rib + 0.4 * smoothStep(0.25, 0, u));
+    adjustDensity(surface.color, paleness * 0.9 + 0.4 * rib + 0.4 * smoothStep(0.25, 0, u));
     scaleColor(surface.color, 1 - 0.1 * paleness - 0.12 * smoothStep(0.12, 0, u));
     surface.height = 0.012 * rib;
   };

@@ -45,7 +45,10 @@ export function createGillMaterial(specimen: Specimen): Material {
       hymenophore.kind === 'ridges'
         ? smoothStep(0.2, 0.02, Math.abs(sampleNoise(x * 5, u * 15, z * 5)))
         : 0;
-    const depth = hymenophore.kind === 'spines' ? 1 : smoothStep(0, 0.75, v) * (1 - 0.4 * vein);
+    const depth =
+      hymenophore.kind === 'spines'
+        ? 1
+        : smoothStep(0, 0.75 + 1.1 * paleness, v) * (1 - 0.4 * vein);
     surface.height = 0.004 * specimen.capRadius * vein * v;
     const apexWeight = isDecurrent ? smoothStep(0.8, 1, u) : 0;
     const occlusion = occlusionStrength * depth * smoothStep(-0.03, 0.08, u) * (1 - apexWeight);
@@ -56,10 +59,7 @@ export function createGillMaterial(specimen: Specimen): Material {
         spotColor,
         0.75 * smoothStep(0.3, 0.7, mottle + 0.4 * sampleNoise(x * 14, y, z * 14))
       );
-    adjustDensity(
-      surface.color,
-      0.14 * mottle + (0.5 + 0.18 * paleness) * occlusion - 0.3 * (1 - paleness)
-    );
+    adjustDensity(surface.color, 0.14 * mottle + (0.5 + 0.25 * paleness) * occlusion - 0.3);
     blendColor(surface.color, apexColor, apexWeight);
     scaleColor(surface.color, 1 - 0.1 * occlusion);
     if (edgeColor) blendColor(surface.color, edgeColor, smoothStep(0.3, 0.1, v));

@@ -19,16 +19,16 @@ interface Group {
 }
 
 function createGroup(model: Model, traits: Traits, litterScale: number, random: Random): Group {
-  if (model.cap.shape === 'fan') {
+  const kind = traits.substrate?.[0] ?? 'soil';
+  if (model.isShelf && kind === 'wood') {
     const stump = createStump({ position: [0, 0, -2], radius: 4, length: 13.5 }, random);
     return { specimens: createTiers(model, stump, random), substrateMeshes: stump.meshes };
   }
-  const kind = traits.substrate?.[0] ?? 'soil';
   const substrate = createSubstrate(kind, model, 0.55 * litterScale, random);
   const specimens =
     traits.clustering?.[0] === 'tufted'
       ? createTuft(model, substrate.locateBase, random)
-      : createTroop(model, substrate.locateBase, kind === 'soil', random);
+      : createTroop(model, substrate.locateBase, kind === 'soil' && !model.isShelf, random);
   const halfWidth = Math.max(...specimens.map(({ pose }) => Math.abs(pose.position[0])));
   return { specimens, substrateMeshes: substrate.createMeshes(halfWidth) };
 }

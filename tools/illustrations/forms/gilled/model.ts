@@ -10,6 +10,8 @@ export interface Model extends GilledMorphology {
   capRadius: number;
   stipeHeight: number;
   stipeRadius: number;
+  /** A fan on a short horizontal stipe or none; a long stipe stays upright. */
+  isShelf: boolean;
   isHollow: boolean;
   hasClearLatex: boolean;
 }
@@ -45,6 +47,7 @@ export function createModel(morphology: GilledMorphology, traits: Traits): Model
       MINIMUM_STIPE_RADIUS,
       Math.min(stipe.width / 2, diameter * 0.22) * unitsPerCentimeter
     ),
+    isShelf: morphology.cap.shape === 'fan' && stipe.height < diameter,
     hasClearLatex: traits.latex?.[0] === 'clear',
     isHollow: traits['stipe-interior']?.[0] === 'hollow' || morphology.cap.shape === 'trumpet'
   };

@@ -9,7 +9,7 @@ import { MODEL_SIZE, type Model } from './model';
 import { createLyingPose, placeSpecimens } from './placement';
 import { createSpecimen, type GilledPose } from './specimen';
 
-export const UNDERSIDE_KEY_DIRECTION = normalizeVector([-0.55, 0.36, 0.75]);
+const UNDERSIDE_KEY_DIRECTION = normalizeVector([-0.55, 0.28, 0.79]);
 /** Both cut faces must receive equal light, or the difference reads as a colour change. */
 export const SECTION_KEY_DIRECTION = normalizeVector([-0.05, 0.68, 0.73]);
 
@@ -27,8 +27,7 @@ export function createUprightPose(age: number, noiseOffset: number): GilledPose 
 
 function createUndersidePose(model: Model, noiseOffset: number): GilledPose {
   const isDeep = ['bell', 'conical', 'cylindrical', 'hemispherical'].includes(model.cap.shape);
-  if (model.cap.shape !== 'fan')
-    return createLyingPose(model, 0.97, isDeep ? -0.75 : -0.95, 0, noiseOffset);
+  if (!model.isShelf) return createLyingPose(model, 0.97, isDeep ? -0.75 : -0.95, 0, noiseOffset);
   return {
     ...createUprightPose(1, noiseOffset),
     position: [-3, 1.6, 3],

@@ -57,7 +57,7 @@ export function createSpecimen(model: Model, pose: GilledPose): Specimen {
   const profile = createCapProfile(model, age, capRadius, apexRadius);
   const marginY = profile.getCuticle(1)[1];
   const height = model.stipeHeight * sizeFactor * heightFactor * interpolateLinear(0.42, 1, age);
-  const isFan = model.cap.shape === 'fan';
+
   const stipeHeight = Math.max(
     height - 0.65 * Math.max(-0.6 * capRadius, marginY),
     height * 0.4 - Math.min(0, marginY)
@@ -92,7 +92,7 @@ export function createSpecimen(model: Model, pose: GilledPose): Specimen {
 
   // A shear turns the stipe and the decurrent part of a fan towards the substrate behind it.
   function getShear(y: number): number {
-    const drop = isFan ? Math.max(0, stipeHeight + marginY - y) / capRadius : 0;
+    const drop = model.isShelf ? Math.max(0, stipeHeight + marginY - y) / capRadius : 0;
     return (1.2 * capRadius * drop * drop) / (drop + 0.3);
   }
 
