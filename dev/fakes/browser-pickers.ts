@@ -4,7 +4,7 @@ import type { SelectImages } from './fake-image-picker';
 
 const JPEG_QUALITY = 0.85;
 
-function openFileDialog(properties: Partial<HTMLInputElement>): Promise<File[]> {
+function openFileDialog(properties: { accept: string; multiple?: boolean }): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), { type: 'file' }, properties);
   return new Promise((resolve) => {
     input.addEventListener('change', () => resolve([...(input.files ?? [])]));

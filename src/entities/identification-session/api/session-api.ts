@@ -1,25 +1,25 @@
 import { OFFSET_PAGING, schema } from '@/shared/database';
 import { baseApi, createQueryFn } from '@/shared/store';
 
-import type { IdentificationSession } from '../model/identification-session';
+import type { IdentificationSession, ListedSession } from '../model/identification-session';
 import * as repository from './session-repository';
 
 type NewSession = Pick<IdentificationSession, 'answers' | 'topResults'>;
 
 const sessionApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    searchSessions: build.infiniteQuery<IdentificationSession[], string, number>({
+    searchSessions: build.infiniteQuery<ListedSession[], string, number>({
       infiniteQueryOptions: OFFSET_PAGING,
       queryFn: createQueryFn(({ database, catalog }, { queryArg, pageParam }) =>
         database.read((orm) => repository.searchSessions(orm, catalog, queryArg, pageParam))
       ),
-      providesTags: ['IdentificationSession', 'Note', 'Poi']
+      providesTags: ['IdentificationSession', 'Note', 'Poi', 'UserPhoto']
     }),
-    listSpeciesSessions: build.query<IdentificationSession[], string>({
+    listSpeciesSessions: build.query<ListedSession[], string>({
       queryFn: createQueryFn(({ database }, speciesId) =>
         database.read((orm) => repository.listSpeciesSessions(orm, speciesId))
       ),
-      providesTags: ['IdentificationSession']
+      providesTags: ['IdentificationSession', 'UserPhoto']
     }),
     findSession: build.query<IdentificationSession | null, string>({
       queryFn: createQueryFn(({ database }, id) =>

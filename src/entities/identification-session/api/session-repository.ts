@@ -1,4 +1,4 @@
-import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 
 import { matchesSpeciesWord, resolveOwnerLinks } from '@/entities/record-owner/model';
 import type { Catalog } from '@/shared/content';
@@ -30,9 +30,18 @@ const sessionSpeciesId = sql`coalesce(${sessions.chosenSpeciesId},
   case when ${sessions.topResults} ->> '$[0].score' is not ${sessions.topResults} ->> '$[1].score'
   then ${sessions.topResults} ->> '$[0].speciesId' end)`;
 
+const coverFileUri = sql<string | null>`(select file_uri from ${userPhotos}
+  where session_id = ${sessions}.id order by rowid limit 1)`;
+
+function hasMatchingLeader(catalog: Catalog, word: string): SQL {
+  return sql`exists (select 1 from json_each(${sessions.topResults}) as result
+    where result.value ->> 'score' = ${sessions.topResults} ->> '$[0].score'
+    and ${matchesSpeciesWord(catalog, sql`(result.value ->> 'speciesId')`, word)})`;
+}
+
 function selectSessions(orm: Orm, condition: SQL | undefined) {
   return orm
-    .select()
+    .select({ ...getTableColumns(sessions), coverFileUri })
     .from(sessions)
     .where(condition)
     .orderBy(...orderNewestFirst(sessions.createdAt));
@@ -46,7 +55,8 @@ export function searchSessions(orm: Orm, catalog: Catalog, searchText: string, o
       .where(and(eq(notes.sessionId, sessions.id), containsWord(notes.text, word)));
     const poiMatches = orm.select({ id: pois.id }).from(pois).where(containsWord(pois.name, word));
     return or(
-      matchesSpeciesWord(catalog, sessionSpeciesId, word),
+      matchesSpeciesWord(catalog, sessions.chosenSpeciesId, word),
+      and(isNull(sessions.chosenSpeciesId), hasMatchingLeader(catalog, word)),
       inArray(sessions.id, noteMatches),
       inArray(sessions.poiId, poiMatches)
     );

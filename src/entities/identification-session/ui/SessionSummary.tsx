@@ -4,7 +4,7 @@ import { useOwnerLabels } from '@/entities/record-owner';
 import { useFormatters } from '@/shared/i18n';
 import { AppText, Column } from '@/shared/ui';
 
-import { getSessionSpeciesId, type IdentificationSession } from '../model/identification-session';
+import { getLeaderIds, type IdentificationSession } from '../model/identification-session';
 
 /** Only the user's own conclusion is titled with a species name: a top result is not one. */
 export function SessionSummary({ session }: { session: IdentificationSession }) {
@@ -15,11 +15,12 @@ export function SessionSummary({ session }: { session: IdentificationSession }) 
 
   function getBasis() {
     if (chosenSpeciesId !== null) return t('sessions.chosen');
-    const speciesId = getSessionSpeciesId(session);
-    const score = formatPercent(topResults[0]?.score ?? 0);
-    return speciesId === undefined
-      ? t('sessions.tie', { score })
-      : t('sessions.closest', { name: getSpeciesLabel(speciesId), score });
+    const leaderIds = getLeaderIds(session);
+    return t('sessions.leaders', {
+      count: leaderIds.length,
+      names: leaderIds.map(getSpeciesLabel).join(', '),
+      score: formatPercent(topResults[0]?.score ?? 0)
+    });
   }
 
   return (
@@ -30,7 +31,7 @@ export function SessionSummary({ session }: { session: IdentificationSession }) 
       <AppText variant="heading">
         {chosenSpeciesId === null ? t('sessions.undecided') : getSpeciesLabel(chosenSpeciesId)}
       </AppText>
-      <AppText variant="caption" color="textSecondary">
+      <AppText variant="caption" color="textSecondary" numberOfLines={2}>
         {getBasis()}
       </AppText>
     </Column>

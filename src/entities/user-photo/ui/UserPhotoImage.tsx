@@ -11,7 +11,7 @@ import { AppText, Icon } from '@/shared/ui';
 import { getUserPhotoPath, type UserPhoto } from '../model';
 
 interface UserPhotoImageProps {
-  photo: UserPhoto;
+  photo: Pick<UserPhoto, 'fileUri'>;
   contentFit?: ImageContentFit;
 }
 
@@ -20,11 +20,11 @@ export function UserPhotoImage({ photo, contentFit = 'cover' }: UserPhotoImagePr
   const { t } = useTranslation('records');
   const styles = useStyles();
   const uri = useDependencies().services.fileStore.getUri(getUserPhotoPath(photo));
-  // Holds an id, not a flag, because lists recycle this component.
-  const [failedPhotoId, setFailedPhotoId] = useState<string>();
+  // Holds a URI, not a flag, because lists recycle this component.
+  const [failedUri, setFailedUri] = useState<string>();
   return (
     <View style={styles.frame}>
-      {failedPhotoId === photo.id ? (
+      {failedUri === uri ? (
         <>
           <Icon glyph={ImageOff} size={24} color="textSecondary" />
           <AppText variant="caption" color="textSecondary" isCentered numberOfLines={2}>
@@ -35,12 +35,12 @@ export function UserPhotoImage({ photo, contentFit = 'cover' }: UserPhotoImagePr
         <Image
           testID="user-photo-image"
           source={{ uri }}
-          recyclingKey={photo.id}
+          recyclingKey={uri}
           // A copy in the disk cache would outlive the deletion of the photo.
           cachePolicy="memory"
           contentFit={contentFit}
           accessibilityLabel=""
-          onError={() => setFailedPhotoId(photo.id)}
+          onError={() => setFailedUri(uri)}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import { useDeleteNoteMutation, useRestoreNoteMutation } from '@/entities/note';
@@ -42,6 +43,8 @@ export function useDraftDiscard() {
   const showSnackbar = useSnackbar();
   return (draft: NoteDraft) => {
     dispatch(deleteNoteDraft(getDraftKey(draft)));
+    // The keyboard would cover Undo.
+    Keyboard.dismiss();
     showSnackbar(t('notes.draftDiscarded'), {
       label: t('common:undo'),
       onPress: () => dispatch(setNoteDraft(draft))

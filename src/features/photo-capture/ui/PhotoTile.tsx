@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,7 +10,7 @@ import { spacing } from '@/shared/theme';
 import { AppText, Touchable } from '@/shared/ui';
 
 /** A cell of a photo grid, with half of the grid's gap on each side. */
-export function PhotoTile({
+export const PhotoTile = memo(function PhotoTile({
   photo,
   hasCaption
 }: {
@@ -35,6 +36,6 @@ export function PhotoTile({
       )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({ tile: { gap: spacing.xs, padding: spacing.xs } });

@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import {
   getSessionSpeciesId,
   SessionSummary,
-  type IdentificationSession
+  type ListedSession
 } from '@/entities/identification-session';
 import { RecordThumbnail } from '@/entities/record-owner';
+import { UserPhotoImage } from '@/entities/user-photo';
 import { DeletableCard } from '@/shared/ui';
 
 interface SessionCardProps {
-  session: IdentificationSession;
+  session: ListedSession;
   onDelete: (sessionId: string) => void;
 }
 
@@ -24,8 +26,16 @@ export function SessionCard({ session, onDelete }: SessionCardProps) {
       onPress={() => navigation.navigate('SavedIdentification', { sessionId: session.id })}
       onDelete={() => onDelete(session.id)}
     >
-      <RecordThumbnail speciesId={getSessionSpeciesId(session)} />
+      {session.coverFileUri === null ? (
+        <RecordThumbnail speciesId={getSessionSpeciesId(session)} />
+      ) : (
+        <View style={styles.cover}>
+          <UserPhotoImage photo={{ fileUri: session.coverFileUri }} />
+        </View>
+      )}
       <SessionSummary session={session} />
     </DeletableCard>
   );
 }
+
+const styles = StyleSheet.create({ cover: { width: 84 } });

@@ -10,10 +10,11 @@ import { SessionCard } from './SessionCard';
 export function SpeciesSessionsSection({ speciesId }: { speciesId: string }) {
   const { t } = useTranslation('records');
   const deleteSession = useSessionDeletion();
+  const query = useListSpeciesSessionsQuery(speciesId);
   return (
     <RecordSection
       title={t('sessions.sectionTitle')}
-      query={useListSpeciesSessionsQuery(speciesId)}
+      query={query}
       initialCount={3}
       isHiddenWhenEmpty
       renderItems={(sessions) =>

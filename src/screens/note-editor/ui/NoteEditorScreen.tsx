@@ -15,10 +15,11 @@ export function NoteEditorScreen({ route: { params } }: ScreenProps<'NoteEditor'
 
 function SavedNoteEditor({ noteId }: { noteId: string }) {
   const { t } = useTranslation('records');
+  const query = useFindNoteQuery(noteId);
   return (
     <RecordLoader
       title={t('notes.title')}
-      query={useFindNoteQuery(noteId)}
+      query={query}
       renderScreen={(note) => <NoteEditor note={note} />}
     />
   );

@@ -36,10 +36,11 @@ import {
 
 export function SavedIdentificationScreen({ route }: ScreenProps<'SavedIdentification'>) {
   const { t } = useTranslation('records');
+  const query = useFindSessionQuery(route.params.sessionId);
   return (
     <RecordLoader
       title={t('sessions.title')}
-      query={useFindSessionQuery(route.params.sessionId)}
+      query={query}
       renderScreen={(session) => <SavedIdentification session={session} />}
     />
   );

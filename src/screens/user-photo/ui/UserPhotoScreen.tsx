@@ -29,10 +29,11 @@ import {
 
 export function UserPhotoScreen({ route }: ScreenProps<'UserPhoto'>) {
   const { t } = useTranslation('records');
+  const query = useFindUserPhotoQuery(route.params.photoId);
   return (
     <RecordLoader
       title={t('photos.title')}
-      query={useFindUserPhotoQuery(route.params.photoId)}
+      query={query}
       renderScreen={(photo) => <UserPhotoDetails photo={photo} />}
     />
   );

@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ContentState, ErrorState, LoadingState } from './ContentState';
@@ -16,7 +17,13 @@ interface RecordLoaderProps<Item> {
 /** The loading, error and deleted states of a screen that shows one record. */
 export function RecordLoader<Item>({ title, query, renderScreen }: RecordLoaderProps<Item>) {
   const { t } = useTranslation('records');
-  if (query.currentData) return renderScreen(query.currentData);
+  const isFocused = useIsFocused();
+  const [lastItem, setLastItem] = useState(query.currentData);
+  if (query.currentData && query.currentData !== lastItem) setLastItem(query.currentData);
+
+  // A screen that closes after deleting its record keeps showing it during the transition.
+  const item = query.currentData ?? (isFocused ? undefined : lastItem);
+  if (item) return renderScreen(item);
   return (
     <Screen header={<StackHeader title={title} />}>
       {query.currentData === null && (
