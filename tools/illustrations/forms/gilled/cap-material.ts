@@ -17,7 +17,8 @@ export function getStriaCount({ model }: Specimen): number {
 
 /** Profile position at which the striation starts: thin caps are lined almost to the centre. */
 export function getStriaStart({ model }: Specimen): number {
-  return model.cap.diameter < 4 ? 0.2 : 0.62;
+  if (model.cap.diameter >= 4) return 0.62;
+  return model.cap.features.includes('grooved') ? 0.2 : 0.35;
 }
 
 /** x, y and z are in cap radii, u is the angle and v the position on the cuticle. */
@@ -31,7 +32,9 @@ export function createCapMaterial(specimen: Specimen): Material {
     hasFeature('granular')
   ];
   const [wrinkles, hair] = [hasFeature('wrinkled'), hasFeature('hairy')];
-  const striation = Math.max(hasFeature('striate'), hasFeature('grooved')) * (0.5 + 0.5 * pose.age);
+  const hasGrooves = hasFeature('grooved');
+  const striation =
+    Math.max(0.7 * hasFeature('striate'), 1.15 * hasGrooves) * (0.5 + 0.5 * pose.age);
   const drying = hasFeature('hygrophanous') * smoothStep(0.3, 0.9, pose.age);
   const ink = hasFeature('deliquescent') * smoothStep(0.5, 1, pose.age);
   const colors = parseGradient(model.cap.colors);
@@ -112,7 +115,7 @@ export function createCapMaterial(specimen: Specimen): Material {
       const line = Math.cos(u * striaCount + 0.5 * dimple);
       const weight = striation * smoothStep(striaStart, striaStart + 0.25, v + 0.1 * streak);
       adjustDensity(color, weight * (0.45 * smoothStep(-0.2, 1, line) - 0.16));
-      height -= (weight * line * 0.22) / striaCount;
+      height -= (weight * line * (0.1 + 0.14 * hasGrooves)) / striaCount;
     }
     surface.specular =
       (0.06 + 0.26 * viscidity) * (1 - 0.7 * velvet) * (1 + 0.6 * mottle + 0.4 * grain);

@@ -48,7 +48,7 @@ export function createGillMaterial(specimen: Specimen): Material {
     const depth =
       hymenophore.kind === 'spines'
         ? 1
-        : smoothStep(0, 0.75 + 1.1 * paleness, v) * (1 - 0.4 * vein);
+        : smoothStep(0, 0.75 + 0.7 * paleness, v) * (1 - 0.4 * vein);
     surface.height = 0.004 * specimen.capRadius * vein * v;
     const apexWeight = isDecurrent ? smoothStep(0.8, 1, u) : 0;
     const occlusion = occlusionStrength * depth * smoothStep(-0.03, 0.08, u) * (1 - apexWeight);

@@ -31,6 +31,7 @@ function createStandingGenerator(
   const start = side === 0 ? 0 : Math.max(2.2, model.capRadius * 0.6 + 0.8);
   return (progress: number): GilledPose => ({
     ...pose,
+    extensionAngle: model.cap.shape === 'fan' ? side * 1.7 : 0,
     position: locateBase(side * (start + progress * MODEL_SIZE * 1.1), depth),
     basePitch: 0.05,
     baseRoll: side === 0 ? lean - 0.2 : side * lean,
