@@ -101,3 +101,6 @@
 - rating: toxic
   reason: Gastrointestinal poisoning.
   species: [Agaricus bresadolanus, Tricholoma filamentosum, Tricholoma josserandii]
+- rating: toxic
+  reason: Rated edible by some lists, with recorded gastrointestinal poisonings.
+  species: [Pholiota squarrosa]

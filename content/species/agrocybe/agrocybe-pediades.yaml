@@ -10,7 +10,7 @@ commonNames:
   fr: [Agrocybe des pelouses]
   it: []
   de: [Halbkugeliger Ackerling, Raustieliger Ackerling, Trockener Ackerling]
-  es: [Hongo gorra de campo]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 450
 fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11]

@@ -4,13 +4,13 @@ sciName: Agrocybe praecox
 authority: "(Pers.) Fayod"
 family: Strophariaceae
 order: Agaricales
-synonyms: [Pholiota praecox, Agrocybe ombrophila, Conocybe togularis, Pholiota gibberosa, Pholiotina togularis]
+synonyms: [Pholiota praecox]
 commonNames:
-  en: [Spring Fieldcap, White Dapperling, Woman on a Motorcycle]
-  fr: [Pholiote précoce, Lépiote pudique]
-  it: [Mazza di tamburo liscia]
-  de: [Frühlings-Ackerling, Rosablättriger Egerlingsschirmling]
-  es: [Enano blanco]
+  en: ["Spring Fieldcap"]
+  fr: ["Pholiote précoce"]
+  it: []
+  de: ["Frühlings-Ackerling"]
+  es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 638
 fruitingMonths: [4, 5, 6, 7, 10]

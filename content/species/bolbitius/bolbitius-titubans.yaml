@@ -6,11 +6,11 @@ family: Bolbitiaceae
 order: Agaricales
 synonyms: [Bolbitius boltonii, Bolbitius flavidus, Bolbitius fragilis, Bolbitius vitellinus]
 commonNames:
-  en: [Sunny side up mushroom, Yellow fieldcap]
-  fr: [Bolbitie olivacée, Bolbitius jaune d'oeuf, Bolbitie jaune d’œuf]
+  en: ["Yellow Fieldcap"]
+  fr: ["Bolbitie jaune d’œuf"]
   it: []
   de: [Goldmistpilz, Verschiedenfarbiger Goldmistpilz]
-  es: [Hongo huevo estrellado]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets]
 franceRecordCount: 1364
 fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11]

@@ -14,10 +14,10 @@ commonNames:
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 1970
 fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11]
-edibility: edible
+edibility: unknown
 edibilityNote:
-  en: "Edible cooked, but thin and easily mistaken for other small, pale mushrooms, some of them poisonous."
-  fr: "Comestible cuit, mais inconsistant et facile à confondre avec d’autres petites espèces pâles, dont certaines sont toxiques."
+  en: Edible according to the German list, but thin and too easily mistaken for poisonous small, pale mushrooms.
+  fr: Comestible selon la liste allemande, mais inconsistante et trop facile à confondre avec de petites espèces pâles toxiques.
 description:
   en: >-
     The thin cap, 2 to 7 cm wide, quickly fades from honey to almost white, and scraps of veil hang from its edge when young. Narrow, crowded gills pass from white through greyish lilac to dark brown. The white stem is hollow and very fragile. It grows in groups near broadleaf stumps and buried wood, in gardens and woods, from spring to autumn.

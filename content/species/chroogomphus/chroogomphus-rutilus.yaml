@@ -6,14 +6,14 @@ family: Gomphidiaceae
 order: Boletales
 synonyms: [Gomphidius rutilus, Chroogomphus corallinus, Gomphidius viscidus]
 commonNames:
-  en: [Copper Spike, Brownish Chroogomphus]
+  en: ["Copper Spike"]
   fr: [Gomphide visqueux, Gomphide cuivré, Gomphide rutilant]
   it: []
   de: [Kupferroter Gelbfuß]
-  es: [Hongo carnita de res, Pata de perdiz]
+  es: ["Pata de perdiz"]
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets]
 franceRecordCount: 832
-fruitingMonths: [4, 8, 9, 10, 11]
+fruitingMonths: [8, 9, 10, 11]
 edibility: edible
 edibilityNote:
   en: "Edible cooked, when it turns violet; of modest quality. Deadly webcaps have similar colours."

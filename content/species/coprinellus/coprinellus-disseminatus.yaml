@@ -10,7 +10,7 @@ commonNames:
   fr: [Coprin grégaire, Coprin disséminé]
   it: []
   de: [Gesäter Tintling]
-  es: [Sombrillitas]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 1161
 fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11]

@@ -10,10 +10,10 @@ commonNames:
   fr: [Coprin micacé]
   it: []
   de: [Glimmertintling]
-  es: [Tapón de tinta brillante]
+  es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 2121
-fruitingMonths: [4, 5, 6, 9, 10, 11, 12]
+fruitingMonths: [3, 4, 5, 6, 7, 8, 9, 10, 11, 12]
 edibility: toxic
 edibilityNote:
   en: "Some books call it edible, but the German list rates it poisonous for a possible reaction with alcohol."

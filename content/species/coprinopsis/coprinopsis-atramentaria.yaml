@@ -6,14 +6,14 @@ family: Psathyrellaceae
 order: Agaricales
 synonyms: [Coprinus atramentarius]
 commonNames:
-  en: [Alcohol Inky Cap, Common Ink Cap]
+  en: ["Common Inkcap"]
   fr: [Coprin noir d'encre]
   it: []
   de: [Faltentintling, Gemeiner Falten-Tintling, Knotentintling]
-  es: [Hongo entintado]
+  es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 1349
-fruitingMonths: [4, 9, 10, 11]
+fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11]
 edibility: toxic
 edibilityNote:
   en: "Contains coprine: alcohol drunk with it, or up to three days later, brings on flushing, palpitations and vomiting within minutes."
@@ -28,6 +28,7 @@ summary:
   fr: ["Chapeau gris ovoïde, sillonné", "Lames se liquéfiant en encre", "Touffes sur bois enfoui"]
 lookAlikes:
   - id: coprinus-comatus
+    isExpertOnly: true
     distinguishingFeature:
       en: "A tall white cap with shaggy scales, and a loose ring."
       fr: "Un haut chapeau blanc à mèches retroussées et un anneau mobile."

@@ -6,11 +6,11 @@ family: Psathyrellaceae
 order: Agaricales
 synonyms: [Coprinus lagopus, Coprinus tomentosus]
 commonNames:
-  en: [Hare's foot inkcap, Harefoot mushroom]
+  en: ["Hare’s Foot Inkcap"]
   fr: [Coprin pied-de-lièvre]
   it: []
   de: [Hasenpfote, Filziger Tintling]
-  es: [Hongo pie de liebre]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, wikipedia-mycomorphbox]
 franceRecordCount: 616
 fruitingMonths: [4, 8, 9, 10, 11]

@@ -6,8 +6,8 @@ family: Inocybaceae
 order: Agaricales
 synonyms: []
 commonNames:
-  en: [Flat Oysterling, Flat Crep]
-  fr: [Crépidote applani]
+  en: ["Flat Oysterling"]
+  fr: ["Crépidote aplani"]
   it: []
   de: [Gerieftes Stummelfüßchen, Geriefter Krüppelfuß]
   es: []

@@ -9,7 +9,7 @@ commonNames:
   en: [Pale oysterling]
   fr: []
   it: []
-  de: [Glatthütiges Stummelfüßchen, Mandelsporiges Stummelfüßchen, Fastglattsporiges S]
+  de: ["Glatthütiges Stummelfüßchen", "Mandelsporiges Stummelfüßchen"]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 244

@@ -6,11 +6,11 @@ family: Inocybaceae
 order: Agaricales
 synonyms: [Crepidotus alabamensis, Crepidotus alveolus, Crepidotus fraxinicola]
 commonNames:
-  en: [Peeling Oysterling, Scaly oysterling]
-  fr: [Crépidote mou, Crepidote mou, Crépidote méchuleux]
+  en: ["Peeling Oysterling"]
+  fr: ["Crépidote mou"]
   it: []
   de: [Gallertfleischiges Stummelfüßchen, Faserschuppiger Krüppelfuß, Gallertfleischiges Krüppelfuß]
-  es: [Hongo jalea crepé]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets]
 franceRecordCount: 1425
 fruitingMonths: [6, 8, 9, 10, 11, 12]

@@ -4,16 +4,16 @@ sciName: Cyclocybe cylindracea
 authority: "(DC.) Vizzini & Angelini"
 family: Strophariaceae
 order: Agaricales
-synonyms: [Agrocybe cylindracea, Pholiota cylindracea, Agrocybe aegerita, Cyclocybe aegerita, Pholiota aegerita, Pholiota pudica]
+synonyms: [Agrocybe cylindracea, Pholiota cylindracea, Agrocybe aegerita, Cyclocybe aegerita, Pholiota aegerita]
 commonNames:
   en: [Poplar Fieldcap]
-  fr: [Agrocybe du peuplier, Peupline, Pholiote du peuplier]
+  fr: ["Pholiote du peuplier", "Agrocybe du peuplier", "Pivoulade"]
   it: [Piopparello, Pioppino]
   de: [Südlicher Ackerling]
-  es: [Seta de Chopo, Hongo del sauce]
+  es: ["Seta de chopo"]
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 658
-fruitingMonths: [4, 5, 6, 8, 9, 10, 11]
+fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11]
 edibility: edible
 edibilityNote:
   en: "A prized, widely cultivated mushroom, eaten young and cooked. Avoid those from roadside trees."

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist]
 franceRecordCount: 620
-fruitingMonths: [4, 10, 11, 12]
+fruitingMonths: [10, 11, 12]
 edibility: toxic
 edibilityNote:
   en: "Listed as poisonous with all the bells, some of which contain amatoxins. Keep it from small children on lawns."

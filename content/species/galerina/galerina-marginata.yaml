@@ -6,14 +6,14 @@ family: Hymenogastraceae
 order: Agaricales
 synonyms: [Galerina unicolor, Pholiota unicolor]
 commonNames:
-  en: [Funeral Bell, Deadly Galerina, Autumn skullcap]
+  en: ["Funeral Bell", "Deadly Galerina"]
   fr: [Galère marginée, Pholiote marginée, Galérine marginée]
   it: []
   de: [Gift-Häubling]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 2282
-fruitingMonths: [9, 10, 11, 12]
+fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11, 12]
 edibility: deadly
 edibilityNote:
   en: "Contains the same amatoxins as the Death Cap: vomiting and diarrhoea start after 6 to 24 hours, then the liver fails. Cooking does not destroy them."
@@ -77,12 +77,21 @@ lookAlikes:
       en: "Rusty spores and a brown stem that never turns blue."
       fr: "Une sporée rouille et un pied brun, jamais bleuissant."
   - id: cyclocybe-cylindracea
+    isExpertOnly: true
     distinguishingFeature:
       en: "A stout white stem with a large ring, and thick white flesh."
       fr: "Un pied blanc robuste à grand anneau et une chair blanche épaisse."
     reverseFeature:
       en: "A thin brown stem with a flimsy ring, and thin brownish flesh."
       fr: "Un pied brun grêle à anneau ténu et une chair mince, brunâtre."
+  - id: phylloporus-pelletieri
+    distinguishingFeature:
+      en: "A velvety cap and thick, golden, cross-veined gills, on soil."
+      fr: "Un chapeau velouté et d’épaisses lames dorées anastomosées, au sol."
+    reverseFeature:
+      en: "A greasy cap, thin rusty gills and a small ring, on wood."
+      fr: "Un chapeau gras, de fines lames rouille et un petit anneau, sur bois."
+    isExpertOnly: true
 traits:
   hymenophore: [gills]
   flesh-color-change: [none]

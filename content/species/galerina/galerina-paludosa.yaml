@@ -6,7 +6,7 @@ family: Hymenogastraceae
 order: Agaricales
 synonyms: []
 commonNames:
-  en: [Bog Bell, Gartered Galerina]
+  en: ["Bog Bell"]
   fr: [Galère des marais]
   it: []
   de: [Weißflockiger Sumpfhäubling, Gesäumter Häubling, Weißflockiggesäumter Häubling]

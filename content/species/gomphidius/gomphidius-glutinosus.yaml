@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 716
-fruitingMonths: [4, 8, 9, 10, 11]
+fruitingMonths: [8, 9, 10, 11]
 edibility: edible
 edibilityNote:
   en: "Good cooked, once the slimy skin has been peeled off. The flesh darkens in the pan."

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 93
-fruitingMonths: [4, 7, 8, 9, 10]
+fruitingMonths: [7, 8, 9, 10]
 edibility: edible
 edibilityNote:
   en: "Edible cooked and peeled, but mediocre and uncommon."

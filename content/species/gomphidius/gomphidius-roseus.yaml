@@ -7,13 +7,13 @@ order: Boletales
 synonyms: [Leucogomphidius roseus]
 commonNames:
   en: [Rosy Spike]
-  fr: [Gomphide rosé, Gomphide rose]
+  fr: ["Gomphide rose"]
   it: []
   de: [Rosa Schmierling, Rosenroter Schmierling, Rosenroter Gelbfuß]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, wikidata, wikipedia-mycomorphbox]
 franceRecordCount: 354
-fruitingMonths: [4, 9, 10, 11]
+fruitingMonths: [9, 10, 11]
 edibility: edible
 edibilityNote:
   en: "Edible cooked and peeled, but small and too scarce to be worth picking."

@@ -6,14 +6,14 @@ family: Strophariaceae
 order: Agaricales
 synonyms: []
 commonNames:
-  en: [Laughing Jim, Spectacular Rustgill Complex, Spectacular Rustgill]
+  en: ["Spectacular Rustgill"]
   fr: [Pholiote remarquable, Gymnopile remarquable]
   it: []
   de: [Beringter Flämmling, Prächtiger Flämmling]
-  es: [Hongo de la Risa]
+  es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 1222
-fruitingMonths: [4, 9, 10, 11]
+fruitingMonths: [9, 10, 11]
 edibility: toxic
 edibilityNote:
   en: "Intensely bitter and listed as poisonous. Hallucinations are reported from Asian and American relatives."

@@ -6,14 +6,14 @@ family: Strophariaceae
 order: Agaricales
 synonyms: [Flammula penetrans, Flammula hybrida, Gymnopilus hybridus]
 commonNames:
-  en: [Common Rustgill, Scaly Rustgill]
+  en: ["Common Rustgill"]
   fr: [Gymnopile pénétrant, Pholiote pénétrante]
   it: []
   de: [Geflecktblättriger Flämmling, Gemeiner Flämmling]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 3017
-fruitingMonths: [4, 9, 10, 11, 12]
+fruitingMonths: [9, 10, 11, 12]
 edibility: unknown
 edibilityNote:
   en: "Very bitter and not eaten. It shares its logs with the deadly Funeral Bell."

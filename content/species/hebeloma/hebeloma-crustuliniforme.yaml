@@ -7,7 +7,7 @@ order: Agaricales
 synonyms: [Hylophila crustuliniformis, Hebeloma macrosporum]
 commonNames:
   en: [Poisonpie, Fairy-cakes]
-  fr: [Hébélome échaudé, Hébélome croûte de pain, Echaudé]
+  fr: ["Hébélome croûte de pain", "Hébélome échaudé"]
   it: []
   de: [Tonblasser Fälbling]
   es: []

@@ -10,7 +10,7 @@ commonNames:
   fr: [Hébélome répugnant]
   it: []
   de: [Bräunender Fälbling, Büscheliger Fälbling, Stolzer Fälbling]
-  es: [Hongo nanacate de tuza]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, uib-bolets]
 franceRecordCount: 659
 fruitingMonths: [9, 10, 11]

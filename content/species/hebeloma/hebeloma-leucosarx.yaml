@@ -7,7 +7,7 @@ order: Agaricales
 synonyms: []
 commonNames:
   en: [Pale poisonpie]
-  fr: [Hèbélome à chair blanche]
+  fr: ["Hébélome à chair blanche"]
   it: []
   de: [Großer Weiden-Fälbling]
   es: []

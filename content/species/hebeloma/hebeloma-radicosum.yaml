@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 1145
-fruitingMonths: [4, 9, 10, 11]
+fruitingMonths: [9, 10, 11]
 edibility: toxic
 edibilityNote:
   en: "Bitter despite its marzipan smell, and listed with its genus as a cause of stomach upset."

@@ -7,7 +7,7 @@ order: Agaricales
 synonyms: [Pholiota populnea, Dryophila destruens, Hemipholiota comosa, Myxocybe destruens, Pholiota comosa, Pholiota destruens]
 commonNames:
   en: [Destructive Pholiota]
-  fr: [Pholiote destructice, Pholiote destructrice]
+  fr: ["Pholiote destructrice"]
   it: []
   de: [Pappel-Schüppling]
   es: []

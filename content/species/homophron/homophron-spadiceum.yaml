@@ -10,10 +10,10 @@ commonNames:
   fr: [Psathyrelle couleur de datte]
   it: []
   de: [Schokoladenbrauner Zärtling, Schokoladenbrauner Faserling, Rötelblättriger Mürbling]
-  es: [Hongo castaño]
+  es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 336
-fruitingMonths: [4, 9, 10, 11, 12]
+fruitingMonths: [9, 10, 11, 12]
 edibility: unknown
 edibilityNote:
   en: "The German list accepts it as edible, but it cannot be named reliably without a microscope, and deadly species share its habitat."

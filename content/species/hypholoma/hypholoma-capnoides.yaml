@@ -6,7 +6,7 @@ family: Strophariaceae
 order: Agaricales
 synonyms: [Naematoloma capnoides, Psilocybe capnoides]
 commonNames:
-  en: [Conifer Tuft, Smoky-gilled Hypholoma]
+  en: ["Conifer Tuft"]
   fr: [Hypholome doux, Hypholome à lames enfumées, Hypholome à lames grises]
   it: []
   de: [Rauchblättriger Schwefelkopf, Graublättriger Schwefelkopf]

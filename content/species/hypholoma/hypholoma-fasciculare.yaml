@@ -4,16 +4,16 @@ sciName: Hypholoma fasciculare
 authority: "(Huds.) P. Kumm."
 family: Strophariaceae
 order: Agaricales
-synonyms: [Naematoloma fasciculare, Psilocybe fascicularis, Clitocybe sadleri, Hypholoma elaeodes]
+synonyms: [Naematoloma fasciculare, Psilocybe fascicularis]
 commonNames:
   en: [Sulphur Tuft]
-  fr: [Hypholome en touffes, Hypholome en touffe, Géophile]
+  fr: ["Hypholome en touffes"]
   it: []
   de: [Grünblättriger Schwefelkopf, Bitterer Schwefelkopf, Büscheliger Schwefelkopf]
-  es: [Hongo azufroso]
+  es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 7139
-fruitingMonths: [4, 6, 8, 9, 10, 11, 12]
+fruitingMonths: [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]
 edibility: toxic
 edibilityNote:
   en: "Causes vomiting, diarrhoea and cramps, sometimes severe, which may start only 5 to 10 hours after the meal."
@@ -28,6 +28,7 @@ summary:
   fr: ["Chapeau jaune soufre à centre fauve", "Lames jaune verdâtre", "Touffes serrées sur bois mort"]
 lookAlikes:
   - id: hypholoma-capnoides
+    isExpertOnly: true
     distinguishingFeature:
       en: "Smoke-grey gills with no yellow or green, and pale flesh."
       fr: "Des lames gris fumée, sans jaune ni vert, et une chair pâle."

@@ -7,7 +7,7 @@ order: Agaricales
 synonyms: [Hypholoma perplexum, Hypholoma sublateritium, Naematoloma sublateritium]
 commonNames:
   en: [Brick Tuft, Brick Cap, Brick Tops]
-  fr: [Hypholome à couleur de briques, Hypholome couleur de brique]
+  fr: ["Hypholome couleur de brique"]
   it: []
   de: [Ziegelroter Schwefelkopf]
   es: []

@@ -7,9 +7,9 @@ order: Agaricales
 synonyms: []
 commonNames:
   en: [Star Fibrecap]
-  fr: [Inocybe à spore étoilée, Inocybe à spores étoilées, Inocybe à bulbe marginé]
+  fr: ["Inocybe à spores étoilées"]
   it: []
-  de: [Sternsporiger Risspilz, Sternsporiger Rißpilz]
+  de: ["Sternsporiger Risspilz"]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 1049

@@ -9,7 +9,7 @@ commonNames:
   en: [Greenflush Fibrecap]
   fr: [Inocybe à mamelon vert]
   it: []
-  de: [Grünbuckliger Risspilz, Grüngebuckelter Rißpilz, Grüngebuckelter Risspilz]
+  de: ["Grünbuckliger Risspilz", "Grüngebuckelter Risspilz"]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 741

@@ -9,7 +9,7 @@ commonNames:
   en: []
   fr: []
   it: []
-  de: [Dickfüßiger Risspilz, Dickfüßiger Rißpilz]
+  de: ["Dickfüßiger Risspilz"]
   es: []
 references: [dgfm-taxref, fongibase, svampeatlas]
 franceRecordCount: 303

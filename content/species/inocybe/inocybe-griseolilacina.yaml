@@ -9,11 +9,11 @@ commonNames:
   en: [Lilac Leg Fibrecap]
   fr: [Inocybe gris lilas, Inocybe gris violet]
   it: []
-  de: [Grauvioletter Risspilz, Grauvioletter Rißpilz]
+  de: ["Grauvioletter Risspilz"]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 378
-fruitingMonths: [4, 7, 8, 9, 10, 11]
+fruitingMonths: [7, 8, 9, 10, 11]
 edibility: toxic
 edibilityNote:
   en: "Causes muscarine poisoning, with sweating and a slow pulse soon after eating."

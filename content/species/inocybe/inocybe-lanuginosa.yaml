@@ -9,11 +9,11 @@ commonNames:
   en: [Woolly Fibrecap, Floccose fibrecap]
   fr: [Inocybe laineux]
   it: []
-  de: [Wolliger Risspilz, Wolliger Rißpilz]
+  de: ["Wolliger Risspilz"]
   es: []
 references: [dgfm-taxref, fongibase, fungid, svampeatlas]
 franceRecordCount: 434
-fruitingMonths: [4, 6, 7, 8, 9, 10, 11]
+fruitingMonths: [6, 7, 8, 9, 10, 11]
 edibility: toxic
 edibilityNote:
   en: "Treated as a muscarine species; the Danish list rates it among the most dangerous. Symptoms begin within 2 hours."

@@ -9,7 +9,7 @@ commonNames:
   en: []
   fr: [Inocybe à lames beige violeté]
   it: []
-  de: [Gerandetknolliger Risspilz Gerandetknolliger Risspilz, Gerandetknolliger Rißpilz, Gerandetknolliger Risspilz]
+  de: ["Gerandetknolliger Risspilz"]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 287

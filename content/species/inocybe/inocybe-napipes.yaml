@@ -9,7 +9,7 @@ commonNames:
   en: [Bulbous Fibrecap]
   fr: [Inocybe à pied bulbeux]
   it: []
-  de: [Rübenstieliger Risspilz, Rübenstieliger Rißpilz]
+  de: ["Rübenstieliger Risspilz"]
   es: []
 references: [dgfm-taxref, fongibase, svampeatlas]
 franceRecordCount: 293

@@ -9,7 +9,7 @@ commonNames:
   en: []
   fr: [Inocybe à pied brunâtre rosé]
   it: []
-  de: [Frühlings-Risspilz, Frühlings-Rißpilz]
+  de: ["Frühlings-Risspilz"]
   es: []
 references: [dgfm-taxref, fongibase, svampeatlas]
 franceRecordCount: 325

@@ -9,7 +9,7 @@ commonNames:
   en: [Scurfy Fibrecap]
   fr: [Inocybe calleux, Inocybe à chapeau zoné]
   it: []
-  de: [Graugezonter Risspilz, Zwerg-Rißpilz, Graugezonter Rißpilz]
+  de: ["Graugezonter Risspilz", "Zwerg-Risspilz"]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 440

@@ -9,7 +9,7 @@ commonNames:
   en: []
   fr: [Inocybe méconnu, Inocybe à pied blanc]
   it: []
-  de: [Zapfensporiger Risspilz, Zapfensporiger Rißpilz]
+  de: ["Zapfensporiger Risspilz"]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 311

@@ -6,10 +6,10 @@ family: Inocybaceae
 order: Agaricales
 synonyms: [Inocybe pudica, Inocybe armeniaca, Inocybe flavidolilacina, Inocybe rubescens]
 commonNames:
-  en: [Blushing Fibrecap, Blushing Fiberhead, Blushing Inocybe]
+  en: ["Blushing Fibrecap"]
   fr: [Inocybe pudique]
   it: []
-  de: [Weißrosa Risspilz, Weißrosa Rißpilz, Weißroter Risspilz]
+  de: ["Weißrosa Risspilz", "Weißroter Risspilz"]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 257

@@ -9,11 +9,11 @@ commonNames:
   en: [Fruity Fibrecap]
   fr: [Inocybe à odeur de poire, Inocybe à odeur de benjoin]
   it: []
-  de: [Duftender Risspilz, Duftender Rißpilz]
+  de: ["Duftender Risspilz"]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, uib-bolets]
 franceRecordCount: 657
-fruitingMonths: [4, 8, 9, 10, 11]
+fruitingMonths: [8, 9, 10, 11]
 edibility: toxic
 edibilityNote:
   en: "Listed as poisonous with the other fibrecaps, and rated very dangerous in Denmark, despite its inviting scent."

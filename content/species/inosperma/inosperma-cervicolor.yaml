@@ -9,7 +9,7 @@ commonNames:
   en: []
   fr: [Inocybe couleur de cerf]
   it: []
-  de: [Hirschbrauner Risspilz, Hirschbrauner Rißpilz]
+  de: ["Hirschbrauner Risspilz"]
   es: []
 references: [dgfm-taxref, fongibase, svampeatlas]
 franceRecordCount: 487

@@ -9,7 +9,7 @@ commonNames:
   en: [Straw Fibrecap]
   fr: [Inocybe de Cooke, Inocybe à odeur de miel]
   it: []
-  de: [Knolliger Risspilz, Knolliger Rißpilz, Strohgelber Risspilz]
+  de: ["Knolliger Risspilz", "Strohgelber Risspilz"]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 791

@@ -9,7 +9,7 @@ commonNames:
   en: [Deadly Fibrecap]
   fr: [Inocybe de Patouillard]
   it: []
-  de: [Ziegelroter Risspilz, Ziegelroter Rißpilz]
+  de: ["Ziegelroter Risspilz"]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, wikipedia-mycomorphbox]
 franceRecordCount: 136
@@ -35,6 +35,7 @@ lookAlikes:
       en: "A conical, fibrous cap that reddens, and gills turning brown."
       fr: "Un chapeau conique, fibrilleux et rougissant, et des lames brunissantes."
   - id: agaricus-campestris
+    isExpertOnly: true
     distinguishingFeature:
       en: "A ring, and free gills passing from pink to chocolate."
       fr: "Un anneau et des lames libres, roses puis chocolat."

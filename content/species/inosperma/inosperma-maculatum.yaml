@@ -9,7 +9,7 @@ commonNames:
   en: [Frosty Fibrecap]
   fr: [Inocybe maculé]
   it: []
-  de: [Gefleckter Risspilz, Gefleckter Rißpilz]
+  de: ["Gefleckter Risspilz"]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, svampeatlas]
 franceRecordCount: 899

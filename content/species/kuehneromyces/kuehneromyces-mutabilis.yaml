@@ -6,14 +6,14 @@ family: Strophariaceae
 order: Agaricales
 synonyms: [Galerina mutabilis, Pholiota mutabilis]
 commonNames:
-  en: [Sheathed Woodtuft, Velvet Toughshank]
+  en: ["Sheathed Woodtuft"]
   fr: [Pholiote changeante]
   it: []
   de: [Stockschwämmchen, Gemeines Stockschwämmchen]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 2093
-fruitingMonths: [5, 6, 7, 8, 9, 10, 11]
+fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11]
 edibility: edible
 edibilityNote:
   en: "The caps are good cooked, but the deadly Funeral Bell is almost identical and can grow in the same tuft. Leave it unless an expert has checked every specimen."

@@ -6,7 +6,7 @@ family: Psathyrellaceae
 order: Agaricales
 synonyms: [Psathyrella lacrymabunda, Lacrymaria velutina, Psathyrella velutina]
 commonNames:
-  en: [Weeping Widow, Velvety psathyrella]
+  en: ["Weeping Widow"]
   fr: [Lacrymaire velouté, Psathyrelle veloutée, Psathyrelle pleureuse]
   it: []
   de: [Tränender Saumpilz]

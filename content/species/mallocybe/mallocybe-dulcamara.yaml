@@ -1,7 +1,7 @@
 id: mallocybe-dulcamara
 edition: full
 sciName: Mallocybe dulcamara
-authority: ""
+authority: '(Pers.) Vizzini'
 family: Inocybaceae
 order: Agaricales
 synonyms: [Inocybe dulcamara]

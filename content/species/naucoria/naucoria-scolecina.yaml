@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, fungid, inaturalist]
 franceRecordCount: 356
-fruitingMonths: [4, 6, 7, 8, 9, 10, 11]
+fruitingMonths: [6, 7, 8, 9, 10, 11]
 edibility: unknown
 edibilityNote:
   en: "Nothing is recorded of its edibility, and it looks like several poisonous small brown species."

@@ -4,7 +4,7 @@ sciName: Panaeolus acuminatus
 authority: "Quél."
 family: Bolbitiaceae
 order: Agaricales
-synonyms: [Panaeolus rickenii, Coprinarius acuminatus, Dryophila carbonaria, Panaeolus caliginosus]
+synonyms: [Panaeolus rickenii, Coprinarius acuminatus, Panaeolus caliginosus]
 commonNames:
   en: [Dewdrop Mottlegill]
   fr: []

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, svampeatlas]
 franceRecordCount: 47
-fruitingMonths: [1, 2, 3, 4, 5, 6, 8, 9, 10, 11, 12]
+fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11]
 edibility: toxic
 edibilityNote:
   en: "Contains psilocybin, which causes hallucinations, anxiety and nausea within an hour."

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, svampeatlas, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 947
-fruitingMonths: [4, 5, 6, 8, 9, 10, 11]
+fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11]
 edibility: toxic
 edibilityNote:
   en: "Listed as poisonous on suspicion of psilocybin, although most analyses find none."

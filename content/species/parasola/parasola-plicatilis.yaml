@@ -6,11 +6,11 @@ family: Psathyrellaceae
 order: Agaricales
 synonyms: [Coprinus plicatilis]
 commonNames:
-  en: [Little Japanese umbrella, Pleated inkcap]
+  en: ["Pleated Inkcap", "Little Japanese Umbrella"]
   fr: [Coprin parasol, Coprin plissé]
   it: []
   de: [Glimmeriger Scheibchen-Tintling, Gemeiner Scheibchentintling]
-  es: [Sombrilla japonesa]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 934
 fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11]

@@ -7,7 +7,7 @@ order: Boletales
 synonyms: []
 commonNames:
   en: [Brown Rollrim]
-  fr: [Paxille enroulé, Bolet à lamelles, Chanterelle brune]
+  fr: ["Paxille enroulé"]
   it: []
   de: [Kahler Krempling, Verkahlender Krempling]
   es: []

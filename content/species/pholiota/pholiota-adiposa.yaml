@@ -6,7 +6,7 @@ family: Strophariaceae
 order: Agaricales
 synonyms: [Pholiota aurivellus]
 commonNames:
-  en: [Chestnut Mushroom, Cinnamon Cap, Fat Pholiota]
+  en: ["Fat Pholiota"]
   fr: [Pholiote adipeuse]
   it: []
   de: [Hochthronender Schüppling, Schleimiger Schüppling]

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 652
-fruitingMonths: [4, 8, 9, 10]
+fruitingMonths: [8, 9, 10]
 edibility: unknown
 edibilityNote:
   en: "Very bitter; no list consulted rates it."

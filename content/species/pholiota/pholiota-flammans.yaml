@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, wikipedia-mycomorphbox]
 franceRecordCount: 677
-fruitingMonths: [4, 8, 9, 10]
+fruitingMonths: [8, 9, 10]
 edibility: unknown
 edibilityNote:
   en: "Its edibility is not established, and it is somewhat bitter."

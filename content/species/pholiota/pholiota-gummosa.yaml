@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, uib-bolets]
 franceRecordCount: 1018
-fruitingMonths: [4, 9, 10, 11]
+fruitingMonths: [9, 10, 11]
 edibility: inedible
 edibilityNote:
   en: "Of no value as food."

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 295
-fruitingMonths: [4, 9, 10, 11]
+fruitingMonths: [9, 10, 11]
 edibility: unknown
 edibilityNote:
   en: "Suspect: it cannot be told by eye from a ringed conecap that contains deadly amatoxins."

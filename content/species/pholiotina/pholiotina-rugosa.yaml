@@ -9,7 +9,7 @@ commonNames:
   en: [Common Conecap, Fool's conecap, Wrinkled conecap]
   fr: [Conocybe ridé]
   it: []
-  de: [Flaschenzelliger Ring-Glockenschüppling, Runzeliger Glockenschüppling, Runzeliger R.-G]
+  de: ["Runzeliger Glockenschüppling", "Flaschenzelliger Ring-Glockenschüppling"]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, fungid, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 89

@@ -6,8 +6,8 @@ family: Boletaceae
 order: Boletales
 synonyms: [Xerocomus pelletieri]
 commonNames:
-  en: [Gilled Bolete, Golden Gilled Bolete]
-  fr: [Phyllopore d'europe, Phyllopore de Pelletier, Phyllopore rouge doré]
+  en: ["Golden Gilled Bolete"]
+  fr: ["Phyllopore de Pelletier", "Phyllopore d’Europe"]
   it: []
   de: [Europäisches Goldblatt]
   es: []

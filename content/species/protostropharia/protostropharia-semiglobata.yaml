@@ -10,7 +10,7 @@ commonNames:
   fr: [Strophaire hémisphérique]
   it: []
   de: [Halbkugeliger Träuschling]
-  es: [Cucumelo de los tontos]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 505
 fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11]

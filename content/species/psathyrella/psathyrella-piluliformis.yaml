@@ -7,17 +7,17 @@ order: Agaricales
 synonyms: [Psathyrella pilulifera, Drosophila subpapillata, Hypholoma subpapillatum, Psathyrella hydrophila, Psathyrella hydrophiloides, Psathyrella subpapillata]
 commonNames:
   en: [Common Stump Brittlestem]
-  fr: [Hypholome hydrophile, Psathyrelle hydrophane, Psathyrelle hydrophile]
+  fr: ["Psathyrelle hydrophile", "Hypholome hydrophile"]
   it: []
   de: [Wässriger Saumpilz, Weißstieliges Stockschwämmchen, Wässriger Mürbling]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 1866
 fruitingMonths: [9, 10, 11]
-edibility: edible
+edibility: unknown
 edibilityNote:
-  en: "Edible cooked but watery and of little interest. The deadly Funeral Bell shares its stumps, so it is best left."
-  fr: "Comestible cuit, mais aqueux et sans intérêt. La galère marginée, mortelle, vient sur les mêmes souches : mieux vaut le laisser."
+  en: The German list accepts it as edible, but it is too easily confused with the deadly Funeral Bell, which shares its stumps.
+  fr: La liste allemande l’admet comme comestible, mais elle se confond trop aisément avec la galère marginée, mortelle, qui vient sur les mêmes souches.
 description:
   en: >-
     Large, fragile tufts crowd around stumps of beech and oak in autumn. The rounded cap, 2 to 6 cm wide, is date brown when moist and dries to pale ochre; a thin white veil edges it when young. The crowded gills darken from beige to chocolate. The hollow, silky white stem has no ring and snaps easily.

@@ -7,9 +7,9 @@ order: Agaricales
 synonyms: [Inocybe rimosa, Inocybe fastigiata]
 commonNames:
   en: [Split Fibrecap]
-  fr: [Inocybe rimeux, Inocybe fastigié]
+  fr: ["Inocybe fastigié", "Inocybe rimeux"]
   it: []
-  de: [Kegeliger Rißpilz, Kegeliger Risspilz]
+  de: ["Kegeliger Risspilz"]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, uib-bolets, wikidata]
 franceRecordCount: 1458
@@ -48,6 +48,14 @@ lookAlikes:
     reverseFeature:
       en: "A splitting yellow-brown cone and brown spores."
       fr: "Un cône brun-jaune fendillé et une sporée brune."
+  - id: agaricus-campestris
+    distinguishingFeature:
+      en: "A rounded cap, a fragile ring and gills passing from pink to chocolate."
+      fr: "Un chapeau arrondi, un anneau fragile et des lames roses puis chocolat."
+    reverseFeature:
+      en: "A pointed, splitting cap and olive-brown gills."
+      fr: "Un chapeau pointu, fendillé, et des lames brun olive."
+    isExpertOnly: true
 traits:
   hymenophore: [gills]
   flesh-color-change: [none]

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, wikipedia-mycomorphbox]
 franceRecordCount: 2
-fruitingMonths: [9, 10]
+fruitingMonths: [9, 10, 11, 12]
 edibility: toxic
 edibilityNote:
   en: "Psilocybin causes hallucinations, panic and confusion within an hour. Possession is illegal in many countries, and deadly bells share its woodchips."
@@ -26,7 +26,15 @@ description:
 summary:
   en: ["Wavy caramel cap", "White stem bruising blue", "On woodchips"]
   fr: ["Chapeau caramel onduleux", "Pied blanc bleuissant", "Sur copeaux"]
-lookAlikes: []
+lookAlikes:
+  - id: hypholoma-capnoides
+    distinguishingFeature:
+      en: "Smoke-grey gills and a rusty stem base that never turns blue."
+      fr: "Des lames gris fumée et un pied à base rouille, jamais bleuissant."
+    reverseFeature:
+      en: "A wavy cap and a white stem bruising blue."
+      fr: "Un chapeau onduleux et un pied blanc bleuissant."
+    isExpertOnly: true
 traits:
   hymenophore: [gills]
   flesh-color-change: [weak-blue, strong-blue, none]

@@ -6,8 +6,8 @@ family: Hymenogastraceae
 order: Agaricales
 synonyms: [Geophila semilanceata, Panaeolus semilanceatus]
 commonNames:
-  en: [Magic Mushroom, Liberty Cap, Magic mushroom / liberty cap]
-  fr: []
+  en: ["Liberty Cap", "Magic Mushroom"]
+  fr: ["Psilocybe lancéolé"]
   it: []
   de: [Spitzkegeliger Kahlkopf]
   es: [Mongui]

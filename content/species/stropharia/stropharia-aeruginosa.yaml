@@ -6,7 +6,7 @@ family: Strophariaceae
 order: Agaricales
 synonyms: [Geophila aeruginosa, Pratella aeruginosa, Psilocybe aeruginosa, Psalliota viridula, Stropharia alpina]
 commonNames:
-  en: [Verdigris Agaric, Verdigris roundhead]
+  en: ["Verdigris Roundhead", "Verdigris Agaric"]
   fr: [Strophaire vert-de-gris]
   it: []
   de: [Grünspanträuschling]

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, wikipedia-mycomorphbox]
 franceRecordCount: 1117
-fruitingMonths: [4, 9, 10, 11, 12]
+fruitingMonths: [9, 10, 11, 12]
 edibility: inedible
 edibilityNote:
   en: "Sources disagree on it, and it is hard to tell from the suspect Verdigris Roundhead."

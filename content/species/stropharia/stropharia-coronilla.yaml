@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, svampeatlas, taxref-v18, uib-bolets]
 franceRecordCount: 666
-fruitingMonths: [9, 10, 11, 12]
+fruitingMonths: [6, 7, 8, 9, 10, 11, 12]
 edibility: toxic
 edibilityNote:
   en: "Rated poisonous by the German list, and suspected of causing stomach upset."

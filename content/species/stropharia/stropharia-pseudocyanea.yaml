@@ -7,13 +7,13 @@ order: Agaricales
 synonyms: [Agaricus pseudocyanea, Stropharia albocyanea, Stropharia ochrocyanea]
 commonNames:
   en: [Peppery Roundhead]
-  fr: [Stophaire blanc bleuté]
+  fr: ["Strophaire blanc bleuté"]
   it: []
   de: [Bläulicher Träuschling, Weißblauer Träuschling]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 248
-fruitingMonths: [4, 9, 10, 11, 12]
+fruitingMonths: [9, 10, 11, 12]
 edibility: unknown
 edibilityNote:
   en: "Not rated by the lists consulted; a close relative is suspected of being poisonous."

@@ -6,8 +6,8 @@ family: Strophariaceae
 order: Agaricales
 synonyms: [Psilocybe rugosoannulata, Naematoloma ferrii, Stropharia eximia, Stropharia ferrii, Stropharia imaiana]
 commonNames:
-  en: [Wine-cap Stropharia, Wine-red Stropharia, Wine roundhead]
-  fr: [Cepe de paille, Strophaire à anneau rugueux, Cèpe de paille]
+  en: ["Wine Roundhead", "Wine-cap Stropharia"]
+  fr: ["Strophaire à anneau rugueux", "Cèpe de paille"]
   it: []
   de: [Riesenträuschling, Rotbrauner Riesen-Träuschling, Kultur-Träuschling]
   es: []

@@ -6,7 +6,7 @@ family: Tapinellaceae
 order: Boletales
 synonyms: [Paxillus atrotomentosus, Sarcopaxillus atrotomentosus]
 commonNames:
-  en: [Velvet Rollrim, Velvet-footed Pax, Velvet-footed Tap]
+  en: ["Velvet Rollrim"]
   fr: [Paxille à pied noir]
   it: []
   de: [Samtfußkrempling]
