@@ -8,12 +8,14 @@ import {
   selectBrowserImages
 } from './fakes/browser-pickers';
 import { createFakeImagePicker } from './fakes/fake-image-picker';
+import { createFakeClock } from './fakes/fake-clock';
 import { FakeLocationProvider } from './fakes/fake-location-provider';
 import { FakeOrientationSensors } from './fakes/fake-orientation-sensors';
 
 /** The browser preview keeps real expo-sqlite and fakes what a browser lacks. */
 export function createPreviewServices() {
   const fileStore = createBrowserFileStore();
+  const clock = createFakeClock();
   return {
     // The app renders nothing before its database opens, so the file index is loaded by then.
     openDatabase: (name: string) => fileStore.indexLoaded.then(() => openDeviceDatabase(name)),
@@ -21,9 +23,9 @@ export function createPreviewServices() {
     imagePicker: createFakeImagePicker(selectBrowserImages),
     documentPicker: browserDocumentPicker,
     fileSharing: createBrowserFileSharing(fileStore),
-    locationProvider: new FakeLocationProvider(),
+    locationProvider: new FakeLocationProvider(clock),
     orientationSensors: new FakeOrientationSensors(),
-    clock: { getTime: Date.now },
+    clock,
     createId: randomUUID
   };
 }

@@ -1,4 +1,5 @@
 import type {
+  Clock,
   LocationAccess,
   LocationAccuracy,
   LocationFix,
@@ -22,6 +23,8 @@ export class FakeLocationProvider implements LocationProvider {
   readonly watchers = new Map<(fix: LocationFix) => void, LocationAccuracy>();
   private handleBackgroundFixes?: (fixes: LocationFix[]) => Promise<void>;
 
+  constructor(private readonly clock: Clock) {}
+
   async getAccess() {
     this.callCount += 1;
     return this.access;
@@ -36,7 +39,7 @@ export class FakeLocationProvider implements LocationProvider {
     this.callCount += 1;
     if (this.access !== 'granted') throw new Error(`access must be granted, is ${this.access}`);
     this.watchers.set(onFix, accuracy);
-    if (this.position) onFix({ ...this.position, timestamp: Date.now() });
+    if (this.position) onFix({ ...this.position, timestamp: this.clock.getTime() });
     return () => void this.watchers.delete(onFix);
   }
 
@@ -56,7 +59,7 @@ export class FakeLocationProvider implements LocationProvider {
   }
 
   /** Moves the phone and delivers the fix to the watchers and to the background task. */
-  async emitFix(position = this.position, timestamp = Date.now()) {
+  async emitFix(position = this.position, timestamp = this.clock.getTime()) {
     this.position = position;
     if (!position || this.access !== 'granted') return;
     const fix = { ...position, timestamp };

@@ -7,6 +7,7 @@ import type { Services } from '@/shared/services';
 
 import { encodeAsJpeg } from '../fakes/browser-pickers';
 import { createSampleOutcome, SAMPLE_FINDS } from './sample-records';
+import { insertSampleWalk } from './sample-walk';
 
 export interface RecordCounts {
   noteCount: number;
@@ -57,6 +58,7 @@ export async function loadSampleData(services: Services, content: Content, count
     [schema.favourites, createRows(FAVOURITE_COUNT)]
   ] as const;
   await getUserDatabase(services).write(async (orm) => {
+    await insertSampleWalk(orm, now);
     for (const [table, rows] of rowsByTable) {
       for (const batch of splitIntoBatches(rows)) {
         await orm.insert(table).values(batch).onConflictDoNothing();

@@ -1,10 +1,12 @@
 import type { ComponentType } from 'react';
 
+import { LocationSection } from './LocationSection';
 import { PhotoAccessSection } from './PhotoAccessSection';
 import { SampleDataSection } from './SampleDataSection';
 import type { SimulatorSectionProps } from './section-props';
 
 export const SIMULATOR_SECTIONS: ComponentType<SimulatorSectionProps>[] = [
   SampleDataSection,
+  LocationSection,
   PhotoAccessSection
 ];

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePhotoRecovery } from '@/features/photo-capture';
+import { useTrackRecorder } from '@/features/track-recording';
 import { useDependencies } from '@/shared/store';
 import { useSnackbar } from '@/shared/ui';
 
@@ -20,6 +21,7 @@ export function AppEffects({ store }: { store: AppStore }) {
   );
 
   usePhotoRecovery();
+  useTrackRecorder();
 
   return null;
 }

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { createApp } from '@/app';
+import { registerTrackTask } from '@/features/track-recording/model';
 
 import { createTestServices } from './test-services';
 
@@ -30,6 +31,7 @@ export async function renderApp({
 }
 
 async function startApp(services, content) {
+  registerTrackTask(services);
   const App = createApp(services, content);
   render(<App />);
   await screen.findByTestId(/^(questions|welcome|failure)-screen$/);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { createFakeClock } from '../../dev/fakes/fake-clock';
 import { FakeLocationProvider } from '../../dev/fakes/fake-location-provider';
 import { FakeOrientationSensors } from '../../dev/fakes/fake-orientation-sensors';
 import { createNodeFileStore } from './node-file-store';
@@ -13,6 +14,7 @@ import {
 
 /** Real SQLite and real files in `directory`, and the fakes of the browser preview. */
 export function createTestServices(directory = createTemporaryDirectory()) {
+  const clock = createFakeClock();
   return {
     directory,
     openDatabase: createDatabaseOpener(directory),
@@ -20,9 +22,9 @@ export function createTestServices(directory = createTemporaryDirectory()) {
     imagePicker: createTestImagePicker(directory),
     documentPicker: createTestDocumentPicker(),
     fileSharing: createTestFileSharing(directory),
-    locationProvider: new FakeLocationProvider(),
+    locationProvider: new FakeLocationProvider(clock),
     orientationSensors: new FakeOrientationSensors(),
-    clock: { getTime: Date.now },
+    clock,
     createId: randomUUID
   };
 }

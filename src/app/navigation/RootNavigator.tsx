@@ -3,15 +3,20 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { AboutScreen } from '@/screens/about';
 import { AllCriteriaScreen } from '@/screens/all-criteria';
+import { BatterySaverScreen } from '@/screens/battery-saver';
 import { CompareScreen } from '@/screens/compare';
 import { FeelingUnwellScreen } from '@/screens/feeling-unwell';
 import { HelpScreen } from '@/screens/help';
 import { NoteEditorScreen } from '@/screens/note-editor';
 import { PhotoViewerScreen } from '@/screens/photo-viewer';
+import { PlaceScreen } from '@/screens/place';
+import { PlacesScreen } from '@/screens/places';
+import { QuizRoundScreen } from '@/screens/quiz-round';
 import { ResultsScreen } from '@/screens/results';
 import { SavedIdentificationScreen } from '@/screens/saved-identification';
 import { SpeciesSheetScreen } from '@/screens/species-sheet';
 import { UserPhotoScreen } from '@/screens/user-photo';
+import { WalkScreen } from '@/screens/walk';
 import type { RootRoutes } from '@/shared/navigation';
 
 import { TabNavigator } from './TabNavigator';
@@ -42,6 +47,11 @@ export function RootNavigator() {
       <Stack.Screen name="UserPhoto" getComponent={() => UserPhotoScreen} />
       <Stack.Screen name="NoteEditor" getComponent={() => NoteEditorScreen} />
       <Stack.Screen name="Compare" getComponent={() => CompareScreen} />
+      <Stack.Screen name="QuizRound" getComponent={() => QuizRoundScreen} />
+      <Stack.Screen name="Places" getComponent={() => PlacesScreen} />
+      <Stack.Screen name="Place" getComponent={() => PlaceScreen} />
+      <Stack.Screen name="Walk" getComponent={() => WalkScreen} />
+      <Stack.Screen name="BatterySaver" getComponent={() => BatterySaverScreen} />
       <Stack.Screen name="About" getComponent={() => AboutScreen} />
       <Stack.Screen name="FeelingUnwell" getComponent={() => FeelingUnwellScreen} />
     </Stack.Navigator>

@@ -1,15 +1,23 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
 import { preferencesSlice, settingsSlice } from '@/entities/settings';
+import { guidanceSlice } from '@/features/guidance';
 import { identificationSlice } from '@/features/identification';
 import { noteDraftsSlice } from '@/features/note-editing';
+import { locationAccessSlice } from '@/features/positioning';
+import { quizSlice } from '@/features/quiz';
+import { recordingSlice } from '@/features/track-recording';
 import { baseApi, type Dependencies } from '@/shared/store';
 
 const rootReducer = combineSlices(
   baseApi,
+  quizSlice,
   preferencesSlice,
   settingsSlice,
   identificationSlice,
+  guidanceSlice,
+  locationAccessSlice,
+  recordingSlice,
   noteDraftsSlice
 );
 

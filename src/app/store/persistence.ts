@@ -3,6 +3,7 @@ import { getLocales } from 'expo-localization';
 
 import { changePreferences, changeSettings } from '@/entities/settings';
 import type { Preferences, Settings } from '@/entities/settings';
+import { changeGuidance, type GuidanceState } from '@/features/guidance';
 import { restoreIdentification, type IdentificationState } from '@/features/identification';
 import { restoreNoteDrafts, type NoteDrafts } from '@/features/note-editing';
 import { readStoredValue, writeStoredValue, type UserDatabase } from '@/shared/database';
@@ -10,7 +11,7 @@ import { readStoredValue, writeStoredValue, type UserDatabase } from '@/shared/d
 import type { AppStore, RootState } from './create-store';
 
 const PREFERENCES_KEY = 'preferences';
-const DATABASE_SLICE_NAMES = ['settings', 'identification', 'noteDrafts'] as const;
+const DATABASE_SLICE_NAMES = ['settings', 'identification', 'noteDrafts', 'guidance'] as const;
 
 /** Loads the stored slices; the phone's locale supplies the default language and units. */
 export async function restoreState(store: AppStore, database: UserDatabase): Promise<void> {
@@ -23,15 +24,17 @@ export async function restoreState(store: AppStore, database: UserDatabase): Pro
     })
   );
 
-  const { settings, identification, noteDrafts } = await database.read(async (orm) => ({
+  const { settings, identification, noteDrafts, guidance } = await database.read(async (orm) => ({
     settings: await readStoredValue<Settings>(orm, 'settings'),
     identification: await readStoredValue<IdentificationState>(orm, 'identification'),
-    noteDrafts: await readStoredValue<NoteDrafts>(orm, 'noteDrafts')
+    noteDrafts: await readStoredValue<NoteDrafts>(orm, 'noteDrafts'),
+    guidance: await readStoredValue<GuidanceState>(orm, 'guidance')
   }));
   const units = locale.measurementSystem === 'us' ? 'imperial' : 'metric';
   store.dispatch(changeSettings({ units, ...settings }));
   if (identification) store.dispatch(restoreIdentification(identification));
   if (noteDrafts) store.dispatch(restoreNoteDrafts(noteDrafts));
+  if (guidance) store.dispatch(changeGuidance(guidance));
 }
 
 /** Writes each persisted slice when it changes. Returns the function that unsubscribes. */

@@ -1,4 +1,5 @@
 export { getRequired, groupBy } from './collections';
 export { createLazyValue, memoizeByObject } from './memoization';
 export { normalizeText } from './normalize-text';
-export { createSeededRandom, pickRandom, type RandomSource } from './random';
+export { createSeededRandom, pickRandom, shuffleItems, type RandomSource } from './random';
+export { createValueStore, type ValueStore } from './value-store';

@@ -22,6 +22,12 @@ export type RootRoutes = {
     { noteId: string } | { owner: { speciesId?: string; poiId?: string; sessionId?: string } };
   UserPhoto: { photoId: string };
   SavedIdentification: { sessionId: string };
+  QuizRound: undefined;
+  Places: undefined;
+  Place: { poiId: string };
+  Walk: { trackId: string };
+  Lost: undefined;
+  BatterySaver: undefined;
   Settings: undefined;
   About: undefined;
   FeelingUnwell: undefined;

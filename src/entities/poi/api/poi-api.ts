@@ -8,6 +8,7 @@ const invalidatesTags = providesTags;
 
 export const {
   useListPoisQuery,
+  useSearchPoisQuery,
   useFindPoiQuery,
   useAddPoiMutation,
   useUpdatePoiMutation,
@@ -17,6 +18,12 @@ export const {
   endpoints: (build) => ({
     listPois: build.query<Poi[], void>({
       queryFn: createQueryFn(({ database }) => database.read(repository.listPois)),
+      providesTags
+    }),
+    searchPois: build.query<Poi[], string>({
+      queryFn: createQueryFn(({ database, catalog }, searchText) =>
+        database.read((orm) => repository.searchPois(orm, catalog, searchText))
+      ),
       providesTags
     }),
     findPoi: build.query<Poi | null, string>({

@@ -1,6 +1,15 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
 
-import { isInList, orderNewestFirst, schema, type Orm } from '@/shared/database';
+import { matchesSpeciesWord } from '@/entities/record-owner/model';
+import type { Catalog } from '@/shared/content';
+import {
+  containsWord,
+  getSearchWords,
+  isInList,
+  orderNewestFirst,
+  schema,
+  type Orm
+} from '@/shared/database';
 
 import { assertValidName, type Poi } from '../model/poi';
 
@@ -22,11 +31,24 @@ export interface DeletedPoi {
 }
 
 /** Newest first. */
-export async function listPois(orm: Orm): Promise<Poi[]> {
+export async function listPois(orm: Orm, condition?: SQL): Promise<Poi[]> {
   return orm
     .select()
     .from(pois)
+    .where(condition)
     .orderBy(...orderNewestFirst(pois.createdAt));
+}
+
+/** Matches each word against the name and the linked species. */
+export function searchPois(orm: Orm, catalog: Catalog, searchText: string): Promise<Poi[]> {
+  const conditions = getSearchWords(searchText).map((word) =>
+    or(
+      containsWord(pois.name, word),
+      sql`exists (select 1 from json_each(${pois.speciesIds}) as link
+        where ${matchesSpeciesWord(catalog, sql`link.value`, word)})`
+    )
+  );
+  return listPois(orm, and(...conditions));
 }
 
 export async function findPoi(orm: Orm, id: string): Promise<Poi | null> {

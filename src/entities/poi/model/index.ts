@@ -1,3 +1,9 @@
-export { assertValidName, findNameError, MAX_NAME_LENGTH, sortByDistance } from './poi';
-export type { NewPoi, Poi, PoiKind } from './poi';
-export { insertPois, listPois } from '../api/poi-repository';
+export {
+  assertValidName,
+  findNameError,
+  MAX_NAME_LENGTH,
+  sortByDistance,
+  WALKING_SPEED_M_PER_S
+} from './poi';
+export type { NamedPoint, NewPoi, Poi, PoiKind } from './poi';
+export { findPoi, insertPois, listPois, updatePoi } from '../api/poi-repository';

@@ -6,6 +6,10 @@ import { getDistanceMeters, type Coordinates } from '@/shared/geo';
 /** In grapheme clusters. Track names have the same limit. */
 export const MAX_NAME_LENGTH = 60;
 
+/** 4 km/h, a steady pace on forest paths. */
+export const WALKING_SPEED_M_PER_S = 4000 / 3600;
+
+export type NamedPoint = Coordinates & { name: string };
 export type Poi = typeof schema.pois.$inferSelect;
 export type PoiKind = Poi['kind'];
 export type NewPoi = Omit<Poi, 'id' | 'createdAt' | 'updatedAt'>;

@@ -3,12 +3,16 @@ import { baseApi, createQueryFn } from '@/shared/store';
 import type { Track, TrackPoint, TrackWithSegments } from '../model/track';
 import * as repository from './track-repository';
 
+/** Covers the rows of all tracks, but not their points, which are tagged by track id. */
+export const TRACK_LIST_TAG = { type: 'Track', id: 'LIST' } as const;
+
 // Deleting a point clears `startPoiId`.
-const providesTags = ['Track', 'Poi'] as const;
+const providesTags = [TRACK_LIST_TAG, 'Poi'] as const;
 const invalidatesTags = ['Track'] as const;
 
 export const {
   useListTracksQuery,
+  useSearchSavedTracksQuery,
   useFindTrackQuery,
   useListTrackSegmentsQuery,
   useRenameTrackMutation,
@@ -18,6 +22,12 @@ export const {
   endpoints: (build) => ({
     listTracks: build.query<Track[], void>({
       queryFn: createQueryFn(({ database }) => database.read(repository.listTracks)),
+      providesTags
+    }),
+    searchSavedTracks: build.query<Track[], string>({
+      queryFn: createQueryFn(({ database }, searchText) =>
+        database.read((orm) => repository.searchSavedTracks(orm, searchText))
+      ),
       providesTags
     }),
     findTrack: build.query<Track | null, string>({
@@ -33,7 +43,7 @@ export const {
       // The result is large: it is neither compared with the previous one nor kept once unused.
       structuralSharing: false,
       keepUnusedDataFor: 0,
-      providesTags: ['Track']
+      providesTags: (_segments, _error, id) => [{ type: 'Track', id }]
     }),
     renameTrack: build.mutation<null, Pick<Track, 'id' | 'name'>>({
       queryFn: createQueryFn(({ database, services }, { id, name }) =>

@@ -1,8 +1,14 @@
-import { desc, eq, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 
 import { assertValidName } from '@/entities/poi/model';
 import { resolveOwnerLinks } from '@/entities/record-owner/model';
-import { orderNewestFirst, schema, type Orm } from '@/shared/database';
+import {
+  containsWord,
+  getSearchWords,
+  orderNewestFirst,
+  schema,
+  type Orm
+} from '@/shared/database';
 import { groupBy } from '@/shared/lib';
 
 import type { Track, TrackPoint, TrackWithSegments } from '../model/track';
@@ -14,11 +20,17 @@ const INSERT_BATCH_SIZE = 5000;
 type IndexedTrackPoint = TrackPoint & { segmentIndex: number };
 
 /** Newest first, the track in progress included. */
-export async function listTracks(orm: Orm): Promise<Track[]> {
+export async function listTracks(orm: Orm, condition?: SQL): Promise<Track[]> {
   return orm
     .select()
     .from(tracks)
+    .where(condition)
     .orderBy(...orderNewestFirst(tracks.startedAt));
+}
+
+export function searchSavedTracks(orm: Orm, searchText: string): Promise<Track[]> {
+  const conditions = getSearchWords(searchText).map((word) => containsWord(tracks.name, word));
+  return listTracks(orm, and(isNotNull(tracks.endedAt), ...conditions));
 }
 
 export async function findTrack(orm: Orm, id: string): Promise<Track | null> {
@@ -46,16 +58,6 @@ export async function listTrackSegments(orm: Orm, trackId: string): Promise<Trac
   return [...groupBy(rows, (row) => row[0]).values()].map((segmentRows) =>
     segmentRows.map((row) => ({ timestamp: row[1], lat: row[2], lon: row[3] }))
   );
-}
-
-export async function findLastTrackPoint(orm: Orm, trackId: string) {
-  const [point] = await orm
-    .select()
-    .from(trackPoints)
-    .where(eq(trackPoints.trackId, trackId))
-    .orderBy(desc(trackPoints.id))
-    .limit(1);
-  return point ?? null;
 }
 
 export async function insertTrackPoints(orm: Orm, trackId: string, points: IndexedTrackPoint[]) {

@@ -1,8 +1,7 @@
-export { measureSegments } from './track';
+export { getTrackDuration, measureSegments } from './track';
 export type { Track, TrackPoint, TrackWithSegments } from './track';
 export {
   findActiveTrack,
-  findLastTrackPoint,
   insertTrack,
   insertTrackPoints,
   listTracks,

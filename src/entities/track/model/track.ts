@@ -23,3 +23,8 @@ export function measureSegments(segments: Coordinates[][]): number {
   }
   return distanceM;
 }
+
+/** In milliseconds; 0 for an imported track without times. */
+export function getTrackDuration({ startedAt, endedAt }: Track): number {
+  return Math.max(0, (endedAt ?? startedAt) - startedAt);
+}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useAddSessionMutation } from '@/entities/identification-session';
+import { linkCurrentPosition, PositionConsent } from '@/features/session-position';
 import { useAppDispatch, useCatalog } from '@/shared/store';
 import { AppText, Button, Icon, Row, useSnackbar } from '@/shared/ui';
 
@@ -28,6 +29,7 @@ export function SaveIdentificationButton({ candidates }: { candidates: Candidate
     });
     if (sessionId === undefined) return showSnackbar(t('common:saveFailed'));
     dispatch(markIdentificationSaved(sessionId));
+    void dispatch(linkCurrentPosition({ sessionId, shouldPrompt: false }));
   }
 
   if (savedSessionId === null) {
@@ -50,6 +52,7 @@ export function SaveIdentificationButton({ candidates }: { candidates: Candidate
         <AppText variant="bodyStrong" style={{ flexShrink: 1 }}>
           {t('saved')}
         </AppText>
+        <PositionConsent sessionId={savedSessionId} />
       </Row>
     </>
   );

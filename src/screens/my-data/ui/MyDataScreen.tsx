@@ -8,13 +8,17 @@ import { Chip, Screen, TabHeader } from '@/shared/ui';
 import { FavouritesTab } from './FavouritesTab';
 import { NotesTab } from './NotesTab';
 import { PhotosTab } from './PhotosTab';
+import { PlacesTab } from './PlacesTab';
 import { SessionsTab } from './SessionsTab';
+import { WalksTab } from './WalksTab';
 
 /** In display order. Each key also names the tab's label under `records:tabs`. */
 const TABS = {
   sessions: SessionsTab,
   notes: NotesTab,
   photos: PhotosTab,
+  places: PlacesTab,
+  walks: WalksTab,
   favourites: FavouritesTab
 };
 

@@ -12,6 +12,7 @@ import {
   VerdictNotice,
   type Results
 } from '@/features/identification';
+import { NearbyFindsHint } from '@/features/poi-marking';
 import { AppText, Button, Section } from '@/shared/ui';
 
 export function RankedResults({ results }: { results: Results }) {
@@ -32,6 +33,7 @@ export function RankedResults({ results }: { results: Results }) {
       )}
       <NotRuledOutCard results={results} />
       {contradictedCriterion && <ContradictionNotice criterion={contradictedCriterion} />}
+      <NearbyFindsHint speciesIds={candidates.map(({ species }) => species.id)} />
       <Section title={t(soleMatch ? 'otherCandidates' : 'candidates')}>
         {candidates.slice(soleMatch ? 1 : 0).map((candidate) => (
           <CandidateRow key={candidate.species.id} candidate={candidate} results={results} />

@@ -12,6 +12,7 @@ import {
 import { SafetyWarning } from '@/entities/species';
 import { AddNoteButton, NotesSection } from '@/features/note-editing';
 import { AddPhotoButton, PhotosSection } from '@/features/photo-capture';
+import { SessionPositionSection } from '@/features/session-position';
 import {
   getSessionSafety,
   NotRuledOutNotice,
@@ -39,7 +40,7 @@ export function SavedIdentificationScreen({ route }: ScreenProps<'SavedIdentific
   const query = useFindSessionQuery(route.params.sessionId);
   return (
     <RecordLoader
-      title={t('sessions.title')}
+      title={t('sessions.screenTitle')}
       query={query}
       renderScreen={(session) => <SavedIdentification session={session} />}
     />
@@ -78,7 +79,7 @@ function SavedIdentification({ session }: { session: IdentificationSession }) {
   return (
     <Screen
       testID="saved-identification-screen"
-      header={<StackHeader title={t('sessions.title')} actions={deleteButton} />}
+      header={<StackHeader title={t('sessions.screenTitle')} actions={deleteButton} />}
       footer={footer}
     >
       <AppText variant="title">{formatDateTime(session.createdAt)}</AppText>
@@ -95,6 +96,7 @@ function SavedIdentification({ session }: { session: IdentificationSession }) {
       <NotRuledOutNotice species={notRuledOut} />
       <PhotosSection owner={owner} hasAddButton={false} />
       <NotesSection owner={owner} hasAddButton={false} />
+      <SessionPositionSection session={session} />
       <SessionAnswers answers={session.answers} />
       <Button
         testID="load-session"

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NotesSection } from '@/features/note-editing';
 import { PhotosSection } from '@/features/photo-capture';
+import { SpeciesPoisSection } from '@/features/poi-marking';
 import { SpeciesSessionsSection } from '@/features/session-review';
 import { useLanguage } from '@/shared/i18n';
 import { AppText, Section } from '@/shared/ui';
@@ -31,6 +32,7 @@ export function SheetDetails({ species, isEdibleBadgeHidden }: SheetSectionProps
       <SpeciesSessionsSection speciesId={species.id} />
       <NotesSection owner={owner} hasAddButton={false} />
       <PhotosSection owner={owner} hasAddButton={false} />
+      <SpeciesPoisSection speciesId={species.id} />
       <SeasonSection species={species} />
       <TraitsSection species={species} />
       {species.forestNote && (

@@ -2,9 +2,12 @@
 export { about } from './about';
 export { common } from './common';
 export { identify } from './identify';
+export { quiz } from './quiz';
 export { safety } from './safety';
 export { species } from './species';
 export { comparison } from './comparison';
 export { encyclopedia } from './encyclopedia';
 export { sheet } from './sheet';
 export { records } from './records';
+export { navigate } from './navigate';
+export { places } from './places';

@@ -6,6 +6,8 @@ export const records = defineMessages({
       sessions: 'Identifications',
       notes: 'Notes',
       photos: 'Photos',
+      places: 'Places',
+      walks: 'Walks',
       favourites: 'Favourites'
     },
     staysOnPhone: 'Stays on this phone',
@@ -27,6 +29,7 @@ export const records = defineMessages({
     notes: {
       sectionTitle: 'Your notes',
       add: 'Add note',
+      addShort: 'Note',
       newTitle: 'New note',
       title: 'Note',
       placeholder: 'Trees nearby, smell, colour when cut…',
@@ -47,6 +50,7 @@ export const records = defineMessages({
     photos: {
       sectionTitle: 'Your photos',
       add: 'Add photo',
+      addShort: 'Photo',
       title: 'Your photo',
       camera: 'Take a photo',
       library: 'Choose from the library',
@@ -56,6 +60,7 @@ export const records = defineMessages({
         library: 'Boletarium is not allowed to use your photo library.'
       },
       allow: 'Settings',
+      settingsFailed: 'The phone’s settings could not be opened.',
       added_one: 'Photo added',
       added_other: '{{count}} photos added',
       addFailed:
@@ -72,6 +77,7 @@ export const records = defineMessages({
     sessions: {
       title: 'Identification',
       sectionTitle: 'Your finds',
+      screenTitle: 'Your find',
       chosen: 'Your conclusion',
       choiceHint: 'Record the species that you settled on, or that an expert confirmed.',
       undecided: 'Undecided',
@@ -99,6 +105,8 @@ export const records = defineMessages({
       sessions: 'Identifications',
       notes: 'Notes',
       photos: 'Photos',
+      places: 'Lieux',
+      walks: 'Balades',
       favourites: 'Favoris'
     },
     staysOnPhone: 'Reste sur ce téléphone',
@@ -120,6 +128,7 @@ export const records = defineMessages({
     notes: {
       sectionTitle: 'Vos notes',
       add: 'Ajouter une note',
+      addShort: 'Note',
       newTitle: 'Nouvelle note',
       title: 'Note',
       placeholder: 'Arbres voisins, odeur, couleur à la coupe…',
@@ -141,6 +150,7 @@ export const records = defineMessages({
     photos: {
       sectionTitle: 'Vos photos',
       add: 'Ajouter une photo',
+      addShort: 'Photo',
       title: 'Votre photo',
       camera: 'Prendre une photo',
       library: 'Choisir dans la galerie',
@@ -150,6 +160,7 @@ export const records = defineMessages({
         library: 'Boletarium n’a pas accès à votre galerie.'
       },
       allow: 'Réglages',
+      settingsFailed: 'Les réglages du téléphone n’ont pas pu s’ouvrir.',
       added_one: 'Photo ajoutée',
       added_other: '{{count}} photos ajoutées',
       addFailed:
@@ -166,6 +177,7 @@ export const records = defineMessages({
     sessions: {
       title: 'Identification',
       sectionTitle: 'Vos récoltes',
+      screenTitle: 'Récolte',
       chosen: 'Votre conclusion',
       choiceHint: 'Indiquez l’espèce que vous avez retenue, ou qu’un spécialiste a confirmée.',
       undecided: 'À déterminer',

@@ -1,0 +1,49 @@
+import { getDistanceMeters, getInitialBearing, toRadians, type Coordinates } from '@/shared/geo';
+
+export const RING_COUNT = 3;
+
+const MIN_RANGE_M = 45;
+const RING_STEP_FACTORS = [1, 2, 2.5, 5, 10];
+/** Ring spacing is a round number of the short unit below `limitM`, and of the long unit above. */
+const UNIT_LENGTHS = {
+  metric: { shortM: 1, longM: 1000, limitM: 1000 },
+  imperial: { shortM: 0.3048, longM: 1609.344, limitM: 76 }
+};
+
+/** Returns the smallest round ring spacing, in metres, whose outer ring reaches `distanceM`. */
+export function chooseRingStep(distanceM: number, units: keyof typeof UNIT_LENGTHS): number {
+  const { shortM, longM, limitM } = UNIT_LENGTHS[units];
+  const minStepM = Math.max(distanceM, MIN_RANGE_M) / RING_COUNT;
+  const unitM = minStepM < limitM ? shortM : longM;
+  const magnitudeM = unitM * 10 ** Math.floor(Math.log10(minStepM / unitM));
+  return magnitudeM * (RING_STEP_FACTORS.find((factor) => factor * magnitudeM >= minStepM) ?? 10);
+}
+
+/** Azimuthal equidistant offset from `origin`, north up: x grows eastwards, y southwards. */
+export function projectAround(origin: Coordinates, point: Coordinates, pixelsPerMeter: number) {
+  const radius = getDistanceMeters(origin, point) * pixelsPerMeter;
+  const bearing = toRadians(getInitialBearing(origin, point));
+  return { x: radius * Math.sin(bearing), y: -radius * Math.cos(bearing) };
+}
+
+/** Keeps about `maxPointCount` evenly spaced points, and both ends of each segment. */
+export function decimateSegments(segments: Coordinates[][], maxPointCount: number) {
+  const pointCount = segments.reduce((count, segment) => count + segment.length, 0);
+  const stride = Math.ceil(pointCount / maxPointCount);
+  return segments.map((segment) =>
+    segment.filter((_, index) => index % stride === 0 || index === segment.length - 1)
+  );
+}
+
+/** An SVG path with one subpath a segment, so that a gap in the track stays visible. */
+export function createTrackPath(
+  origin: Coordinates,
+  segments: Coordinates[][],
+  pixelsPerMeter: number
+): string {
+  const createCommand = (point: Coordinates, index: number) => {
+    const { x, y } = projectAround(origin, point, pixelsPerMeter);
+    return `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`;
+  };
+  return segments.map((segment) => segment.map(createCommand).join('')).join('');
+}

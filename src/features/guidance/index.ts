@@ -1,0 +1,12 @@
+export { findReturnPoints } from './model/guidance';
+export { findNearestLandmarks } from './model/landmarks';
+export {
+  changeGuidance,
+  guidanceSlice,
+  selectGuidance,
+  type GuidanceState
+} from './state/guidance-slice';
+export { useOpenGuidance, useTarget, useVisibleTrackSegments } from './state/use-guidance';
+export { GuidanceSummary } from './ui/GuidanceSummary';
+export { ReturnChips } from './ui/ReturnChips';
+export { useOffsetFormatter } from './ui/use-offset-formatter';

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDistanceFormatter } from '@/entities/settings';
+import {
+  getCompassPoint,
+  getDistanceMeters,
+  getInitialBearing,
+  type Coordinates
+} from '@/shared/geo';
+
+/** Returns a function that gives text such as `640 m SW`. */
+export function useOffsetFormatter() {
+  const { t } = useTranslation('navigate');
+  const formatDistance = useDistanceFormatter();
+  return (from: Coordinates, to: Coordinates) => {
+    const compassPoint = t(`compassPoints.${getCompassPoint(getInitialBearing(from, to))}`);
+    return `${formatDistance(getDistanceMeters(from, to))} ${compassPoint}`;
+  };
+}

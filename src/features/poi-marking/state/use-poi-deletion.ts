@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDeletePoiMutation, useRestorePoiMutation } from '@/entities/poi';
+import { useUndoableDeletion } from '@/shared/ui';
+
+export function usePoiDeletion() {
+  const { t } = useTranslation('places');
+  const [deleteRecord] = useDeletePoiMutation();
+  const [restoreRecord] = useRestorePoiMutation();
+  return useUndoableDeletion({ deletedMessage: t('deleted'), deleteRecord, restoreRecord });
+}

@@ -1,0 +1,102 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  findNameError,
+  useAddPoiMutation,
+  useNameErrorMessage,
+  usePois,
+  useUpdatePoiMutation,
+  type Poi
+} from '@/entities/poi';
+import { formatSignedCoordinates, parseCoordinates, type Coordinates } from '@/shared/geo';
+import { useSnackbar } from '@/shared/ui';
+
+import { useFixAcquisition } from './use-fix-acquisition';
+
+export type PoiFormRequest =
+  | { source: 'gps'; kind: 'find' | 'car' }
+  | { source: 'coordinates'; coordinates?: Coordinates }
+  | { source: 'record'; poi: Poi };
+
+function useInitialValues(request: PoiFormRequest) {
+  const { t } = useTranslation('places');
+  const pois = usePois();
+  const [initialValues] = useState(() => {
+    if (request.source === 'record') {
+      const { kind, name, speciesIds } = request.poi;
+      return { kind, name, speciesIds, coordinateText: formatSignedCoordinates(request.poi) };
+    }
+    const kind = request.source === 'gps' ? request.kind : 'find';
+    const coordinates = request.source === 'coordinates' ? request.coordinates : undefined;
+    const number = pois.filter((poi) => poi.kind === 'find').length + 1;
+    return {
+      kind,
+      name: t(`defaultNames.${kind}`, { number }),
+      speciesIds: [] as string[],
+      coordinateText: coordinates ? formatSignedCoordinates(coordinates) : ''
+    };
+  });
+  return initialValues;
+}
+
+export function usePoiForm(request: PoiFormRequest) {
+  const { t } = useTranslation(['places', 'common']);
+  const showSnackbar = useSnackbar();
+  const initialValues = useInitialValues(request);
+  const [values, setValues] = useState(initialValues);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isSaving, setIsSaving] = useState(false);
+  // Set before the next render, so that a double tap saves one point.
+  const isSubmitLocked = useRef(false);
+  const acquisition = useFixAcquisition(request.source === 'gps');
+  const [addPoi] = useAddPoiMutation();
+  const [updatePoi] = useUpdatePoiMutation();
+  const parseResult = parseCoordinates(values.coordinateText);
+
+  async function resolvePosition() {
+    if (request.source === 'gps') return acquisition.waitForFix();
+    if (request.source === 'record' && values.coordinateText === initialValues.coordinateText) {
+      return request.poi;
+    }
+    return parseResult.isValid ? { ...parseResult.coordinates, accuracyM: null } : null;
+  }
+
+  async function savePoi(): Promise<string | undefined> {
+    const position = await resolvePosition();
+    if (!position) return undefined;
+    const { lat, lon, accuracyM } = position;
+    const { kind, name, speciesIds } = values;
+    const fields = { kind, name: name.trim(), speciesIds, lat, lon, accuracyM };
+    if (request.source !== 'record') return (await addPoi(fields).unwrap()).id;
+    await updatePoi({ id: request.poi.id, changes: fields }).unwrap();
+    return request.poi.id;
+  }
+
+  /** Resolves to the id of the saved point, or to undefined when the form must stay open. */
+  async function submitForm() {
+    setIsSubmitted(true);
+    if (isSubmitLocked.current || findNameError(values.name)) return undefined;
+    isSubmitLocked.current = true;
+    setIsSaving(true);
+    const poiId = await savePoi().catch(() => void showSnackbar(t('common:saveFailed')));
+    isSubmitLocked.current = poiId !== undefined;
+    setIsSaving(false);
+    return poiId;
+  }
+
+  return {
+    values,
+    changeValues: (changes: Partial<typeof values>) => setValues({ ...values, ...changes }),
+    isDirty: values !== initialValues,
+    isSaving,
+    acquisition,
+    nameError: useNameErrorMessage(values.name, isSubmitted),
+    coordinates: parseResult.isValid ? parseResult.coordinates : undefined,
+    coordinateError:
+      isSubmitted && !parseResult.isValid
+        ? t(`coordinateErrors.${parseResult.error.code}`, { value: parseResult.error.value })
+        : undefined,
+    submitForm
+  };
+}

@@ -1,0 +1,39 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Satellite from 'lucide-react-native/icons/satellite';
+import { useTranslation } from 'react-i18next';
+
+import { useDistanceFormatter } from '@/entities/settings';
+import { LocationNotice } from '@/features/positioning';
+import { Button, Notice } from '@/shared/ui';
+
+import type { FixAcquisition } from '../state/use-fix-acquisition';
+
+const GOOD_ACCURACY_M = 25;
+
+export function AcquisitionStatus({ acquisition }: { acquisition: FixAcquisition }) {
+  const { t } = useTranslation(['places', 'common']);
+  const formatDistance = useDistanceFormatter();
+  const { bestFix, isComplete, isGranted, restartAcquisition } = acquisition;
+  if (!isGranted) return <LocationNotice />;
+
+  const accuracy = formatDistance(bestFix?.accuracyM ?? 0);
+  if (!isComplete) {
+    const title = t(bestFix ? 'fix.refining' : 'fix.searching', { accuracy });
+    return <Notice testID="fix-status" tone="neutral" icon={Satellite} title={title} />;
+  }
+  if (bestFix && bestFix.accuracyM <= GOOD_ACCURACY_M) {
+    const title = t('fix.good', { accuracy });
+    return <Notice testID="fix-status" tone="edible" icon={LocateFixed} title={title} />;
+  }
+  return (
+    <Notice
+      testID="fix-status"
+      tone="warning"
+      icon={Satellite}
+      title={t(bestFix ? 'fix.weak' : 'fix.missing', { accuracy })}
+      message={t('fix.advice')}
+    >
+      <Button testID="retry-fix" isCompact label={t('common:retry')} onPress={restartAcquisition} />
+    </Notice>
+  );
+}

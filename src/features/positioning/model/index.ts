@@ -1,0 +1,2 @@
+export { acquireBestFix } from './acquire-best-fix';
+export { watchFixes } from './watch-fixes';

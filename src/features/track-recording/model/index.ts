@@ -1,0 +1,1 @@
+export { registerTrackTask } from '../api/track-task';

@@ -1,0 +1,1 @@
+export { BatterySaverScreen } from './ui/BatterySaverScreen';

@@ -1,0 +1,66 @@
+import { StatusBar } from 'expo-status-bar';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { usePois } from '@/entities/poi';
+import { CompassHint, CompassView, useCompass } from '@/features/compass';
+import {
+  GuidanceSummary,
+  ReturnChips,
+  useTarget,
+  useVisibleTrackSegments
+} from '@/features/guidance';
+import { GpsBadge, LocationNotice, usePositionWatch } from '@/features/positioning';
+import { useRecordingPause } from '@/features/track-recording';
+import { ColorSchemeContext, spacing } from '@/shared/theme';
+import { AppText, Row, Screen, StackHeader, useBottomClearance } from '@/shared/ui';
+
+/** Always dark. Leaving the screen resumes the recording. */
+export function BatterySaverScreen() {
+  const { t } = useTranslation('navigate');
+  const paddingBottom = useBottomClearance();
+  const pois = usePois();
+  const target = useTarget();
+  const trackSegments = useVisibleTrackSegments();
+  const compass = useCompass();
+  const status = usePositionWatch(target ? 'high' : 'balanced');
+  useRecordingPause();
+
+  return (
+    <ColorSchemeContext value="dark">
+      <StatusBar style="light" />
+      <Screen
+        testID="battery-saver-screen"
+        isScrollable={false}
+        header={<StackHeader title={t('saver.title')} />}
+      >
+        <CompassView
+          compass={compass}
+          points={pois}
+          target={target}
+          trackSegments={trackSegments}
+        />
+        <ScrollView style={styles.panel} contentContainerStyle={[styles.rows, { paddingBottom }]}>
+          {status === 'granted' ? <GpsBadge /> : <LocationNotice />}
+          {target ? (
+            <GuidanceSummary key={target.id ?? target.name} compass={compass} target={target} />
+          ) : (
+            <AppText>{t('saver.noTarget')}</AppText>
+          )}
+          <CompassHint compass={compass} />
+          <Row isWrapping>
+            <ReturnChips />
+          </Row>
+          <AppText variant="caption" color="textSecondary">
+            {t('saver.message')}
+          </AppText>
+        </ScrollView>
+      </Screen>
+    </ColorSchemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexGrow: 0, maxHeight: '50%' },
+  rows: { gap: spacing.md, paddingHorizontal: spacing.lg }
+});
