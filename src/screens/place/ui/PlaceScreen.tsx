@@ -29,12 +29,9 @@ import {
 
 export function PlaceScreen({ route }: ScreenProps<'Place'>) {
   const { t } = useTranslation('places');
+  const query = useFindPoiQuery(route.params.poiId);
   return (
-    <RecordLoader
-      title={t('title')}
-      query={useFindPoiQuery(route.params.poiId)}
-      renderScreen={(poi) => <Place poi={poi} />}
-    />
+    <RecordLoader title={t('title')} query={query} renderScreen={(poi) => <Place poi={poi} />} />
   );
 }
 
