@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { EncyclopediaScreen } from '@/screens/encyclopedia';
 import { MyDataScreen } from '@/screens/my-data';
 import { QuestionsScreen } from '@/screens/questions';
+import { QuizHomeScreen } from '@/screens/quiz-home';
 import type { TabRoutes } from '@/shared/navigation';
 
 import { TabBar } from './TabBar';
@@ -19,6 +20,7 @@ export function TabNavigator() {
     >
       {/* Order: Encyclopedia, Quiz, Identify, Navigate, MyData. */}
       <Tab.Screen name="Encyclopedia" getComponent={() => EncyclopediaScreen} />
+      <Tab.Screen name="Quiz" getComponent={() => QuizHomeScreen} />
       <Tab.Screen name="Identify" component={QuestionsScreen} />
       <Tab.Screen name="MyData" getComponent={() => MyDataScreen} />
     </Tab.Navigator>

@@ -107,8 +107,10 @@ export interface ContentPhoto {
 export interface QuizItem {
   id: string;
   level: number;
+  /** An item shows either a picture, or the answer `answerId` of the criterion `criterionId`. */
   photoId?: string;
   criterionId?: string;
+  answerId?: string;
   correctSpeciesId: string;
   distractorIds: string[];
 }

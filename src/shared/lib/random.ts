@@ -17,3 +17,15 @@ export function pickRandom<Item>(items: readonly Item[], getRandom: RandomSource
   if (item === undefined) throw new RangeError('items must not be empty');
   return item;
 }
+
+/** Returns a copy of `items` in random order, where a heavier item tends to come earlier. */
+export function shuffleItems<Item>(
+  items: readonly Item[],
+  getRandom: RandomSource,
+  getWeight: (item: Item) => number = () => 1
+): Item[] {
+  return items
+    .map((item) => ({ item, key: getRandom() ** (1 / getWeight(item)) }))
+    .sort((first, second) => second.key - first.key)
+    .map(({ item }) => item);
+}

@@ -33,7 +33,7 @@ export function assembleContent(sources: ContentSources, edition: Edition): Cont
     ),
     photos: records.flatMap(assemblePhotos)
   };
-  const data = { edition, ...catalog, quizItems: assembleQuizItems(catalog) };
+  const data = { edition, ...catalog, quizItems: assembleQuizItems({ edition, ...catalog }) };
   const hash = createHash('sha256').update(JSON.stringify(data)).digest('hex');
   return { version: `${FORMAT_VERSION}-${hash.slice(0, VERSION_HASH_LENGTH)}`, ...data };
 }

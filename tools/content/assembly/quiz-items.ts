@@ -1,7 +1,6 @@
-import type { ContentData, QuizItem } from '../../../src/shared/content/types';
+import { generateQuizItems } from '@/features/quiz/model';
+import { createCatalog, type ContentData, type QuizItem } from '@/shared/content';
 
-export type QuizSource = Pick<ContentData, 'species' | 'criteria' | 'speciesTraits' | 'photos'>;
-
-export function assembleQuizItems(_source: QuizSource): QuizItem[] {
-  return [];
+export function assembleQuizItems(source: Omit<ContentData, 'version' | 'quizItems'>): QuizItem[] {
+  return generateQuizItems(createCatalog({ ...source, version: '', quizItems: [] }));
 }

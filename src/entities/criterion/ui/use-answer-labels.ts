@@ -18,7 +18,7 @@ export function useAnswerLabels() {
     return answerIds
       .flatMap((answerId) => criterion.answers.filter((answer) => answer.id === answerId))
       .map(getAnswerLabel)
-      .join(' · ');
+      .join(' / ');
   }
 
   return { getAnswerLabel, formatAnswers };

@@ -4,9 +4,10 @@ import type { Catalog, Criterion } from '@/shared/content';
 export function findSeparatingCriteria(
   catalog: Catalog,
   speciesId: string,
-  otherSpeciesId: string
+  otherSpeciesId: string,
+  criteria = catalog.criteria
 ): Criterion[] {
-  return catalog.criteria
+  return criteria
     .filter((criterion) => {
       const values = catalog.getTraitValues(speciesId, criterion.id);
       const otherValues = catalog.getTraitValues(otherSpeciesId, criterion.id);

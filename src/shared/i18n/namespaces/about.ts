@@ -31,7 +31,7 @@ export const about = defineMessages({
     },
     provenanceTitle: 'Écrit et dessiné avec un modèle d’IA',
     provenanceMessage:
-      'Aucun mycologue n’a relu les textes ni les illustrations. Les noms et la comestibilité ont été confrontés à des listes publiques : DGfM, TAXREF, FongiBase, Svampeatlas et d’autres.',
+      'Aucun mycologue n’a relu les textes ni les illustrations. Les noms et la comestibilité ont été confrontés à des listes publiques : DGfM, TAXREF, FongiBase, Svampeatlas et d’autres.',
     privacyTitle: 'Vos récoltes restent sur ce téléphone',
     privacyMessage: 'Ni compte ni suivi. Internet ne sert qu’aux images que vous demandez.',
     accept: 'J’ai compris',

@@ -30,7 +30,7 @@ export const safety = defineMessages({
   fr: {
     warningTitle: 'Un guide, jamais une garantie de comestibilité.',
     warningMessage: 'Faites vérifier par un spécialiste tout ce que vous comptez manger.',
-    unwellTitle: 'Un malaise ?',
+    unwellTitle: 'Un malaise ?',
     callNowTitle: 'Appelez aussitôt, même sans symptôme',
     callNowMessage:
       'Les intoxications les plus graves ne se déclarent que des heures ou des jours après le repas. N’attendez pas et ne faites pas vomir.',

@@ -17,7 +17,7 @@ export const species = defineMessages({
       edible: 'Comestible cuit',
       toxicRaw: 'Toxique cru, comestible cuit',
       inedible: 'Non comestible',
-      unknown: 'Inconnu : ne pas manger',
+      unknown: 'Inconnu : ne pas manger',
       toxic: 'Toxique',
       deadly: 'Mortel'
     },

@@ -1,0 +1,2 @@
+export { useAddQuizResultMutation, useListQuizResultsQuery } from './api/quiz-result-api';
+export * from './model';

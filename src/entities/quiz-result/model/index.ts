@@ -1,0 +1,1 @@
+export { countOpenMisses, getBestScore, type QuizResult } from './quiz-result';

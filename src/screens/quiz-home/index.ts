@@ -1,0 +1,1 @@
+export { QuizHomeScreen } from './ui/QuizHomeScreen';

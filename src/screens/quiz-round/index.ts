@@ -1,0 +1,1 @@
+export { QuizRoundScreen } from './ui/QuizRoundScreen';

@@ -1,0 +1,87 @@
+import { defineMessages } from '../define-messages';
+
+export const quiz = defineMessages({
+  en: {
+    introduction: '{{total}} questions a round. Get {{score}} right to open the next level.',
+    level: 'Level {{level}}',
+    levels: {
+      1: { title: 'First basket', description: 'Common species that look nothing alike.' },
+      2: { title: 'Risky neighbours', description: 'Common species and their toxic doubles.' },
+      3: { title: 'Turn it over', description: 'Undersides and cut flesh join in.' },
+      4: { title: 'Close relatives', description: 'Similar species, from one detail.' },
+      5: { title: 'A trained eye', description: 'The closest look-alikes, rare ones too.' }
+    },
+    play: 'Play',
+    locked: 'Needs {{score}}/{{total}} at level {{level}}',
+    bestScore: 'Best: {{score}}/{{total}}',
+    progress: 'Question {{number}} of {{total}}',
+    views: {
+      habit: 'Illustration: the whole mushroom',
+      section: 'Illustration: cut in half',
+      pores: 'Illustration: the pores, close up',
+      underside: 'Illustration: seen from below'
+    },
+    labelledValue: '{{label}}: {{value}}',
+    pictureQuestion: 'Which species is this?',
+    detailQuestion: 'Which species fits this detail?',
+    rightAnswer: 'The right answer',
+    wrongAnswer: 'Your answer, which is wrong',
+    right: 'Right!',
+    wrong: 'Not quite. The clue: {{criterion}}.',
+    dangerousMistake: 'A dangerous mix-up. The clue: {{criterion}}.',
+    next: 'Next',
+    showScore: 'See my score',
+    leaveTitle: 'Leave this round?',
+    leaveMessage: 'Its answers will not count. Your best scores stay.',
+    leave: 'Leave the round',
+    score: '{{score}} out of {{total}}',
+    passed: 'Well done: level {{level}} is open.',
+    passedLastLevel: 'Well done: that was the hardest level.',
+    notPassed: 'It takes {{score}} to pass. The species you missed will come back more often.',
+    playAgain: 'Play again',
+    missed: 'To look at again',
+    recognised: 'Recognised'
+  },
+  fr: {
+    introduction:
+      '{{total}} questions par partie. Il faut {{score}} bonnes réponses pour ouvrir le niveau suivant.',
+    level: 'Niveau {{level}}',
+    levels: {
+      1: { title: 'Premier panier', description: 'Des espèces communes, bien différentes.' },
+      2: { title: 'Voisins à risque', description: 'Les plus communes et leurs sosies toxiques.' },
+      3: { title: 'Retournez-le', description: 'Place au dessous et à la chair coupée.' },
+      4: { title: 'Proches parents', description: 'Des espèces voisines, sur un seul détail.' },
+      5: { title: 'L’œil exercé', description: 'Les sosies les plus proches, même rares.' }
+    },
+    play: 'Jouer',
+    locked: '{{score}}/{{total}} requis au niveau {{level}}',
+    bestScore: 'Record : {{score}}/{{total}}',
+    progress: 'Question {{number}} sur {{total}}',
+    views: {
+      habit: 'Illustration : le champignon entier',
+      section: 'Illustration : coupé en deux',
+      pores: 'Illustration : les pores, de près',
+      underside: 'Illustration : vu de dessous'
+    },
+    labelledValue: '{{label}} : {{value}}',
+    pictureQuestion: 'Quelle est cette espèce ?',
+    detailQuestion: 'À quelle espèce correspond ce détail ?',
+    rightAnswer: 'La bonne réponse',
+    wrongAnswer: 'Votre réponse, qui est fausse',
+    right: 'Bonne réponse !',
+    wrong: 'Raté. L’indice : {{criterion}}.',
+    dangerousMistake: 'Confusion dangereuse. L’indice : {{criterion}}.',
+    next: 'Suivant',
+    showScore: 'Voir mon score',
+    leaveTitle: 'Quitter cette partie ?',
+    leaveMessage: 'Ses réponses ne compteront pas. Vos records sont conservés.',
+    leave: 'Quitter la partie',
+    score: '{{score}} sur {{total}}',
+    passed: 'Bravo : le niveau {{level}} est ouvert.',
+    passedLastLevel: 'Bravo : c’était le niveau le plus difficile.',
+    notPassed: 'Il en faut {{score}} pour réussir. Les espèces manquées reviendront plus souvent.',
+    playAgain: 'Rejouer',
+    missed: 'À revoir',
+    recognised: 'Reconnues'
+  }
+});
