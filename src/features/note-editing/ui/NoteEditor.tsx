@@ -22,6 +22,9 @@ import {
 import { useDraftDiscard, useNoteDeletion } from '../state/use-note-drafts';
 import { useNoteForm } from '../state/use-note-form';
 
+/** Larger status text would leave the field no room above the keyboard of a small phone. */
+const MAX_STATUS_FONT_SCALE = 1.3;
+
 /** Edits `note`, or writes a new note for `owner`. */
 export function NoteEditor({ owner = {}, note }: { owner?: RecordOwner; note?: NoteWithOwner }) {
   const { t } = useTranslation(['records', 'common']);
@@ -59,7 +62,12 @@ export function NoteEditor({ owner = {}, note }: { owner?: RecordOwner; note?: N
   const footer = (
     <>
       {form.errorMessage !== undefined && (
-        <AppText role="alert" variant="caption" color="danger">
+        <AppText
+          maxFontSizeMultiplier={MAX_STATUS_FONT_SCALE}
+          role="alert"
+          variant="caption"
+          color="danger"
+        >
           {form.errorMessage}
         </AppText>
       )}
@@ -67,6 +75,7 @@ export function NoteEditor({ owner = {}, note }: { owner?: RecordOwner; note?: N
         <Column style={styles.status}>
           <AppText
             testID="note-counter"
+            maxFontSizeMultiplier={MAX_STATUS_FONT_SCALE}
             variant="captionStrong"
             color={form.length > MAX_NOTE_LENGTH ? 'danger' : 'textSecondary'}
           >
@@ -99,7 +108,19 @@ export function NoteEditor({ owner = {}, note }: { owner?: RecordOwner; note?: N
     <Screen
       testID="note-editor-screen"
       isScrollable={false}
-      header={<StackHeader title={title} actions={discardButton ?? deleteButton} />}
+      header={
+        <StackHeader
+          title={title}
+          actions={
+            (draft ?? note) && (
+              <>
+                {discardButton}
+                {deleteButton}
+              </>
+            )
+          }
+        />
+      }
       footer={footer}
     >
       {/* No maxLength: it counts UTF-16 code units and truncates a paste without notice. */}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useListOwnerNotesQuery } from '@/entities/note';
 import type { RecordOwner } from '@/entities/record-owner';
-import { Button, RecordSection } from '@/shared/ui';
+import { Button, RecordSection, useIsNarrowLayout } from '@/shared/ui';
 
 import { getDraftKey } from '../state/note-drafts-slice';
 import { useHasNoteDraft, useNoteDeletion } from '../state/use-note-drafts';
@@ -18,12 +18,14 @@ interface AddNoteButtonProps extends Pick<ComponentProps<typeof Button>, 'varian
 export function AddNoteButton({ owner, variant = 'secondary' }: AddNoteButtonProps) {
   const { t } = useTranslation('records');
   const navigation = useNavigation();
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <Button
       testID="add-note"
       variant={variant}
       icon={Pencil}
-      label={t('notes.add')}
+      label={t(isNarrowLayout ? 'notes.addShort' : 'notes.add')}
+      aria-label={t('notes.add')}
       onPress={() => navigation.navigate('NoteEditor', { owner })}
     />
   );

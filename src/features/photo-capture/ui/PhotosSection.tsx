@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { RecordOwner } from '@/entities/record-owner';
 import { useListOwnerPhotosQuery } from '@/entities/user-photo';
 import { spacing } from '@/shared/theme';
-import { Button, RecordSection } from '@/shared/ui';
+import { Button, RecordSection, useIsNarrowLayout } from '@/shared/ui';
 
 import { PhotoTile } from './PhotoTile';
 import { useAddPhoto } from './use-add-photo';
@@ -18,13 +18,15 @@ interface AddPhotoButtonProps extends Pick<ComponentProps<typeof Button>, 'varia
 export function AddPhotoButton({ owner, variant = 'secondary' }: AddPhotoButtonProps) {
   const { t } = useTranslation('records');
   const { isAdding, openSourceSheet, sourceSheet } = useAddPhoto(owner);
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <>
       <Button
         testID="add-photo"
         variant={variant}
         icon={Camera}
-        label={t('photos.add')}
+        label={t(isNarrowLayout ? 'photos.addShort' : 'photos.add')}
+        aria-label={t('photos.add')}
         isBusy={isAdding}
         onPress={openSourceSheet}
       />

@@ -24,6 +24,14 @@ export function useAddPhoto(owner: RecordOwner) {
   // The rows stay pressable while the sheet fades out.
   const isPickerOpen = useRef(false);
 
+  async function openSystemSettings() {
+    try {
+      await Linking.openSettings();
+    } catch {
+      showSnackbar(t('photos.settingsFailed'));
+    }
+  }
+
   async function addFromSource(source: ImageSource) {
     if (isPickerOpen.current) return;
     isPickerOpen.current = true;
@@ -32,7 +40,7 @@ export function useAddPhoto(owner: RecordOwner) {
     isPickerOpen.current = false;
     if (!data) return showSnackbar(t('photos.addFailed'));
     if (data.isDenied) {
-      const action = { label: t('photos.allow'), onPress: () => Linking.openSettings() };
+      const action = { label: t('photos.allow'), onPress: openSystemSettings };
       return showSnackbar(t(`photos.denied.${source}`), action);
     }
     if (data.addedCount > 0) showSnackbar(t('photos.added', { count: data.addedCount }));

@@ -25,14 +25,16 @@ export function SessionCard({ session, onDelete }: SessionCardProps) {
       deleteLabel={t('sessions.delete')}
       onPress={() => navigation.navigate('SavedIdentification', { sessionId: session.id })}
       onDelete={() => onDelete(session.id)}
+      picture={
+        session.coverFileUri === null ? (
+          <RecordThumbnail speciesId={getSessionSpeciesId(session)} />
+        ) : (
+          <View style={styles.cover}>
+            <UserPhotoImage photo={{ fileUri: session.coverFileUri }} />
+          </View>
+        )
+      }
     >
-      {session.coverFileUri === null ? (
-        <RecordThumbnail speciesId={getSessionSpeciesId(session)} />
-      ) : (
-        <View style={styles.cover}>
-          <UserPhotoImage photo={{ fileUri: session.coverFileUri }} />
-        </View>
-      )}
       <SessionSummary session={session} />
     </DeletableCard>
   );

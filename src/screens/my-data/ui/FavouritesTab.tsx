@@ -62,8 +62,8 @@ function FavouriteCard({ speciesId, onDelete }: { speciesId: string; onDelete: (
       deleteLabel={t('favourites.remove')}
       onPress={() => species && navigation.navigate('SpeciesSheet', { speciesId })}
       onDelete={onDelete}
+      picture={<RecordThumbnail speciesId={speciesId} />}
     >
-      <RecordThumbnail speciesId={speciesId} />
       {species ? (
         <Column isFlexible gap="xs">
           <SpeciesNames species={species} />

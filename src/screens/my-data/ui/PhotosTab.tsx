@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSearchUserPhotosInfiniteQuery } from '@/entities/user-photo';
 import { AddPhotoButton, PhotoTile, useAddPhoto } from '@/features/photo-capture';
-import { IconButton } from '@/shared/ui';
+import { IconButton, useIsNarrowLayout } from '@/shared/ui';
 
 import { EmptyRecords } from './EmptyRecords';
 import { RecordList } from './RecordList';
@@ -11,6 +11,7 @@ import { useRecordSearch } from './use-record-search';
 
 export function PhotosTab() {
   const { t } = useTranslation('records');
+  const isNarrowLayout = useIsNarrowLayout();
   const search = useRecordSearch();
   const query = useSearchUserPhotosInfiniteQuery(search.searchText);
   return (
@@ -19,7 +20,7 @@ export function PhotosTab() {
       query={query}
       search={search}
       searchPlaceholder={t('photos.search')}
-      columnCount={3}
+      columnCount={isNarrowLayout ? 2 : 3}
       getKey={(photo) => photo.id}
       renderRecord={(photo) => <PhotoTile photo={photo} hasCaption />}
       action={<AddPhotoIconButton />}

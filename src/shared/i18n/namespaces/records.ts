@@ -127,7 +127,7 @@ export const records = defineMessages({
     },
     notes: {
       sectionTitle: 'Vos notes',
-      add: 'Ajouter une note',
+      add: 'Nouvelle note',
       addShort: 'Note',
       newTitle: 'Nouvelle note',
       title: 'Note',
@@ -149,7 +149,7 @@ export const records = defineMessages({
     },
     photos: {
       sectionTitle: 'Vos photos',
-      add: 'Ajouter une photo',
+      add: 'Nouvelle photo',
       addShort: 'Photo',
       title: 'Votre photo',
       camera: 'Prendre une photo',
