@@ -51,7 +51,8 @@ const PROFILES: Record<
     heights: [1.2, 0.8, 0.4, 0.1, 0],
     floorHeight: 0.14,
     wall: 0.1,
-    getRimFactor: (angle) => 1.25 - 0.6 * Math.abs(Math.sin(angle * 3.5)) ** 0.9
+    getRimFactor: (angle) =>
+      1.2 - (0.36 * Math.acos(Math.cos(angle * 7 + 0.8 * Math.sin(angle * 2)))) / 2
   },
   ear: {
     radii: [0.92, 1, 0.8, 0.42, 0],
@@ -137,7 +138,7 @@ export function createCupModel(morphology: CupMorphology): SpecimenModel {
   const { shape, width, stipe } = morphology;
   const height = (PROFILES[shape].heights[0] * width) / 2 + (stipe?.length ?? 0);
   return {
-    width: shape === 'ear' ? width * 1.45 : width,
+    width: width * (shape === 'ear' ? 1.45 : 1.12),
     height: shape === 'ear' ? width * 0.8 : height,
     attachment: shape === 'ear' ? 'lateral' : 'upright',
     specimenCount: width < 1.6 ? 9 : shape === 'ear' ? 5 : 4,

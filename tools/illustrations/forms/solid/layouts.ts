@@ -76,7 +76,7 @@ export function createUprightGroup(
   const zs = slots.map(([, z]) => z);
   const middleZ = isOnWood ? 0 : (Math.min(...zs) + Math.max(...zs)) / 2;
   const length = Math.max(Math.max(...xs) - Math.min(...xs) + width * 1.15, height * 1.25);
-  const radius = length * (count > 5 ? 0.18 : 0.14);
+  const radius = length * (count > 5 || height < width * 0.3 ? 0.19 : 0.14);
   const log = isOnWood
     ? createLog({ position: [0, 0, 0], radius, length, yaw: 0.22 }, random)
     : undefined;
