@@ -34,13 +34,6 @@ lookAlikes:
     reverseFeature:
       en: "Yellow flesh and bright rusty gills."
       fr: "Une chair jaune et des lames rouille vif."
-  - id: phaeolepiota-aurea
-    distinguishingFeature:
-      en: "A grainy cap and a stem sheathed up to the ring, on soil."
-      fr: "Un chapeau granuleux et un pied gainé jusqu’à l’anneau, au sol."
-    reverseFeature:
-      en: "A fibrous cap and stem, on wood."
-      fr: "Un chapeau et un pied fibrilleux, sur bois."
 traits:
   hymenophore: [gills]
   flesh-color-change: [none]
