@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useImportRecovery } from '@/features/backup';
+import { useDeletionRecovery } from '@/features/data-deletion';
 import { usePhotoRecovery } from '@/features/photo-capture';
 import { useTrackRecorder } from '@/features/track-recording';
 import { useDependencies } from '@/shared/store';
@@ -20,6 +22,8 @@ export function AppEffects({ store }: { store: AppStore }) {
     [store, database, showSnackbar, t]
   );
 
+  useDeletionRecovery();
+  useImportRecovery();
   usePhotoRecovery();
   useTrackRecorder();
 

@@ -7,6 +7,7 @@ import { BatterySaverScreen } from '@/screens/battery-saver';
 import { CompareScreen } from '@/screens/compare';
 import { FeelingUnwellScreen } from '@/screens/feeling-unwell';
 import { HelpScreen } from '@/screens/help';
+import { LostScreen } from '@/screens/lost';
 import { NoteEditorScreen } from '@/screens/note-editor';
 import { PhotoViewerScreen } from '@/screens/photo-viewer';
 import { PlaceScreen } from '@/screens/place';
@@ -17,6 +18,7 @@ import { SavedIdentificationScreen } from '@/screens/saved-identification';
 import { SpeciesSheetScreen } from '@/screens/species-sheet';
 import { UserPhotoScreen } from '@/screens/user-photo';
 import { WalkScreen } from '@/screens/walk';
+import { SettingsScreen } from '@/screens/settings';
 import type { RootRoutes } from '@/shared/navigation';
 
 import { TabNavigator } from './TabNavigator';
@@ -51,7 +53,9 @@ export function RootNavigator() {
       <Stack.Screen name="Places" getComponent={() => PlacesScreen} />
       <Stack.Screen name="Place" getComponent={() => PlaceScreen} />
       <Stack.Screen name="Walk" getComponent={() => WalkScreen} />
+      <Stack.Screen name="Lost" getComponent={() => LostScreen} />
       <Stack.Screen name="BatterySaver" getComponent={() => BatterySaverScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
       <Stack.Screen name="About" getComponent={() => AboutScreen} />
       <Stack.Screen name="FeelingUnwell" getComponent={() => FeelingUnwellScreen} />
     </Stack.Navigator>

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { EncyclopediaScreen } from '@/screens/encyclopedia';
 import { MyDataScreen } from '@/screens/my-data';
+import { NavigateScreen } from '@/screens/navigate';
 import { QuestionsScreen } from '@/screens/questions';
 import { QuizHomeScreen } from '@/screens/quiz-home';
 import type { TabRoutes } from '@/shared/navigation';
@@ -22,6 +23,7 @@ export function TabNavigator() {
       <Tab.Screen name="Encyclopedia" getComponent={() => EncyclopediaScreen} />
       <Tab.Screen name="Quiz" getComponent={() => QuizHomeScreen} />
       <Tab.Screen name="Identify" component={QuestionsScreen} />
+      <Tab.Screen name="Navigate" getComponent={() => NavigateScreen} />
       <Tab.Screen name="MyData" getComponent={() => MyDataScreen} />
     </Tab.Navigator>
   );

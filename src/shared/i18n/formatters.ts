@@ -11,6 +11,21 @@ export function useFormatters() {
   return FORMATTERS[useLanguage()];
 }
 
+const BYTE_UNITS = [
+  { key: 'gigabytes', byteCount: 1e9 },
+  { key: 'megabytes', byteCount: 1e6 }
+] as const;
+const SMALLEST_BYTE_UNIT = { key: 'kilobytes', byteCount: 1e3 } as const;
+
+export function useByteCountFormatter(): (byteCount: number) => string {
+  const { t } = useTranslation('common');
+  const { formatNumber } = useFormatters();
+  return (byteCount) => {
+    const unit = BYTE_UNITS.find((unit) => byteCount >= unit.byteCount) ?? SMALLEST_BYTE_UNIT;
+    return t(unit.key, { value: formatNumber(byteCount / unit.byteCount) });
+  };
+}
+
 // Constructing an Intl formatter crosses into native code on Hermes, so each is built once.
 function createFormatters(locale: string) {
   const createNumberFormatter = (options: Intl.NumberFormatOptions) => {

@@ -1,6 +1,9 @@
 /** A path under the permanent (`document`) or the purgeable (`cache`) directory of the app. */
 export type FilePath = `${'document' | 'cache'}/${string}`;
 
+/** Holds exports and picked files in transit. "Delete all personal data" removes it. */
+export const TRANSFER_DIRECTORY = 'cache/transfer' satisfies FilePath;
+
 export interface FileEntry {
   name: string;
   byteCount: number;

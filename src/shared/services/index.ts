@@ -3,3 +3,4 @@ export type * from './location-provider';
 export type * from './orientation-sensors';
 export type * from './pickers';
 export type * from './types';
+export { TRANSFER_DIRECTORY } from './file-store';

@@ -35,3 +35,4 @@ export { RecordSection } from './composites/RecordSection';
 export { SearchModal } from './composites/SearchModal';
 export { SearchResultList } from './composites/SearchResultList';
 export { useIsNarrowLayout } from './composites/use-is-narrow-layout';
+export { SwitchRow } from './composites/SwitchRow';

@@ -4,6 +4,7 @@ export { common } from './common';
 export { identify } from './identify';
 export { quiz } from './quiz';
 export { safety } from './safety';
+export { settings } from './settings';
 export { species } from './species';
 export { comparison } from './comparison';
 export { encyclopedia } from './encyclopedia';

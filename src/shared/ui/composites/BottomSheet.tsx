@@ -14,8 +14,8 @@ import { Row } from '../primitives/Stack';
 interface BottomSheetProps extends PropsWithChildren {
   isOpen: boolean;
   title: string;
-  /** Called by the close button, the backdrop and Android's back button. */
-  onClose: () => void;
+  /** Called by the close button, the backdrop and Android's back button. Omit it to forbid closing. */
+  onClose?: () => void;
   testID?: string;
 }
 
@@ -39,7 +39,9 @@ export function BottomSheet({ isOpen, title, onClose, testID, children }: Bottom
               <AppText role="heading" variant="title" style={styles.title}>
                 {title}
               </AppText>
-              <IconButton testID="close-sheet" icon={X} label={t('close')} onPress={onClose} />
+              {onClose && (
+                <IconButton testID="close-sheet" icon={X} label={t('close')} onPress={onClose} />
+              )}
             </Row>
             <ScrollView
               keyboardShouldPersistTaps="handled"

@@ -1,0 +1,71 @@
+import { getUserPhotoPath, USER_PHOTO_DIRECTORY } from '@/entities/user-photo/model';
+import { deleteStoredValue, readStoredValue, writeStoredValue } from '@/shared/database';
+import { TRANSFER_DIRECTORY, type FilePath, type PickedDocument } from '@/shared/services';
+
+import { assertArchiveSize, openBackupArchive, type BackupArchive } from '../model/backup-archive';
+import { mergeRecords } from './merge-records';
+import { assertFreeSpace, type ProgressListener, type Storage } from './transfer';
+
+const IMPORT_PATH: FilePath = `${TRANSFER_DIRECTORY}/import.zip`;
+/** Lists the photo files of an import whose records are not committed yet. */
+const UNCOMMITTED_FILES_KEY = 'uncommittedImportFiles';
+
+/** Returns the number of records added or updated. A failure changes nothing. */
+export async function importBackup(
+  storage: Storage,
+  document: PickedDocument,
+  onProgress: ProgressListener
+) {
+  const { fileStore } = storage.services;
+  assertArchiveSize(document.byteCount ?? 0);
+  try {
+    await fileStore.importFile(document.uri, IMPORT_PATH);
+    const reader = await fileStore.openReader(IMPORT_PATH);
+    try {
+      const archive = await openBackupArchive(reader, await fileStore.getByteCount(IMPORT_PATH));
+      return await mergeArchive(storage, archive, onProgress);
+    } finally {
+      await reader.close();
+    }
+  } finally {
+    await cleanUpImport(storage);
+  }
+}
+
+/** Removes what a failed or interrupted import left. Runs after each import and at start-up. */
+export async function cleanUpImport({ database, services: { fileStore } }: Storage): Promise<void> {
+  await fileStore.deleteFile(IMPORT_PATH);
+  const fileNames = await database.read((orm) =>
+    readStoredValue<string[]>(orm, UNCOMMITTED_FILES_KEY)
+  );
+  if (!fileNames) return;
+  for (const fileUri of fileNames) await fileStore.deleteFile(getUserPhotoPath({ fileUri }));
+  await database.write((orm) => deleteStoredValue(orm, UNCOMMITTED_FILES_KEY));
+}
+
+async function mergeArchive(
+  storage: Storage,
+  archive: BackupArchive,
+  onProgress: ProgressListener
+) {
+  const { database } = storage;
+  const { fileStore } = storage.services;
+  const storedFiles = await fileStore.listFiles(USER_PHOTO_DIRECTORY);
+  const storedNames = new Set(storedFiles.map(({ name }) => name));
+  const newNames = archive.records.userPhotos
+    .map(({ fileUri }) => fileUri)
+    .filter((fileName) => !storedNames.has(fileName));
+  await assertFreeSpace(fileStore, newNames.map(archive.getPhotoByteCount));
+
+  await database.write((orm) => writeStoredValue(orm, UNCOMMITTED_FILES_KEY, newNames));
+  for (const [index, fileUri] of newNames.entries()) {
+    const bytes = await archive.readPhoto(fileUri);
+    const writer = await fileStore.openWriter(getUserPhotoPath({ fileUri }));
+    await writer.writeChunk(bytes).finally(() => writer.close());
+    await onProgress((index + 1) / newNames.length);
+  }
+  return database.write(async (orm) => {
+    await deleteStoredValue(orm, UNCOMMITTED_FILES_KEY);
+    return mergeRecords(orm, archive);
+  });
+}

@@ -1,0 +1,2 @@
+export { useImportRecovery } from './state/use-backup-transfer';
+export { BackupSection } from './ui/BackupSection';

@@ -1,0 +1,2 @@
+export { useDeletionRecovery } from './state/use-data-deletion';
+export { DeleteAllButton } from './ui/DeleteAllButton';
