@@ -48,7 +48,7 @@ export function createGillMaterial(specimen: Specimen): Material {
     const depth =
       hymenophore.kind === 'spines'
         ? 1
-        : smoothStep(0, 0.75 + 0.7 * paleness, v) * (1 - 0.4 * vein);
+        : smoothStep(0, 0.75 + 0.4 * paleness, v) * (1 - 0.4 * vein);
     surface.height = 0.004 * specimen.capRadius * vein * v;
     const apexWeight = isDecurrent ? smoothStep(0.8, 1, u) : 0;
     const occlusion = occlusionStrength * depth * smoothStep(-0.03, 0.08, u) * (1 - apexWeight);
@@ -57,7 +57,7 @@ export function createGillMaterial(specimen: Specimen): Material {
       blendColor(
         surface.color,
         spotColor,
-        0.75 * smoothStep(0.3, 0.7, mottle + 0.4 * sampleNoise(x * 14, y, z * 14))
+        0.7 * smoothStep(0.38, 0.85, mottle + 0.4 * sampleNoise(x * 14, y, z * 14))
       );
     adjustDensity(surface.color, 0.14 * mottle + (0.5 + 0.25 * paleness) * occlusion - 0.3);
     blendColor(surface.color, apexColor, apexWeight);

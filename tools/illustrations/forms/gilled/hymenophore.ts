@@ -1,5 +1,5 @@
-import { adjustDensity, copyColor, parseColor, type Color } from '../../core/color';
-import { sampleRange } from '../../core/math';
+import { adjustDensity, copyColor, parseColor, scaleColor, type Color } from '../../core/color';
+import { sampleRange, smoothStep } from '../../core/math';
 import type { Material, Mesh } from '../../render/mesh';
 import { offsetCurve } from './cap-profile';
 import { getHymenophoreColor } from './gill-material';
@@ -55,6 +55,8 @@ function createLatexDrops({ specimen }: PartContext, color: Color): Mesh[] {
   const material: Material = ({ v }, surface) => {
     copyColor(surface.color, specimen.model.hasClearLatex ? gillColor : color);
     if (specimen.model.hasClearLatex) adjustDensity(surface.color, 3.5 * v - 0.2);
+    // A darker rim separates white latex from white gills.
+    scaleColor(surface.color, 1 - 0.3 * smoothStep(0.07, 0.22, v));
     surface.specular = 0.9;
     surface.roughness = 0.12;
     surface.translucency = 1.6;

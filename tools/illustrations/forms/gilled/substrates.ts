@@ -15,11 +15,11 @@ export interface Substrate {
 
 /** Colour of the mass and of its fibres: straw, ash, or the gills of a decayed host. */
 const MOUND_COLORS: Record<string, [string, string]> = {
-  dung: ['#54432a', '#a38d55'],
+  dung: ['#664a2a', '#b39a5e'],
   burnt: ['#262220', '#6f6a64'],
   fungus: ['#2f2620', '#5a4a3a']
 };
-const MOUND_HEIGHT = 2.3;
+const MOUND_HEIGHT = 3.6;
 const CONE_RADIUS = 1.9;
 const CONE_SCALE_COUNT = 130;
 const CONE_COLOR = parseColor('#8a6038');
