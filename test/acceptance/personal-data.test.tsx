@@ -9,6 +9,7 @@ import { pressByTestId, pressByText, renderApp } from '../support/render-app';
 import { createTemporaryDirectory } from '../support/temporary-directory';
 import { writePickedImage } from '../support/test-pickers';
 import { createTestServices } from '../support/test-services';
+import { createSampleStorage } from '../support/user-records';
 
 async function openMyData(tabName: string) {
   await pressByTestId('tab-MyData');
@@ -244,4 +245,21 @@ describe('a saved identification', () => {
       { value: { answers: { 'pore-color': 'red' }, savedSessionId: 'session' } }
     ]);
   });
+});
+
+test('check 12: "Delete all personal data" empties every list and keeps the content', async () => {
+  await renderApp({ services: (await createSampleStorage()).services });
+  await pressByTestId('settings-button');
+
+  await pressByTestId('delete-all');
+  await pressByTestId('confirm-button');
+
+  await screen.findByText('All your personal data has been deleted.');
+  await pressByTestId('back-button');
+  for (const tabName of ['sessions', 'notes', 'photos', 'places', 'walks', 'favourites']) {
+    await openMyData(tabName);
+    expect(await screen.findByTestId(`${tabName}-empty`)).toBeOnTheScreen();
+  }
+  await openCepSheet();
+  expect(await screen.findByTestId('species-sheet-screen')).toBeOnTheScreen();
 });

@@ -12,6 +12,8 @@ export function createDatabaseOpener(directory: string) {
     const database = new BetterSqlite(join(directory, name));
     // expo-sqlite's default; better-sqlite3 would hide a missing pragma.
     database.pragma('foreign_keys = OFF');
+    // No test cuts the power, so none needs to wait for the disk.
+    database.pragma('synchronous = OFF');
     return {
       executeScript: async (sql) => void database.exec(sql),
       async queryRows(sql, params) {
