@@ -80,7 +80,7 @@ answers:
     helpText:
       en: A chrome or golden yellow that stands out from the flesh above.
       fr: Un jaune de chrome ou doré qui tranche sur la chair du dessus.
-    exampleSpeciesId: chalciporus-piperatus
+    exampleSpeciesId: chalciporus-rubinus
     swatchColor: '#ecc51f'
   - id: blue-green
     label:

@@ -5,11 +5,23 @@ import { z } from 'zod';
 import { morphologySchema } from '../morphology';
 import { SPECIES_DIRECTORY } from './paths';
 
+/** The criteria that scenes read. The others are dropped, so that editing them does not outdate a picture. */
+const DRAWN_CRITERION_IDS = [
+  'hymenophore',
+  'host-tree',
+  'substrate',
+  'clustering',
+  'latex',
+  'stipe-interior'
+];
+
 const recordSchema = z.object({
   id: z.string(),
   edition: z.string(),
   edibility: z.string(),
-  traits: z.record(z.string(), z.array(z.string())),
+  traits: z.object(
+    Object.fromEntries(DRAWN_CRITERION_IDS.map((id) => [id, z.array(z.string()).optional()]))
+  ),
   morphology: morphologySchema
 });
 

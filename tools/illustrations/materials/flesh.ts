@@ -4,6 +4,7 @@ import {
   copyColor,
   parseColor,
   sampleGradient,
+  scaleColor,
   type Color
 } from '../core/color';
 import { smoothStep } from '../core/math';
@@ -12,6 +13,8 @@ import type { Shape } from '../fungus/shape';
 import type { FleshStain, FleshZone } from '../morphology/parts';
 import type { Material } from '../render/mesh';
 import { applySoil } from './soil';
+
+const MAXIMUM_CUTICLE_BLUE = 0.6;
 
 const ZONES: FleshZone[] = [
   'all',
@@ -48,6 +51,8 @@ export function createFleshMaterial(
   const { cap, stipe, flesh } = shape.morphology;
   const fleshColor = parseColor(flesh.color);
   const cuticleColor = parseColor(cap.colors[cap.colors.length >> 1]);
+  // A cuticle as pale as the background would leave the cap without an outline.
+  scaleColor(cuticleColor, Math.min(1, MAXIMUM_CUTICLE_BLUE / cuticleColor[2]));
   const stipeColors = stipe.colors.map(parseColor);
   const tubeColor = parseColor(hymenophore.tubeColor ?? hymenophore.color);
   const mouthColor = parseColor(hymenophore.color);
@@ -150,7 +155,7 @@ export function createFleshMaterial(
     weights[2] = fleshWeight * smoothStep(0.42 + 0.25 * cloud, 0, cuticleDepth);
     weights[3] =
       fleshWeight *
-      smoothStep(1.3, 0, Math.abs(floorDistance) - 0.8 * irregularity) *
+      smoothStep(1.2 + 0.8 * irregularity, 0, Math.abs(floorDistance)) *
       smoothStep(shape.apexRadius * 0.3, shape.apexRadius * 1.3, radius) *
       capWeight;
     weights[4] = tubeWeight * (0.9 + 0.3 * cloud);
@@ -158,7 +163,7 @@ export function createFleshMaterial(
       fleshWeight *
       smoothStep(0.42, 0.02, Math.abs(stipeFraction - 0.08) - 0.24 * irregularity) *
       smoothStep(-1.2, 0.4, irregularity);
-    weights[6] = smoothStep(0.1, 0.5, stipeFraction + 0.25 * irregularity);
+    weights[6] = (1 - capWeight) * smoothStep(-0.2, 0.24, stipeFraction + 0.15 * irregularity);
     weights[7] = smoothStep(
       0.55,
       0.9,

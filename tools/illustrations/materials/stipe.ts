@@ -8,6 +8,9 @@ import { applySoil } from './soil';
 /** Centimetres; a finer reticulum does not survive encoding. */
 const MINIMUM_CELL_SIZE = 0.14;
 
+/** A reticulum counts as darker than the stipe apex when its green channel is this much lower. */
+const DARK_RETICULUM_DIFFERENCE = 0.1;
+
 /** Stipe material. u is the angle about the axis; v runs from 0 at the apex to 1 at the base. */
 export function createStipeMaterial(shape: Shape): Material {
   const { stipe } = shape.morphology;
@@ -21,6 +24,8 @@ export function createStipeMaterial(shape: Shape): Material {
   const myceliumColor = stipe.myceliumColor && parseColor(stipe.myceliumColor);
   const lineColor: Color = [0.5, 0.5, 0.5];
   const cellSize = Math.max(reticulum?.cellSize ?? 0, MINIMUM_CELL_SIZE);
+  const contrastSign =
+    reticulumColors && reticulumColors[0][1] < colors[0][1] - DARK_RETICULUM_DIFFERENCE ? -1 : 1;
   const growth = interpolateLinear(0.75, 1, shape.age);
 
   return (point, surface) => {
@@ -70,10 +75,10 @@ export function createStipeMaterial(shape: Shape): Material {
         const cell = sampleVoronoi(column, row, 0.9);
         const ridge = smoothStep(width * (1.2 + 0.3 * reticulum.relief), 0, cell.edgeDistance);
         sampleGradient(lineColor, reticulumColors, v / reticulum.extent);
-        // A reticulum of the stipe's own colour is told by light: paler ridges around deeper cells.
+        // A reticulum of nearly the stipe's colour would vanish, so the difference is exaggerated.
         const concolority = smoothStep(0.22, 0.06, Math.abs(lineColor[1] - color[1]));
-        adjustDensity(lineColor, 0.3 * grain - 0.55 * concolority);
-        adjustDensity(color, presence * concolority * (0.22 + 0.3 * shadow));
+        adjustDensity(lineColor, 0.3 * grain - 0.55 * concolority * contrastSign);
+        adjustDensity(color, presence * concolority * (0.22 * contrastSign + 0.3 * shadow));
         adjustDensity(
           color,
           presence * (0.12 * (cell.cellValue - 0.5) + 0.28 * reticulum.relief * shadow)

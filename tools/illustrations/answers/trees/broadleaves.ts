@@ -3,7 +3,8 @@ import { addScaled, smoothStep, type Random, type Vector3 } from '../../core/mat
 import { sampleFractalNoise, sampleNoise } from '../../core/noise';
 import type { Material, Mesh } from '../../render/mesh';
 import { createRevolutionMesh } from '../../scene/revolution';
-import { createAcorn, createBurr, createCone, createNut, createRockroseFlower } from './fruits';
+import { createCone } from './cone';
+import { createAcorn, createBurr, createNut, createRockroseFlower } from './fruits';
 import { createLeaf, createLeafyTwig, createTwig, getDirection } from './parts';
 
 const BIRCH_BARK_COLOR = parseColor('#e9e4d8');

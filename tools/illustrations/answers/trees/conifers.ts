@@ -1,6 +1,6 @@
 import { addScaled, sampleRange, TAU, type Random, type Vector3 } from '../../core/math';
 import type { Mesh } from '../../render/mesh';
-import { createCone } from './fruits';
+import { createCone } from './cone';
 import { createNeedleMesh, createTwig, getDirection, getPointBetween, type Needle } from './parts';
 
 /** Needles around the shoot from start to end, at most spread radians from its axis. */

@@ -3,13 +3,19 @@ import type { SceneRequest } from '../scene-request';
 
 type Variation = (morphology: BoleteMorphology) => Partial<BoleteMorphology>;
 
-/** A record describes the typical specimen; these answers show on a younger or an older one. */
+/** A record describes the typical specimen; these answers show on a younger, older or darker one. */
 const ANSWER_VARIATIONS: Record<string, Variation | undefined> = {
   'pore-color--white': ({ hymenophore }) => ({
     hymenophore: { ...hymenophore, color: '#f2eee2', marginColor: '#f2eee2', tubeColor: '#f2eee2' }
   }),
   'pore-color--olive': ({ hymenophore }) => ({
     hymenophore: { ...hymenophore, color: '#a09e4e', marginColor: '#b0aa56' }
+  }),
+  'cap-color--gray': ({ cap }) => ({
+    cap: { ...cap, colors: ['#84827a', '#a09e96'], mottleColor: '#7c7a72', viscidity: 0.3 }
+  }),
+  'cap-color--purple': ({ cap }) => ({
+    cap: { ...cap, colors: ['#70344c', '#8a4860'], mottleColor: '#5e3450' }
   }),
   'cap-color--black': ({ cap }) => ({
     cap: { ...cap, colors: ['#302c2a', '#48433e'], mottleColor: '#2a2624' }

@@ -1,11 +1,13 @@
-import { copyColor, parseColor } from '../../core/color';
+import { parseColor } from '../../core/color';
 import { createRandom, TAU } from '../../core/math';
 import type { Pose } from '../../fungus/shape';
 import type { BoleteMorphology } from '../../morphology/bolete';
 import { createCamera } from '../../render/camera';
-import { createGridMesh, type Material, type Mesh } from '../../render/mesh';
+import { createTriangleMesh, type Mesh } from '../../render/mesh';
 import type { Scene } from '../../render/renderer';
 import { KEY_DIRECTION } from '../../scene/framing';
+import { applyVertexColor } from '../../scene/ground-cover';
+import { createColoredVertex } from '../../scene/strand';
 import type { SceneRequest } from '../scene-request';
 import { createWholeSpecimen } from './body';
 import { createShape } from './shape';
@@ -25,27 +27,32 @@ const HAND_STROKES: Stroke[] = [
   [-7.4, 3.6, -4, 6.8, 1.5],
   [-3.9, 6.9, -2.6, 9.8, 1.08]
 ];
+/** Far enough in front of the specimen to escape its shadow, which would reveal the separate strokes. */
+const STROKE_DEPTH = 60;
+const OUTLINE_VERTEX_COUNT = 48;
 const SPECIMEN_X = 7;
 const VIEW_HEIGHT = 22;
+/** So long that the strokes and the specimen have the same scale. */
+const ORTHOGRAPHIC_FOCAL_LENGTH = 200;
 
-function createStrokeMeshes(strokes: Stroke[], color: string): Mesh[] {
+function createStrokeMesh(strokes: Stroke[], color: string): Mesh {
   const strokeColor = parseColor(color);
-  const material: Material = (_point, surface) => copyColor(surface.color, strokeColor);
-  return strokes.map(([startX, startY, endX, endY, radius]) =>
-    createGridMesh(
-      { columnCount: 48, rowCount: 1, material, occluderStride: 0, isTwoSided: true },
-      (u, v) => {
-        const angle = u * TAU;
-        const isEnd = Math.cos(angle) * (endX - startX) + Math.sin(angle) * (endY - startY) > 0;
-        const x = (isEnd ? endX : startX) + radius * Math.cos(angle);
-        const y = (isEnd ? endY : startY) + radius * Math.sin(angle);
-        return {
-          position: [x + v * ((startX + endX) / 2 - x), y + v * ((startY + endY) / 2 - y), 0],
-          attributes: [0, 0, 0, 0, 0]
-        };
-      }
-    )
-  );
+  const createVertex = (x: number, y: number) =>
+    createColoredVertex([x, y, STROKE_DEPTH], strokeColor);
+  const vertices = strokes.flatMap(([startX, startY, endX, endY, radius]) => {
+    const outline = Array.from({ length: OUTLINE_VERTEX_COUNT }, (_, index) => {
+      const x = radius * Math.cos((index / OUTLINE_VERTEX_COUNT) * TAU);
+      const y = radius * Math.sin((index / OUTLINE_VERTEX_COUNT) * TAU);
+      const isEnd = x * (endX - startX) + y * (endY - startY) > 0;
+      return isEnd ? createVertex(endX + x, endY + y) : createVertex(startX + x, startY + y);
+    });
+    return outline.flatMap((vertex, index) => [
+      createVertex(startX, startY),
+      vertex,
+      outline[(index + 1) % outline.length]
+    ]);
+  });
+  return createTriangleMesh(vertices, applyVertexColor, vertices.length);
 }
 
 /** A mature specimen beside a hand, at one scale for every species, with its cap width marked. */
@@ -70,11 +77,11 @@ export function createSizeScene({ id, morphology }: SceneRequest<BoleteMorpholog
   return {
     meshes: [
       ...createWholeSpecimen(shape),
-      ...createStrokeMeshes(HAND_STROKES, '#e2cca8'),
-      ...createStrokeMeshes(dimensionLine, '#8a5a24')
+      createStrokeMesh(HAND_STROKES, '#d8c19c'),
+      createStrokeMesh(dimensionLine, '#8a5a24')
     ],
-    camera: createCamera([0, 10, 0], VIEW_HEIGHT, 0, 8),
-    // The shadow maps cover only the specimen, which keeps the strokes evenly lit.
+    camera: createCamera([0, 10, 0], VIEW_HEIGHT, 0, ORTHOGRAPHIC_FOCAL_LENGTH),
+
     rig: { keyDirection: KEY_DIRECTION, center: [SPECIMEN_X, y / 2, 0], radius: 0.6 * y }
   };
 }
