@@ -26,7 +26,7 @@ const BASE_RADII = {
   pestle: [0.8, 0.62, 0.62, 0.55],
   stalked: [0.26, 0.24, 0.24, 0.3]
 };
-const STERILE_COLOR = parseColor('#cdbf9c');
+const STERILE_COLOR = parseColor('#ded3b6');
 
 function getHeadHeight({ shape, width, height }: BallMorphology): number {
   return shape === 'round' ? height * 0.95 : Math.min(height * 0.7, width * 0.82);
@@ -91,7 +91,7 @@ function createGlebaMaterial(morphology: BallMorphology, exposure: number): Mate
       -0.05,
       (point.y - glebaFloor - (0.9 * point.x ** 2) / width) / width + 0.03 * cell
     );
-    blendColor(surface.color, STERILE_COLOR, sterile * (isRipe ? 0.85 : 0.3));
+    blendColor(surface.color, STERILE_COLOR, 0.9 * sterile);
     adjustDensity(surface.color, (isRipe ? 0.3 : 0.4 * sterile) * cell);
   };
 }
