@@ -10,7 +10,7 @@ import type { TabRoutes } from '@/shared/navigation';
 import { createStylesHook, sizes, spacing } from '@/shared/theme';
 import { AppText, Icon, MushroomGlyph, Touchable, type IconGlyph } from '@/shared/ui';
 
-import { TabBarBackground } from './TabBarBackground';
+import { TabBarBackground, TabBarFade } from './TabBarBackground';
 
 const TAB_ICONS: Record<keyof TabRoutes, IconGlyph> = {
   Encyclopedia: BookOpen,
@@ -29,53 +29,55 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const barWidth = Math.min(useWindowDimensions().width - 2 * spacing.sm, MAX_BAR_WIDTH);
 
+  const bottom = Math.max(insets.bottom, spacing.md);
+
   return (
-    <View
-      role="tablist"
-      style={[styles.bar, { width: barWidth, bottom: Math.max(insets.bottom, spacing.md) }]}
-    >
-      <TabBarBackground width={barWidth} buttonSize={CENTER_BUTTON_SIZE} />
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabRoutes;
-        const isSelected = index === state.index;
-        const handlePress = () => {
-          // Lists listen to this event to scroll back to their top.
-          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-          navigation.navigate(name);
-        };
-        return (
-          <Touchable
-            key={route.key}
-            testID={`tab-${name}`}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={handlePress}
-            style={[styles.tab, name === 'Identify' && styles.centerTab]}
-          >
-            {name === 'Identify' ? (
-              <View style={styles.centerButton}>
-                <Icon glyph={TAB_ICONS[name]} size={28} color="onAccent" />
-              </View>
-            ) : (
-              <Icon
-                glyph={TAB_ICONS[name]}
-                size={24}
-                color={isSelected ? 'accent' : 'textSecondary'}
-              />
-            )}
-            <AppText
-              variant={isSelected ? 'captionStrong' : 'caption'}
-              color={isSelected ? 'textPrimary' : 'textSecondary'}
-              // Five labels share one row; as in the system tab bars, they keep their size.
-              maxFontSizeMultiplier={1}
-              style={barWidth < NARROW_BAR_WIDTH ? styles.narrowLabel : styles.label}
+    <>
+      <TabBarFade height={bottom + sizes.tabBarHeight + sizes.tabBarRise} />
+      <View role="tablist" style={[styles.bar, { width: barWidth, bottom }]}>
+        <TabBarBackground width={barWidth} buttonSize={CENTER_BUTTON_SIZE} />
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabRoutes;
+          const isSelected = index === state.index;
+          const handlePress = () => {
+            // Lists listen to this event to scroll back to their top.
+            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+            navigation.navigate(name);
+          };
+          return (
+            <Touchable
+              key={route.key}
+              testID={`tab-${name}`}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={handlePress}
+              style={[styles.tab, name === 'Identify' && styles.centerTab]}
             >
-              {t(`tabs.${name}`)}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
+              {name === 'Identify' ? (
+                <View style={styles.centerButton}>
+                  <Icon glyph={TAB_ICONS[name]} size={28} color="onAccent" />
+                </View>
+              ) : (
+                <Icon
+                  glyph={TAB_ICONS[name]}
+                  size={24}
+                  color={isSelected ? 'accent' : 'textSecondary'}
+                />
+              )}
+              <AppText
+                variant={isSelected ? 'captionStrong' : 'caption'}
+                color={isSelected ? 'textPrimary' : 'textSecondary'}
+                // Five labels share one row; as in the system tab bars, they keep their size.
+                maxFontSizeMultiplier={1}
+                style={barWidth < NARROW_BAR_WIDTH ? styles.narrowLabel : styles.label}
+              >
+                {t(`tabs.${name}`)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { radii, sizes, useColors } from '@/shared/theme';
 
@@ -39,6 +39,22 @@ export function TabBarBackground({ width, buttonSize }: { width: number; buttonS
     >
       <Circle cx={centerX} cy={centerY} r={notchRadius} fill={colors.background} />
       <Path d={outline} fill={colors.brand} />
+    </Svg>
+  );
+}
+
+/** Fades out the content that scrolls under the bar. */
+export function TabBarFade({ height }: { height: number }) {
+  const { background } = useColors();
+  return (
+    <Svg width="100%" height={height} style={styles.background}>
+      <Defs>
+        <LinearGradient id="tabBarFade" x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0" stopColor={background} stopOpacity={0} />
+          <Stop offset="0.45" stopColor={background} />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill="url(#tabBarFade)" />
     </Svg>
   );
 }

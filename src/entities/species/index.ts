@@ -8,3 +8,4 @@ export { SpeciesThumbnail } from './ui/SpeciesThumbnail';
 export { ExpertOnlyNotice, UnconfirmedNotice } from './ui/species-notices';
 export { useCurrentMonth } from './ui/use-current-month';
 export { useOpenSpeciesSheet } from './ui/use-open-species-sheet';
+export { ThumbnailRow } from './ui/ThumbnailRow';

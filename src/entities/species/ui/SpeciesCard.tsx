@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Species } from '@/shared/content';
 import { spacing, type TextVariant } from '@/shared/theme';
-import { AppText, Card, Column } from '@/shared/ui';
+import { AppText, Card, Column, Row, useIsNarrowLayout } from '@/shared/ui';
 
 import { SpeciesNames } from './SpeciesNames';
 import { SpeciesThumbnail } from './SpeciesThumbnail';
@@ -17,14 +17,29 @@ interface SpeciesCardProps extends PropsWithChildren {
   testID?: string;
 }
 
-/** The large card: text and `children` on the left, the picture on the right. */
+/** The large card: text and `children` on the left, the picture on the right unless narrow. */
 export function SpeciesCard(props: SpeciesCardProps) {
+  const overline = (
+    <AppText variant="captionStrong" color="accent">
+      {props.overline}
+    </AppText>
+  );
+  if (useIsNarrowLayout()) {
+    return (
+      <Card testID={props.testID} onPress={props.onPress}>
+        <Row isWrapping>
+          <SpeciesThumbnail species={props.species} />
+          {overline}
+        </Row>
+        <SpeciesNames species={props.species} variant={props.nameVariant} />
+        {props.children}
+      </Card>
+    );
+  }
   return (
     <Card isFlush testID={props.testID} onPress={props.onPress} style={styles.card}>
       <Column isFlexible gap="xs" style={styles.text}>
-        <AppText variant="captionStrong" color="accent">
-          {props.overline}
-        </AppText>
+        {overline}
         <SpeciesNames species={props.species} variant={props.nameVariant} />
         {props.children}
       </Column>

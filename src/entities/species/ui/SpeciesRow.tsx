@@ -6,7 +6,7 @@ import { spacing } from '@/shared/theme';
 import { Card, Column, Row } from '@/shared/ui';
 
 import { SpeciesNames } from './SpeciesNames';
-import { SpeciesThumbnail } from './SpeciesThumbnail';
+import { ThumbnailRow } from './ThumbnailRow';
 
 interface SpeciesRowProps extends PropsWithChildren {
   species: Species;
@@ -22,18 +22,15 @@ interface SpeciesRowProps extends PropsWithChildren {
 export function SpeciesRow({ species, trailing, footer, children, ...cardProps }: SpeciesRowProps) {
   return (
     <Card {...cardProps} style={styles.card}>
-      <Row gap="md">
-        <SpeciesThumbnail species={species} />
-        <Column isFlexible gap="xs">
-          <Row isWrapping style={styles.header}>
-            <Column style={styles.names}>
-              <SpeciesNames species={species} />
-            </Column>
-            {trailing}
-          </Row>
-          {children}
-        </Column>
-      </Row>
+      <ThumbnailRow species={species}>
+        <Row isWrapping style={styles.header}>
+          <Column style={styles.names}>
+            <SpeciesNames species={species} />
+          </Column>
+          {trailing}
+        </Row>
+        {children}
+      </ThumbnailRow>
       {footer}
     </Card>
   );

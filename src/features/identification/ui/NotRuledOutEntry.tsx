@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { EdibilityBadge, SpeciesName, SpeciesThumbnail } from '@/entities/species';
+import { EdibilityBadge, SpeciesName, ThumbnailRow } from '@/entities/species';
 import type { Species } from '@/shared/content';
 import { useLanguage } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
@@ -33,18 +33,15 @@ export function NotRuledOutEntry({ species, results }: { species: Species; resul
         testID={`not-ruled-out-${species.id}`}
         onPress={() => navigation.navigate('SpeciesSheet', { speciesId: species.id })}
       >
-        <Row gap="md">
-          <SpeciesThumbnail species={species} />
-          <Column isFlexible gap="xs">
-            <Row isWrapping style={{ rowGap: 2 }}>
-              <SpeciesName species={species} />
-              <EdibilityBadge species={species} />
-            </Row>
-            <AppText variant="caption" color="textSecondary">
-              {feature[language]}
-            </AppText>
-          </Column>
-        </Row>
+        <ThumbnailRow species={species}>
+          <Row isWrapping style={{ rowGap: 2 }}>
+            <SpeciesName species={species} />
+            <EdibilityBadge species={species} />
+          </Row>
+          <AppText variant="caption" color="textSecondary">
+            {feature[language]}
+          </AppText>
+        </ThumbnailRow>
       </Touchable>
       <ButtonRow>
         {criterion && (

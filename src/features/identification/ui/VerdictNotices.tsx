@@ -16,6 +16,7 @@ import { Button, Notice } from '@/shared/ui';
 import { FIRST_CRITERION_ID, type Results } from '../model';
 import { selectIdentification } from '../state/identification-slice';
 import { useIdentificationActions } from '../state/use-identification-actions';
+import { LeaderStrip } from './LeaderStrip';
 
 export function UndersideWarning() {
   const { t } = useTranslation('identify');
@@ -69,6 +70,7 @@ export function VerdictNotice({ results }: { results: Results }) {
       title={t('tieTitle', { count: leaderCount })}
       message={message}
     >
+      <LeaderStrip results={results} />
       {tieBreakCriterion && <CheckButton criterion={tieBreakCriterion} />}
     </Notice>
   );

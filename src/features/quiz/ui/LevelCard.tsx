@@ -50,9 +50,9 @@ export function LevelCard({ level, results }: { level: QuizLevel; results: QuizR
         <AppText variant="captionStrong" color="accent">
           {t('level', { level })}
         </AppText>
-        <AppText variant="heading">{t(`levels.${level}.title`)}</AppText>
+        <AppText variant="heading">{t(`levels.level${level}.title`)}</AppText>
         <AppText variant="caption" color="textSecondary">
-          {t(`levels.${level}.description`)}
+          {t(`levels.level${level}.description`)}
         </AppText>
         <Badge {...getBadgeProps()} />
       </Column>

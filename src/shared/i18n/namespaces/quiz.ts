@@ -5,11 +5,11 @@ export const quiz = defineMessages({
     introduction: '{{total}} questions a round. Get {{score}} right to open the next level.',
     level: 'Level {{level}}',
     levels: {
-      1: { title: 'First basket', description: 'Common species that look nothing alike.' },
-      2: { title: 'Risky neighbours', description: 'Common species and their toxic doubles.' },
-      3: { title: 'Turn it over', description: 'Undersides and cut flesh join in.' },
-      4: { title: 'Close relatives', description: 'Similar species, from one detail.' },
-      5: { title: 'A trained eye', description: 'The closest look-alikes, rare ones too.' }
+      level1: { title: 'First basket', description: 'Common species that look nothing alike.' },
+      level2: { title: 'Risky neighbours', description: 'Common species and their toxic doubles.' },
+      level3: { title: 'Turn it over', description: 'Undersides and cut flesh join in.' },
+      level4: { title: 'Close relatives', description: 'Similar species, from one detail.' },
+      level5: { title: 'A trained eye', description: 'The closest look-alikes, rare ones too.' }
     },
     play: 'Play',
     locked: 'Needs {{score}}/{{total}} at level {{level}}',
@@ -47,11 +47,17 @@ export const quiz = defineMessages({
       '{{total}} questions par partie. Il faut {{score}} bonnes réponses pour ouvrir le niveau suivant.',
     level: 'Niveau {{level}}',
     levels: {
-      1: { title: 'Premier panier', description: 'Des espèces communes, bien différentes.' },
-      2: { title: 'Voisins à risque', description: 'Les plus communes et leurs sosies toxiques.' },
-      3: { title: 'Retournez-le', description: 'Place au dessous et à la chair coupée.' },
-      4: { title: 'Proches parents', description: 'Des espèces voisines, sur un seul détail.' },
-      5: { title: 'L’œil exercé', description: 'Les sosies les plus proches, même rares.' }
+      level1: { title: 'Premier panier', description: 'Des espèces communes, bien différentes.' },
+      level2: {
+        title: 'Voisins à risque',
+        description: 'Les plus communes et leurs sosies toxiques.'
+      },
+      level3: { title: 'Retournez-le', description: 'Place au dessous et à la chair coupée.' },
+      level4: {
+        title: 'Proches parents',
+        description: 'Des espèces voisines, sur un seul détail.'
+      },
+      level5: { title: 'L’œil exercé', description: 'Les sosies les plus proches, même rares.' }
     },
     play: 'Jouer',
     locked: '{{score}}/{{total}} requis au niveau {{level}}',
