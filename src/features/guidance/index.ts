@@ -1,5 +1,5 @@
 export { findReturnPoints } from './model/guidance';
-export { findNearestLandmarks } from './model/landmarks';
+export { findNearestLandmarks, type LandmarkSource } from './model/landmarks';
 export {
   changeGuidance,
   guidanceSlice,

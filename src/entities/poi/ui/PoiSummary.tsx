@@ -17,7 +17,7 @@ export const POI_KIND_ICONS = { find: MapPin, car: CarFront, start: Flag };
 /** The picture and texts of a point, for a parent that lays its children out in a row. */
 export function PoiSummary({ poi, distanceText }: { poi: Poi; distanceText?: string }) {
   const styles = useStyles();
-  const { formatDate } = useFormatters();
+  const { formatDateTime } = useFormatters();
   const { getSpeciesLabel } = useOwnerLabels();
   const species = useCatalog().findSpecies(poi.speciesIds[0] ?? '');
   return (
@@ -37,7 +37,7 @@ export function PoiSummary({ poi, distanceText }: { poi: Poi; distanceText?: str
           </AppText>
         )}
         <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-          {[formatDate(poi.createdAt), ...poi.speciesIds.map(getSpeciesLabel)].join(' · ')}
+          {[formatDateTime(poi.createdAt), ...poi.speciesIds.map(getSpeciesLabel)].join(' · ')}
         </AppText>
       </Column>
     </>

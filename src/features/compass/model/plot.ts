@@ -47,3 +47,30 @@ export function createTrackPath(
   };
   return segments.map((segment) => segment.map(createCommand).join('')).join('');
 }
+
+interface Offset {
+  x: number;
+  y: number;
+}
+
+const MIN_LABEL_SEPARATION = 48;
+const ORIGIN: Offset = { x: 0, y: 0 };
+
+const isClearOf = (obstacles: Offset[], { x, y }: Offset) =>
+  obstacles.every((other) => Math.hypot(other.x - x, other.y - y) >= MIN_LABEL_SEPARATION);
+
+/** Returns an offset on the ring of `radius` where its label is not taken for a marker's. */
+export function positionRingLabel(radius: number, markers: Offset[]): Offset {
+  const south = { x: 0, y: radius };
+  const candidates = [south, { x: 0, y: -radius }, { x: radius, y: 0 }, { x: -radius, y: 0 }];
+  return candidates.find((candidate) => isClearOf(markers, candidate)) ?? south;
+}
+
+/** Keeps, in order, the markers whose label covers neither the centre nor an earlier label. */
+export function selectLabelledMarkers<Marker extends Offset>(markers: Marker[]): Marker[] {
+  const selectedMarkers: Marker[] = [];
+  for (const marker of markers) {
+    if (isClearOf([ORIGIN, ...selectedMarkers], marker)) selectedMarkers.push(marker);
+  }
+  return selectedMarkers;
+}

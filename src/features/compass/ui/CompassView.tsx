@@ -11,7 +11,7 @@ import { CompassDial } from './CompassDial';
 import type { PlotContent } from './DialPlot';
 import { useBearingFormatter } from './use-bearing-formatter';
 
-const MIN_DIAL_SIZE = 200;
+const MIN_DIAL_SIZE = 180;
 const MAX_DIAL_SIZE = 520;
 const READOUT_HEIGHT = 34 + sizes.touchTarget + spacing.sm;
 

@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import type { ColorName } from '@/shared/theme';
+import { createStylesHook, radii, spacing, type ColorName } from '@/shared/theme';
 import { AppText } from '@/shared/ui';
 
 const LABEL_WIDTH = 96;
@@ -21,6 +20,7 @@ interface DialLabelProps {
 
 /** Text that moves with the dial and stays upright. */
 export function DialLabel({ text, x, y, rotation, variant, color }: DialLabelProps) {
+  const styles = useStyles();
   const isCardinal = variant === 'cardinal';
   const translateY = variant === 'marker' ? MARKER_LABEL_OFFSET : 0;
   const uprightStyle = useAnimatedStyle(() => ({
@@ -36,6 +36,7 @@ export function DialLabel({ text, x, y, rotation, variant, color }: DialLabelPro
         isCentered
         numberOfLines={1}
         maxFontSizeMultiplier={1}
+        style={styles[variant]}
       >
         {text}
       </AppText>
@@ -43,11 +44,22 @@ export function DialLabel({ text, x, y, rotation, variant, color }: DialLabelPro
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   label: {
     position: 'absolute',
     width: LABEL_WIDTH,
     height: LABEL_HEIGHT,
+    alignItems: 'center',
     justifyContent: 'center'
+  },
+  cardinal: {},
+  range: { fontSize: 11, paddingHorizontal: spacing.xs, backgroundColor: colors.surface },
+  marker: {
+    maxWidth: LABEL_WIDTH,
+    fontSize: 11,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.control,
+    overflow: 'hidden',
+    backgroundColor: colors.surfaceMuted
   }
-});
+}));

@@ -14,8 +14,10 @@ import {
   chooseRingStep,
   createTrackPath,
   decimateSegments,
+  positionRingLabel,
   projectAround,
-  RING_COUNT
+  RING_COUNT,
+  selectLabelledMarkers
 } from '../model/plot';
 import { BEZEL_WIDTH, getCenteredViewBox } from './DialFace';
 import { DialLabel } from './DialLabel';
@@ -23,7 +25,6 @@ import { DialLabel } from './DialLabel';
 const MAX_TRACK_POINT_COUNT = 400;
 const MAX_MARKER_COUNT = 30;
 const MAX_LABEL_COUNT = 4;
-const MIN_LABEL_SEPARATION = 44;
 const MAX_RANGE_WITHOUT_TARGET_M = 3000;
 const SORT_STEP_M = 50;
 const MARKER_MARGIN = 10;
@@ -69,18 +70,14 @@ export function DialPlot({ points, target, trackSegments, radius, rotation }: Di
     .filter(({ point }) => point !== target)
     .map(({ point }) => ({ name: point.name, ...projectAround(position, point, pixelsPerMeter) }))
     .filter(({ x, y }) => Math.hypot(x, y) <= plotRadius);
+  const labels = selectLabelledMarkers(markers.slice(0, MAX_LABEL_COUNT));
   const rangeLabel = {
     name: formatDistance(2 * ringStepM),
-    x: 0,
-    y: (2 * plotRadius) / RING_COUNT
+    ...positionRingLabel(
+      2 * ringStepM * pixelsPerMeter,
+      targetOffset ? [...markers, targetOffset] : markers
+    )
   };
-  const labels: typeof markers = [];
-  for (const marker of markers.slice(0, MAX_LABEL_COUNT)) {
-    const isClear = [rangeLabel, ...labels].every(
-      ({ x, y }) => Math.hypot(marker.x - x, marker.y - y) >= MIN_LABEL_SEPARATION
-    );
-    if (isClear) labels.push(marker);
-  }
 
   const clipRadius = plotRadius + MARKER_MARGIN;
   return (

@@ -32,6 +32,10 @@ test.each([
   );
 });
 
+test('gives no bearing well inside the error of a poor fix', () => {
+  expect(getGuidance({ ...ORIGIN, accuracyM: 70 }, createPoint(20)).bearing).toBeNull();
+});
+
 test.each([
   [350, 10, 'ahead'],
   [0, 90, 'right'],

@@ -18,13 +18,17 @@ export function getGuidance(position: Coordinates & { accuracyM: number }, targe
   const distanceM = getDistanceMeters(position, target);
   return {
     distanceM,
-    bearing: getInitialBearing(position, target),
+    /** Null so close to the target that the error of the fix decides the direction. */
+    bearing:
+      distanceM > Math.max(MIN_ARRIVAL_RADIUS_M, position.accuracyM / 2)
+        ? getInitialBearing(position, target)
+        : null,
     /** Null for a distance that nobody walks. */
     walkingTimeMs:
       distanceM > MAX_WALKING_DISTANCE_M
         ? null
         : Math.max(60_000, (distanceM / WALKING_SPEED_M_PER_S) * 1000),
-    /** Within the accuracy the bearing is noise. A poor fix never proves an arrival. */
+    /** A poor fix never proves an arrival. */
     hasArrived:
       position.accuracyM <= MAX_ARRIVAL_RADIUS_M &&
       distanceM <= Math.max(MIN_ARRIVAL_RADIUS_M, position.accuracyM)

@@ -1,7 +1,7 @@
 import { sortByDistance, type NamedPoint } from '@/entities/poi/model';
 import type { Coordinates, GeoBounds } from '@/shared/geo';
 
-interface LandmarkSource {
+export interface LandmarkSource {
   bounds: GeoBounds;
   junctions: NamedPoint[];
   villages: NamedPoint[];

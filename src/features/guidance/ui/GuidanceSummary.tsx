@@ -20,12 +20,13 @@ export function GuidanceSummary({ compass, target }: { compass: Compass; target:
   const guidance = position && getGuidance(position, target);
   const isStale = position?.isStale === true;
   const hasArrived = guidance?.hasArrived === true && !isStale;
+  const bearing = guidance && !hasArrived ? guidance.bearing : null;
   useArrivalSignal(guidance?.distanceM ?? 0, hasArrived);
 
   return (
     <Row testID="guidance" gap="md">
-      {guidance && !hasArrived ? (
-        <GuidanceArrow compass={compass} bearing={guidance.bearing} />
+      {bearing !== null ? (
+        <GuidanceArrow compass={compass} bearing={bearing} />
       ) : (
         <GuidanceSymbol hasArrived={hasArrived} />
       )}
@@ -42,14 +43,15 @@ export function GuidanceSummary({ compass, target }: { compass: Compass; target:
             >
               {formatDistance(guidance.distanceM)}
             </AppText>
-            {hasArrived ? (
+            {hasArrived && (
               <AppText testID="guidance-arrived" variant="bodyStrong" color="edible">
                 {t('guidance.arrived')}
               </AppText>
-            ) : (
+            )}
+            {bearing !== null && (
               <Column style={styles.details}>
                 <AppText testID="guidance-bearing" variant="captionStrong">
-                  {formatBearing(guidance.bearing)}
+                  {formatBearing(bearing)}
                 </AppText>
                 {guidance.walkingTimeMs !== null && (
                   <AppText variant="caption" color="textSecondary">
@@ -61,6 +63,11 @@ export function GuidanceSummary({ compass, target }: { compass: Compass; target:
           </Row>
         ) : (
           <AppText variant="bodyStrong">{t('guidance.noPosition')}</AppText>
+        )}
+        {guidance?.bearing === null && !hasArrived && (
+          <AppText variant="caption" color="textSecondary">
+            {t('guidance.withinAccuracy')}
+          </AppText>
         )}
         {isStale && (
           <AppText variant="captionStrong" color="warning">

@@ -19,8 +19,7 @@ export function NearbyFindsHint({ speciesIds }: { speciesIds: string[] }) {
   const { getSpeciesLabel } = useOwnerLabels();
   const finds = usePois().filter((poi) => poi.speciesIds.some((id) => speciesIds.includes(id)));
   const position = useCoarsePosition(POSITION_STEP_M);
-  // One fix is enough, so the watch stops as soon as there is a current one.
-  usePositionWatch('balanced', finds.length > 0 && position === null);
+  usePositionWatch('balanced', finds.length > 0);
   if (!position) return null;
 
   const nearbyFinds = sortByDistance(finds, position).filter(

@@ -16,7 +16,7 @@ import {
 
 export function TrackButton() {
   const { t } = useTranslation(['navigate', 'common']);
-  const { formatDate, formatDateTime } = useFormatters();
+  const { formatDate } = useFormatters();
   const { clock } = useDependencies().services;
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
@@ -26,10 +26,9 @@ export function TrackButton() {
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function handleStart() {
-    const time = clock.getTime();
     const { error } = await startTrack({
-      trackName: t('track.defaultName', { date: formatDate(time) }),
-      startName: t('track.startName', { time: formatDateTime(time) })
+      trackName: t('track.defaultName', { date: formatDate(clock.getTime()) }),
+      startName: t('track.startName')
     });
     if (error) showSnackbar(t('common:saveFailed'));
   }

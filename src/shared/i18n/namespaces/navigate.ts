@@ -71,6 +71,7 @@ export const navigate = defineMessages({
     guidance: {
       arrived: 'You have arrived',
       walkingTime: 'about {{time}}',
+      withinAccuracy: 'Too close to tell the direction',
       noPosition: 'Your position is unknown',
       stale: 'From your last known position',
       stop: 'Stop guiding',
@@ -92,7 +93,7 @@ export const navigate = defineMessages({
       stopConfirm: 'Stop and save',
       saved: 'Walk saved in My Data',
       defaultName: 'Walk of {{date}}',
-      startName: 'Start, {{time}}',
+      startName: 'Start',
       recording: 'Recording · {{distance}} · {{duration}}',
       paused: 'Paused · {{distance}} · {{duration}}',
       weakStart: 'The start is only known to ±{{accuracy}}. Note a landmark before you leave.',
@@ -211,6 +212,7 @@ export const navigate = defineMessages({
     guidance: {
       arrived: 'Vous y êtes',
       walkingTime: 'environ {{time}}',
+      withinAccuracy: 'Trop près pour donner la direction',
       noPosition: 'Position inconnue',
       stale: 'Depuis votre dernière position connue',
       stop: 'Arrêter le guidage',
@@ -233,7 +235,7 @@ export const navigate = defineMessages({
       stopConfirm: 'Arrêter et enregistrer',
       saved: 'Balade enregistrée dans Mon carnet',
       defaultName: 'Balade du {{date}}',
-      startName: 'Départ, {{time}}',
+      startName: 'Départ',
       recording: 'Trace en cours · {{distance}} · {{duration}}',
       paused: 'En pause · {{distance}} · {{duration}}',
       weakStart: 'Le départ n’est connu qu’à ±{{accuracy}}. Prenez un repère avant de partir.',

@@ -17,7 +17,7 @@ export const places = defineMessages({
     deleted: 'Place deleted. Its notes and photos are kept.',
     marked: 'Marked {{time}}',
     accuracy: 'GPS accuracy ±{{accuracy}}',
-    offset: '{{offset}} of you',
+    offset: '{{offset}} from you',
     defaultNames: { find: 'Find {{number}}', car: 'Car' },
     form: {
       titles: {

@@ -1,0 +1,3 @@
+import type { LandmarkSource } from '@/features/guidance';
+
+export const FOREST_LANDMARKS: LandmarkSource = require('../../../../assets/map/compiegne.json');

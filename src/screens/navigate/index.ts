@@ -1,0 +1,1 @@
+export { NavigateScreen } from './ui/NavigateScreen';

@@ -1,0 +1,88 @@
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { CompassHint, type Compass } from '@/features/compass';
+import type { PoiFormRequest } from '@/features/poi-marking';
+import { LocationNotice } from '@/features/positioning';
+import { RecordingStatus, TrackButton, useFindActiveTrackQuery } from '@/features/track-recording';
+import { createStylesHook, sizes, spacing } from '@/shared/theme';
+import { AppText, Button, ButtonRow, Card, useBottomClearance } from '@/shared/ui';
+
+import { QuickActions } from './QuickActions';
+import { TargetRow } from './TargetRow';
+
+interface ControlPanelProps {
+  compass: Compass;
+  isGranted: boolean;
+  isCoverageHintShown: boolean;
+  onOpenPoiForm: (request: PoiFormRequest) => void;
+  onHeightChange: (height: number) => void;
+}
+
+export function ControlPanel(props: ControlPanelProps) {
+  const { compass, isGranted, isCoverageHintShown, onOpenPoiForm, onHeightChange } = props;
+  const { t } = useTranslation('navigate');
+  const styles = useStyles();
+  const paddingBottom = useBottomClearance();
+  const { data: activeTrack } = useFindActiveTrackQuery();
+
+  return (
+    <View
+      style={[styles.panel, { paddingBottom }]}
+      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
+    >
+      <QuickActions isGranted={isGranted} onOpenPoiForm={onOpenPoiForm} />
+      <Card isFlush style={styles.card}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <LocationNotice />
+          <TargetRow compass={compass} />
+          <CompassHint compass={compass} />
+          {isCoverageHintShown && (
+            <AppText testID="outside-map" variant="caption" color="textSecondary">
+              {t('outsideMap')}
+            </AppText>
+          )}
+          {activeTrack && <RecordingStatus track={activeTrack} />}
+          <ButtonRow>
+            {isGranted ? (
+              <Button
+                testID="mark-here"
+                icon={MapPinPlus}
+                label={t('markHere')}
+                onPress={() => onOpenPoiForm({ source: 'gps', kind: 'find' })}
+              />
+            ) : (
+              <Button
+                testID="enter-coordinates"
+                variant="secondary"
+                icon={Keyboard}
+                label={t('enterCoordinates')}
+                onPress={() => onOpenPoiForm({ source: 'coordinates' })}
+              />
+            )}
+            {(isGranted || activeTrack) && <TrackButton />}
+          </ButtonRow>
+        </ScrollView>
+      </Card>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  panel: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    maxHeight: '68%',
+    gap: spacing.sm,
+    pointerEvents: 'box-none'
+  },
+  card: {
+    flexShrink: 1,
+    marginHorizontal: spacing.md,
+    boxShadow: `0 2px 12px ${colors.shadow}`
+  },
+  content: { gap: spacing.md, padding: spacing.md }
+}));

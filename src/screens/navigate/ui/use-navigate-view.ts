@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+
+import { selectSettings } from '@/entities/settings';
+import { selectGuidance } from '@/features/guidance';
+import { usePositionSelector } from '@/features/positioning';
+
+export type NavigateView = 'map' | 'compass';
+
+/** Switches to the compass when the user leaves the tiles, and to the map to show a saved track. */
+export function useNavigateView() {
+  const { locationEnabled } = useSelector(selectSettings);
+  const { shownTrackId } = useSelector(selectGuidance);
+  const isCovered = ({ lat }: { lat: number }) => lat > 49.28 && lat < 49.5;
+  const isOutsideMap = usePositionSelector((position) => position !== null && !isCovered(position));
+  const [view, setView] = useState<NavigateView>(isOutsideMap ? 'compass' : 'map');
+  const [previous, setPrevious] = useState({ isOutsideMap, shownTrackId });
+
+  if (previous.isOutsideMap !== isOutsideMap || previous.shownTrackId !== shownTrackId) {
+    setPrevious({ isOutsideMap, shownTrackId });
+    if (previous.isOutsideMap !== isOutsideMap && isOutsideMap) setView('compass');
+    else if (previous.shownTrackId !== shownTrackId && shownTrackId !== null) setView('map');
+  }
+
+  return { view: locationEnabled ? view : 'compass', setView, isOutsideMap };
+}
