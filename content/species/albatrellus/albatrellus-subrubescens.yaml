@@ -41,6 +41,14 @@ lookAlikes:
     reverseFeature:
       en: "Whitish caps that only stain orange."
       fr: "Des chapeaux blanchâtres, seulement tachés d’orange."
+  - id: suillus-variegatus
+    distinguishingFeature:
+      en: "A thick layer of olive-brown tubes that can be pulled off the cap."
+      fr: "Une épaisse couche de tubes brun olive, séparable du chapeau."
+    reverseFeature:
+      en: "A very thin layer of white pores that runs down the stem and does not peel."
+      fr: "Une très mince couche de pores blancs, décurrente et non séparable."
+    isExpertOnly: true
 traits:
   hymenophore: [pores]
   cap-color: [white, yellow, light-brown, gray, orange, purple]

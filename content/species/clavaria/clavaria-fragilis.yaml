@@ -24,7 +24,7 @@ description:
   fr: >-
     Des fuseaux blanc pur, non ramifiés, hauts de 3 à 12 cm pour 3 à 5 mm d’épaisseur, se dressent en touffes denses. Lisses, souvent courbés ou aplatis, ils jaunissent à la pointe avec l’âge. La chair est si cassante qu’ils se brisent au moindre contact. L’espèce pousse dans les vieilles prairies non amendées, parfois dans les bois clairs de feuillus, de la fin de l’été à l’automne.
 summary:
-  en: ["Tufts of unbranched white spindles", "Extremely brittle", "In old grassland"]
+  en: ["Tufts of slender, unbranched white stalks", "Extremely brittle", "In old grassland"]
   fr: ["Touffes de fuseaux blancs non ramifiés", "Extrêmement cassante", "Dans les vieilles prairies"]
 lookAlikes:
   - id: clavulina-rugosa

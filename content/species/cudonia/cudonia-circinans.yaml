@@ -42,6 +42,7 @@ lookAlikes:
       en: "A rounded pale head with no ridges."
       fr: "Une tête pâle arrondie, sans plis."
   - id: craterellus-lutescens
+    isExpertOnly: true
     distinguishingFeature:
       en: "A thin brown funnel on a bright orange-yellow stem."
       fr: "Un mince entonnoir brun sur un pied jaune orangé vif."

@@ -24,7 +24,7 @@ description:
   fr: >-
     Petites toupies gélatineuses de 1 à 3 cm, ambrées à brun-rouge sombre, suspendues par un court pédicelle. La face fertile est lisse, luisante, creusée de facettes peu profondes ; le revers est un peu rugueux. Elles s’affaissent avec l’âge et sèchent en une pellicule sombre. On les trouve en files, par temps d’hiver doux et humide, sur les rameaux morts de saule encore en place.
 summary:
-  en: ["Small amber jelly tops", "Smooth, faceted face", "On willow twigs in winter"]
+  en: ["Small, translucent amber tops", "Smooth, faceted face", "On willow twigs in winter"]
   fr: ["Petites toupies de gelée ambrée", "Face lisse à facettes", "Sur rameaux de saule en hiver"]
 traits:
   hymenophore: [smooth]

@@ -9,7 +9,7 @@ commonNames:
   en: [Cedar Cup]
   fr: [Pézize du cèdre]
   it: []
-  de: [Zedern-Sandborstling, Eingesenkter Borstling, Frühlings-S]
+  de: [Zedern-Sandborstling, Eingesenkter Borstling]
   es: []
 references: [dgfm-taxref, fongibase, svampeatlas, taxref-v18]
 franceRecordCount: 300

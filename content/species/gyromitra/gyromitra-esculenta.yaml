@@ -35,6 +35,7 @@ lookAlikes:
       en: "Rounded, brain-like folds and a chambered interior."
       fr: "Des plis arrondis en cervelle et un intérieur cloisonné."
   - id: morchella-elata
+    isExpertOnly: true
     distinguishingFeature:
       en: "A conical head with pits between upright ribs, and a single cavity."
       fr: "Une tête conique, alvéolée entre des côtes verticales, et une cavité unique."

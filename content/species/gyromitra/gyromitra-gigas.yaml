@@ -28,6 +28,7 @@ summary:
   fr: ["Grosse tête ocre à plis grossiers", "Pied massif, très court", "Intérieur cloisonné"]
 lookAlikes:
   - id: morchella-esculenta
+    isExpertOnly: true
     distinguishingFeature:
       en: "Deep pits with sharp walls, and a single cavity."
       fr: "Des alvéoles profondes à cloisons nettes et une cavité unique."
@@ -35,12 +36,29 @@ lookAlikes:
       en: "Broad, rounded folds and many chambers."
       fr: "De larges plis arrondis et de nombreuses cavités."
   - id: morchella-elata
+    isExpertOnly: true
     distinguishingFeature:
       en: "A dark, conical, pitted head, hollow in one piece."
       fr: "Une tête sombre, conique, alvéolée, creuse d’un seul tenant."
     reverseFeature:
       en: "A shapeless, folded ochre head, chambered inside."
       fr: "Une tête ocre informe, plissée, cloisonnée dedans."
+  - id: morchella-semilibera
+    distinguishingFeature:
+      en: "A small, pitted cone on a long, hollow stem."
+      fr: "Un petit cône alvéolé sur un long pied creux."
+    reverseFeature:
+      en: "A bulky, folded head on a very short, chambered stem."
+      fr: "Une grosse tête plissée sur un pied très court, cloisonné."
+    isExpertOnly: true
+  - id: verpa-conica
+    distinguishingFeature:
+      en: "A small, smooth thimble hanging free on a long stem."
+      fr: "Un petit dé lisse, libre sur un long pied."
+    reverseFeature:
+      en: "A large, coarsely folded head on a massive stem."
+      fr: "Une grosse tête à plis grossiers sur un pied massif."
+    isExpertOnly: true
 traits:
   hymenophore: [smooth, pitted]
   cap-color: [light-brown, yellow, dark-brown]

@@ -41,6 +41,14 @@ lookAlikes:
     reverseFeature:
       en: "A thick, deeply ribbed stem."
       fr: "Un pied épais, profondément côtelé."
+  - id: verpa-conica
+    distinguishingFeature:
+      en: "A brown thimble on a round, unribbed stem, in spring."
+      fr: "Un dé brun sur un pied cylindrique sans côtes, au printemps."
+    reverseFeature:
+      en: "A cream saddle on a deeply ribbed stem, in autumn."
+      fr: "Une selle crème sur un pied profondément côtelé, en automne."
+    isExpertOnly: true
 traits:
   hymenophore: [smooth]
   cap-color: [white, light-brown]

@@ -1,7 +1,7 @@
 id: helvella-lacunosa
 edition: full
 sciName: Helvella lacunosa
-authority: ""
+authority: "Afzel."
 family: Helvellaceae
 order: Pezizales
 synonyms: [Helvella nigricans]

@@ -35,6 +35,14 @@ lookAlikes:
       en: "A hard, furrowed, rooting base and firm flesh that soon blackens."
       fr: "Une base dure, sillonnée et radicante, une chair ferme vite noire."
     isExpertOnly: true
+  - id: langermannia-gigantea
+    distinguishingFeature:
+      en: "A smooth, white, stemless ball, soft and white inside and usually far larger."
+      fr: "Une boule blanche, lisse et sans pied, tendre et blanche dedans, d’ordinaire bien plus grosse."
+    reverseFeature:
+      en: "A small, scaly brown ball on a rooting base, soon dark inside."
+      fr: "Une petite boule brune écailleuse, à base radicante, vite sombre dedans."
+    isExpertOnly: true
 traits:
   hymenophore: [enclosed]
   cap-color: [light-brown, yellow, dark-brown]

@@ -44,6 +44,7 @@ lookAlikes:
       fr: "Un chapeau à profondes rides longitudinales."
     isExpertOnly: true
   - id: morchella-esculenta
+    isExpertOnly: true
     distinguishingFeature:
       en: "A pitted head fused to the stem along its lower edge."
       fr: "Une tête alvéolée, soudée au pied par son bord inférieur."
@@ -51,6 +52,7 @@ lookAlikes:
       en: "A wrinkled bell that hangs free of the stem."
       fr: "Une cloche ridée, libre autour du pied."
   - id: morchella-elata
+    isExpertOnly: true
     distinguishingFeature:
       en: "A dark, pitted cone that forms one cavity with the stem."
       fr: "Un cône sombre, alvéolé, formant une seule cavité avec le pied."
