@@ -104,3 +104,34 @@
 - rating: toxic
   reason: Rated edible by some lists, with recorded gastrointestinal poisonings.
   species: [Pholiota squarrosa]
+- rating: toxic
+  reason: Anthraquinone pigments (Cortinarius subgenus Dermocybe).
+  species:
+    - Cortinarius cinnamomeoluteus
+    - Cortinarius croceus
+    - Cortinarius malicorius
+    - Cortinarius olivaceofuscus
+    - Cortinarius purpureus
+    - Cortinarius uliginosus
+- rating: toxic
+  reason: Gastrointestinal poisoning or suspected nephrotoxicity, not rated as such by the tables.
+  species:
+    - Cortinarius bolaris
+    - Cortinarius limonius
+    - Cortinarius traganus
+    - Entoloma nidorosum
+- rating: toxic
+  reason: Gastrointestinal poisoning (Russulaceae), not rated as such by the tables.
+  species:
+    - Lactarius chrysorrheus
+    - Lactarius pubescens
+    - Lactarius scrobiculatus
+    - Lactarius torminosus
+    - Russula badia
+    - Russula betularum
+    - Russula foetens
+    - Russula luteotacta
+    - Russula olivacea
+    - Russula queletii
+    - Russula sardonia
+    - Russula silvestris

@@ -1,0 +1,82 @@
+id: russula-badia
+edition: full
+sciName: Russula badia
+authority: "Quél."
+family: Russulaceae
+order: Russulales
+synonyms: []
+commonNames:
+  en: [Burning Brittlegill]
+  fr: [Russule perfide, Russule baie, Russule très âcre]
+  it: []
+  de: [Zedernholz-Täubling, Heimtückischer Täubling]
+  es: []
+references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
+franceRecordCount: 521
+fruitingMonths: [8, 9, 10, 11]
+edibility: toxic
+edibilityNote:
+  en: "Intensely acrid and irritant; it can cause vomiting and diarrhoea within a few hours."
+  fr: "Extrêmement âcre et irritante, elle peut causer vomissements et diarrhées en quelques heures."
+description:
+  en: >-
+    A sturdy species with a dark brownish-red to purple cap 6 to 12 cm wide, often blackish in the middle. The crowded gills ripen ochre and smell of cedar pencils when rubbed. The firm white stem is usually touched with pink. Its flesh is among the most burning in the genus. It grows under spruce and pine on acid soil, chiefly in the mountains.
+  fr: >-
+    Espèce robuste, à chapeau de 6 à 12 cm, brun-rouge sombre à pourpre, souvent noirâtre au centre. Les lames, serrées, deviennent ocre et sentent le bois de cèdre au froissement. Le pied, blanc et ferme, est d’ordinaire touché de rose. Sa chair compte parmi les plus brûlantes du genre. Elle pousse sous épicéas et pins, sur sol acide, surtout en montagne.
+summary:
+  en: ["Dark brownish-red cap", "Ochre gills smelling of cedar wood", "Pink-flushed stem, under conifers"]
+  fr: ["Chapeau brun-rouge sombre", "Lames ocre à odeur de cèdre", "Pied lavé de rose, sous conifères"]
+lookAlikes:
+  - id: russula-integra
+    distinguishingFeature:
+      en: "A stem that is never pink, and no cedar smell."
+      fr: "Un pied jamais rose et aucune odeur de cèdre."
+    reverseFeature:
+      en: "A cedar smell, and often pink on the stem."
+      fr: "Une odeur de cèdre et un pied souvent rosé."
+  - id: russula-xerampelina
+    distinguishingFeature:
+      en: "A shellfish smell and flesh that browns."
+      fr: "Une odeur de crustacés et une chair brunissante."
+    reverseFeature:
+      en: "A cedar smell and flesh that stays white."
+      fr: "Une odeur de cèdre et une chair immuable."
+  - id: russula-vinosa
+    distinguishingFeature:
+      en: "Flesh and stem that turn grey to black."
+      fr: "Une chair et un pied qui grisonnent puis noircissent."
+    reverseFeature:
+      en: "Flesh that never greys."
+      fr: "Une chair qui ne grisonne jamais."
+traits:
+  hymenophore: [gills]
+  cap-color: [red, purple, dark-brown]
+  host-tree: [spruce, pine]
+  cap-surface: [dry, viscid]
+  cap-diameter: [6-to-12, over-12, under-6]
+  stipe-color: [white, red]
+  stipe-width: [over-10]
+  gill-color: [yellow, white]
+  spore-print: [yellow]
+  smell: [spicy, mild]
+  cap-margin: [plain, striate]
+  flesh-color-change: [none]
+  flesh-color: [white]
+  stipe-position: [central]
+  stipe-ring: [absent]
+  stipe-shape: [cylindrical]
+  stipe-interior: [solid, hollow]
+  substrate: [soil]
+  clustering: [single]
+  flesh-texture: [brittle]
+  gill-attachment: [attached]
+  gill-spacing: [crowded, distant]
+  latex: [none]
+  volva: [none]
+  cap-shape: [convex, funnel]
+  stipe-surface: [smooth]
+morphology:
+  form: gilled
+  cap: { shape: depressed, diameter: 9, colors: ['#48181c', '#7c2428', '#943436'] }
+  hymenophore: { color: '#e2c884', attachment: adnate }
+  stipe: { height: 7, width: 2.2, colors: ['#f0ece0', '#e4b8b0'] }
