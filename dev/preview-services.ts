@@ -7,10 +7,13 @@ import {
   createBrowserFileSharing,
   selectBrowserImages
 } from './fakes/browser-pickers';
+import { createBrowserTileDatabases } from './fakes/browser-tile-databases';
 import { createFakeImagePicker } from './fakes/fake-image-picker';
 import { createFakeClock } from './fakes/fake-clock';
 import { FakeLocationProvider } from './fakes/fake-location-provider';
+import { createFakeNetworkMonitor } from './fakes/fake-network-monitor';
 import { FakeOrientationSensors } from './fakes/fake-orientation-sensors';
+import { createSamplePhotoSource } from './fakes/sample-photo-source';
 
 /** The browser preview keeps real expo-sqlite and fakes what a browser lacks. */
 export function createPreviewServices() {
@@ -20,11 +23,14 @@ export function createPreviewServices() {
     // The app renders nothing before its database opens, so the file index is loaded by then.
     openDatabase: (name: string) => fileStore.indexLoaded.then(() => openDeviceDatabase(name)),
     fileStore,
+    tileDatabases: createBrowserTileDatabases(fileStore),
     imagePicker: createFakeImagePicker(selectBrowserImages),
     documentPicker: browserDocumentPicker,
     fileSharing: createBrowserFileSharing(fileStore),
     locationProvider: new FakeLocationProvider(clock),
     orientationSensors: new FakeOrientationSensors(),
+    networkMonitor: createFakeNetworkMonitor(),
+    photoSource: createSamplePhotoSource(fileStore),
     clock,
     createId: randomUUID
   };

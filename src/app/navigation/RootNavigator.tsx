@@ -6,8 +6,10 @@ import { AllCriteriaScreen } from '@/screens/all-criteria';
 import { BatterySaverScreen } from '@/screens/battery-saver';
 import { CompareScreen } from '@/screens/compare';
 import { FeelingUnwellScreen } from '@/screens/feeling-unwell';
+import { ForestGuideScreen } from '@/screens/forest-guide';
 import { HelpScreen } from '@/screens/help';
 import { LostScreen } from '@/screens/lost';
+import { MapsScreen } from '@/screens/maps';
 import { NoteEditorScreen } from '@/screens/note-editor';
 import { PhotoViewerScreen } from '@/screens/photo-viewer';
 import { PlaceScreen } from '@/screens/place';
@@ -55,6 +57,8 @@ export function RootNavigator() {
       <Stack.Screen name="Walk" getComponent={() => WalkScreen} />
       <Stack.Screen name="Lost" getComponent={() => LostScreen} />
       <Stack.Screen name="BatterySaver" getComponent={() => BatterySaverScreen} />
+      <Stack.Screen name="Maps" getComponent={() => MapsScreen} />
+      <Stack.Screen name="ForestGuide" getComponent={() => ForestGuideScreen} />
       <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
       <Stack.Screen name="About" getComponent={() => AboutScreen} />
       <Stack.Screen name="FeelingUnwell" getComponent={() => FeelingUnwellScreen} />

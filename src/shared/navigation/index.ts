@@ -28,6 +28,8 @@ export type RootRoutes = {
   Walk: { trackId: string };
   Lost: undefined;
   BatterySaver: undefined;
+  Maps: undefined;
+  ForestGuide: undefined;
   Settings: undefined;
   About: undefined;
   FeelingUnwell: undefined;

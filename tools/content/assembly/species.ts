@@ -1,6 +1,7 @@
 import type { Species } from '../../../src/shared/content/types';
 import type { ResolvedLookAlike } from '../look-alikes';
 import { getGenus, type SpeciesRecord } from '../records/species-record';
+import { assembleForestNote } from './forest-note';
 import { getSpeciesImageKey } from './image-keys';
 import { formatApostrophes, formatFrench, formatLocalized } from './typography';
 
@@ -41,6 +42,7 @@ export function assembleSpecies(
     fruitingMonths: [...record.fruitingMonths].sort((left, right) => left - right),
     franceRecordCount: record.franceRecordCount,
     references: record.references.flatMap((referenceId) => citations[referenceId] ?? []),
+    forestNote: assembleForestNote(record),
     thumbnailImage: getSpeciesImageKey(record.id, 'thumbnail')
   };
 }

@@ -1,6 +1,8 @@
 import { sql } from 'drizzle-orm';
 
+import { DOWNLOADED_PHOTO_DIRECTORY } from '@/entities/downloaded-photo';
 import { USER_PHOTO_DIRECTORY } from '@/entities/user-photo';
+import { MAP_DIRECTORY } from '@/features/tile-map';
 import type { FilePath } from '@/shared/services';
 import { baseApi, createQueryFn, RECORD_TAGS, type Dependencies } from '@/shared/store';
 
@@ -16,6 +18,8 @@ async function measureStorage({ database, services: { fileStore } }: Dependencie
   );
   return {
     records: row?.[0] ?? 0,
+    hdPhotos: await measureDirectory(DOWNLOADED_PHOTO_DIRECTORY),
+    maps: await measureDirectory(MAP_DIRECTORY),
     ownPhotos: await measureDirectory(USER_PHOTO_DIRECTORY)
   };
 }

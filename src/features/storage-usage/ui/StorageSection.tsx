@@ -9,7 +9,9 @@ import { useMeasureStorageQuery, type StorageUsage } from '../api/storage-usage-
 
 const KINDS: { name: keyof StorageUsage; color: ColorName }[] = [
   { name: 'records', color: 'accent' },
-  { name: 'ownPhotos', color: 'edible' }
+  { name: 'ownPhotos', color: 'edible' },
+  { name: 'hdPhotos', color: 'position' },
+  { name: 'maps', color: 'neutral' }
 ];
 
 export function StorageSection() {

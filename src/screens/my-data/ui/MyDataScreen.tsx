@@ -2,6 +2,7 @@ import { useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { GpxActions } from '@/features/gpx-transfer';
 import { spacing } from '@/shared/theme';
 import { Chip, Screen, TabHeader } from '@/shared/ui';
 
@@ -32,6 +33,7 @@ export function MyDataScreen() {
   const [selectedName, setSelectedName] = useState<TabName>('sessions');
   // The chip answers the touch at once, and the list follows in a later render.
   const SelectedTab = TABS[useDeferredValue(selectedName)];
+  const hasGpxActions = selectedName === 'places' || selectedName === 'walks';
   const chipRow = useRef<ScrollView>(null);
   const chipOffsets = useRef<Partial<Record<TabName, number>>>({});
 
@@ -46,7 +48,9 @@ export function MyDataScreen() {
     <Screen
       testID="my-data-screen"
       isScrollable={false}
-      header={<TabHeader title={t('common:tabs.MyData')} />}
+      header={
+        <TabHeader title={t('common:tabs.MyData')} actions={hasGpxActions && <GpxActions />} />
+      }
     >
       <ScrollView
         ref={chipRow}

@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { usePois } from '@/entities/poi';
 import { CompassView, useCompass } from '@/features/compass';
@@ -11,6 +11,7 @@ import { useAppDispatch } from '@/shared/store';
 import { createStylesHook } from '@/shared/theme';
 
 import { ControlPanel } from './ControlPanel';
+import { NavigateMap } from './NavigateMap';
 import { TopBar } from './TopBar';
 import { useNavigateView } from './use-navigate-view';
 
@@ -39,27 +40,49 @@ export function NavigateScreen() {
     [openPoiForm]
   );
 
+  const controlPanel = (
+    <ControlPanel
+      compass={compass}
+      isOverMap={view === 'map'}
+      isGranted={status === 'granted'}
+      isCoverageHintShown={isOutsideMap && (view === 'map' || !target)}
+      onOpenPoiForm={openPoiForm}
+      onHeightChange={setBottom}
+    />
+  );
+
   return (
     <View testID="navigate-screen" style={styles.screen}>
-      {view === 'map' && <View style={StyleSheet.absoluteFill}></View>}
+      {view === 'map' && (
+        <View style={StyleSheet.absoluteFill}>
+          <NavigateMap
+            position={position}
+            heading={compass.heading}
+            pois={pois}
+            trackSegments={trackSegments}
+            insets={insets}
+            onSelectPoi={selectPoi}
+            onLongPress={markCoordinates}
+          />
+        </View>
+      )}
       <TopBar view={view} onChangeView={setView} onHeightChange={setTop} />
       {view === 'compass' ? (
-        <CompassView
-          compass={compass}
-          points={pois}
-          target={target}
-          trackSegments={trackSegments}
-        />
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.compassPage}>
+          <CompassView
+            compass={compass}
+            points={pois}
+            target={target}
+            trackSegments={trackSegments}
+          />
+          {controlPanel}
+        </ScrollView>
       ) : (
-        <View style={styles.mapWindow} />
+        <>
+          <View style={styles.mapWindow} />
+          {controlPanel}
+        </>
       )}
-      <ControlPanel
-        compass={compass}
-        isGranted={status === 'granted'}
-        isCoverageHintShown={isOutsideMap && (view === 'map' || !target)}
-        onOpenPoiForm={openPoiForm}
-        onHeightChange={setBottom}
-      />
       {poiFormSheet}
     </View>
   );
@@ -67,5 +90,6 @@ export function NavigateScreen() {
 
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  compassPage: { flexGrow: 1 },
   mapWindow: { flex: 1, pointerEvents: 'none' }
 }));

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { selectSettings } from '@/entities/settings';
 import { selectGuidance } from '@/features/guidance';
 import { usePositionSelector } from '@/features/positioning';
+import { useMapCoverage, useSourceRequest } from '@/features/tile-map';
 
 export type NavigateView = 'map' | 'compass';
 
@@ -11,7 +12,8 @@ export type NavigateView = 'map' | 'compass';
 export function useNavigateView() {
   const { locationEnabled } = useSelector(selectSettings);
   const { shownTrackId } = useSelector(selectGuidance);
-  const isCovered = ({ lat }: { lat: number }) => lat > 49.28 && lat < 49.5;
+  const { isCovered } = useMapCoverage();
+  const { requestedSource } = useSourceRequest();
   const isOutsideMap = usePositionSelector((position) => position !== null && !isCovered(position));
   const [view, setView] = useState<NavigateView>(isOutsideMap ? 'compass' : 'map');
   const [previous, setPrevious] = useState({ isOutsideMap, shownTrackId });
@@ -21,6 +23,7 @@ export function useNavigateView() {
     if (previous.isOutsideMap !== isOutsideMap && isOutsideMap) setView('compass');
     else if (previous.shownTrackId !== shownTrackId && shownTrackId !== null) setView('map');
   }
+  if (requestedSource && view !== 'map') setView('map');
 
   return { view: locationEnabled ? view : 'compass', setView, isOutsideMap };
 }

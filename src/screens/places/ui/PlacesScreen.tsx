@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useListPoisQuery } from '@/entities/poi';
+import { GpxActions } from '@/features/gpx-transfer';
 import { useOpenGuidance } from '@/features/guidance';
 import { PoisByDistance, usePoiFormSheet } from '@/features/poi-marking';
 import { usePositionWatch } from '@/features/positioning';
@@ -70,13 +71,18 @@ export function PlacesScreen() {
     );
   }
 
-  const addButton = <IconButton testID="add-place" icon={Plus} {...addProps} />;
+  const actions = (
+    <>
+      <GpxActions />
+      <IconButton testID="add-place" icon={Plus} {...addProps} />
+    </>
+  );
   return (
     <>
       <Screen
         testID="places-screen"
         isScrollable={!hasPois}
-        header={<StackHeader title={t('listTitle')} actions={addButton} />}
+        header={<StackHeader title={t('listTitle')} actions={actions} />}
       >
         {renderContent()}
       </Screen>

@@ -12,3 +12,7 @@ export { sheet } from './sheet';
 export { records } from './records';
 export { navigate } from './navigate';
 export { places } from './places';
+export { downloads } from './downloads';
+export { map } from './map';
+export { forest } from './forest';
+export { gpx } from './gpx';

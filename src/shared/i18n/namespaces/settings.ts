@@ -14,7 +14,13 @@ export const settings = defineMessages({
     internetEnabled: { title: 'Internet', hint: 'Only used when you download HD pictures.' },
     hdWifiOnly: { title: 'HD on Wi-Fi only', hint: 'Spares your mobile data.' },
     contentVersion: 'Content version {{version}}',
-    storage: { title: 'Storage used', records: 'Your records', ownPhotos: 'Your photos' },
+    storage: {
+      title: 'Storage used',
+      records: 'Your records',
+      ownPhotos: 'Your photos',
+      hdPhotos: 'HD photos',
+      maps: 'Imported maps'
+    },
     backup: {
       title: 'Backup',
       export: 'Export a backup',
@@ -65,7 +71,13 @@ export const settings = defineMessages({
     internetEnabled: { title: 'Internet', hint: 'Ne sert qu’à télécharger les images HD.' },
     hdWifiOnly: { title: 'HD en Wi-Fi seulement', hint: 'Ménage votre forfait mobile.' },
     contentVersion: 'Version du contenu : {{version}}',
-    storage: { title: 'Espace utilisé', records: 'Votre carnet', ownPhotos: 'Vos photos' },
+    storage: {
+      title: 'Espace utilisé',
+      records: 'Votre carnet',
+      ownPhotos: 'Vos photos',
+      hdPhotos: 'Photos HD',
+      maps: 'Cartes importées'
+    },
     backup: {
       title: 'Sauvegarde',
       export: 'Exporter une sauvegarde',

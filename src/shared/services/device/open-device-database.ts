@@ -1,9 +1,12 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { SqlConnection, SqlValue } from '@/shared/database';
 
 export async function openDeviceDatabase(name: string): Promise<SqlConnection> {
-  const database = await openDatabaseAsync(name);
+  return createSqlConnection(await openDatabaseAsync(name));
+}
+
+export function createSqlConnection(database: SQLiteDatabase): SqlConnection {
   return {
     executeScript: (sql) => database.execAsync(sql),
     async queryRows(sql, params) {

@@ -1,0 +1,8 @@
+export { FOREST, type LineStyle, type Stand, type TreeGroup } from './forest';
+export {
+  countSpeciesByMonth,
+  getHostTreeGroups,
+  HOST_CRITERION_ID,
+  listForestSpecies,
+  listStandSpecies
+} from './habitat';

@@ -1,0 +1,1 @@
+export { GpxActions } from './ui/GpxActions';

@@ -1,0 +1,1 @@
+export { ForestGuideScreen } from './ui/ForestGuideScreen';
