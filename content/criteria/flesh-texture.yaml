@@ -42,7 +42,6 @@ answers:
     helpText:
       en: It cuts easily and tears into fibres, like a shop-bought mushroom.
       fr: Elle se coupe facilement et se déchire en fibres, comme un champignon de Paris.
-    exampleSpeciesId: boletus-edulis
   - id: brittle
     label:
       en: Brittle
@@ -53,7 +52,6 @@ answers:
     helpText:
       en: It snaps cleanly or crumbles like chalk or wax, leaving no fibres.
       fr: Elle casse net ou s’émiette comme de la craie ou de la cire, sans laisser de fibres.
-    exampleSpeciesId: gyroporus-castaneus
   - id: leathery
     label:
       en: Leathery
@@ -64,7 +62,6 @@ answers:
     helpText:
       en: Flexible and hard to tear, like leather.
       fr: Souple et difficile à déchirer, comme du cuir.
-    exampleSpeciesId: meripilus-giganteus
   - id: woody
     label:
       en: Woody or corky
@@ -75,7 +72,6 @@ answers:
     helpText:
       en: Stiff and hard, so that a fingernail barely marks it.
       fr: Rigide et dure, au point que l’ongle la marque à peine.
-    exampleSpeciesId: hapalopilus-rutilans
   - id: gelatinous
     label:
       en: Like jelly
@@ -86,4 +82,3 @@ answers:
     helpText:
       en: Moist, springy and often translucent.
       fr: Humide, élastique et souvent translucide.
-    exampleSpeciesId: auricularia-auricula-judae
