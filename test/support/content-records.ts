@@ -101,7 +101,7 @@ export function createContentSources(
   criteria = [createCriterionRecord('hymenophore', ['pores', 'gills'])]
 ): ContentSources {
   const citations = { 'dgfm-taxref': 'DGfM list' };
-  return { species, criteria, citations, malformedSpeciesIds: new Set() };
+  return { species, criteria, citations, photographs: [], malformedSpeciesIds: new Set() };
 }
 
 export function createReferenceRows(overrides: Partial<ReferenceRows> = {}): ReferenceRows {

@@ -8,7 +8,7 @@ import { EDITIONS } from './editions';
 import { computeInputHash } from './input-hash';
 import { resolveRepositoryPath } from './paths';
 import { readContentSources } from './records/read-records';
-import { findMissingImageErrors } from './validation/images';
+import { findMissingImageErrors, findPhotographErrors } from './validation/images';
 import { validateSources } from './validation/validate-sources';
 
 const HASH_FILE = 'generated/content-inputs.sha256';
@@ -39,7 +39,11 @@ function isUpToDate(inputHash: string): boolean {
 
 function buildContent(inputHash: string): void {
   const { sources, errors } = readContentSources();
-  errors.push(...validateSources(sources), ...findMissingImageErrors(sources, hasFile));
+  errors.push(
+    ...validateSources(sources),
+    ...findMissingImageErrors(sources, hasFile),
+    ...findPhotographErrors(sources, hasFile)
+  );
   if (errors.length > 0) return reportErrors(errors);
 
   for (const edition of EDITIONS) {

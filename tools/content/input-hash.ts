@@ -10,6 +10,7 @@ export function computeInputHash(): string {
   const hash = createHash('sha256');
   const inputFiles = [
     ...listFiles('content', '.yaml'),
+    ...listFiles('src/shared/content', '.ts'),
     ...listFiles('tools/content', '.ts'),
     ...listFiles('tools/illustrations', '.ts'),
     ...listFiles('src', '.ts').filter((file) => file.includes('/model/'))

@@ -93,15 +93,21 @@ export interface SpeciesTrait {
 /** `pores` is the close-up of a pored species, `underside` that of any other. */
 export type PictureView = 'habit' | 'section' | 'pores' | 'underside';
 
-export interface ContentPhoto {
+/** The last two exist only as downloads. */
+export type IllustrationView = PictureView | 'cap-surface' | 'stipe-surface';
+
+export interface ContentPhoto<View = PictureView> {
   id: string;
   speciesId: string;
   kind: 'illustration' | 'photograph';
-  view?: PictureView;
+  /** Absent on a photograph, which the quiz therefore never shows. */
+  view?: View;
   /** Key of `Content.images`; absent for a picture that is only available as a download. */
   localAsset?: string;
   remoteKey: string;
   credit: string;
+  /** Who identified the specimen of a photograph, when its credit says so. */
+  identifiedBy?: string;
 }
 
 export interface QuizItem {

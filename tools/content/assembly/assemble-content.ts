@@ -31,7 +31,7 @@ export function assembleContent(sources: ContentSources, edition: Edition): Cont
         return answerIds ? [{ speciesId, criterionId, answerIds }] : [];
       })
     ),
-    photos: records.flatMap(assemblePhotos)
+    photos: records.flatMap((record) => assemblePhotos(record, sources.photographs))
   };
   const data = { edition, ...catalog, quizItems: assembleQuizItems({ edition, ...catalog }) };
   const hash = createHash('sha256').update(JSON.stringify(data)).digest('hex');

@@ -8,8 +8,13 @@ export function getAnswerImageKey(criterionId: string, answerId: string): string
   return `answers/${criterionId}--${answerId}`;
 }
 
+export function getPhotographImageKey(photographId: string): string {
+  return `photographs/${photographId}`;
+}
+
 export function getImageFile(imageKey: string): string {
-  return `assets/illustrations/${imageKey}.webp`;
+  const directory = imageKey.startsWith('photographs/') ? 'assets' : 'assets/illustrations';
+  return `${directory}/${imageKey}.webp`;
 }
 
 export function listImageKeys({ species, photos, criteria }: ContentData): string[] {

@@ -7,12 +7,14 @@ import { getCriterionFile, getSpeciesFile, listFiles } from '../paths';
 import { type CriterionRecord, criterionRecordSchema } from './criterion-record';
 import { idSchema, textSchema } from './fields';
 import { parseYamlFile, readYamlFile } from './parse-yaml';
+import { type PhotographRecord, readPhotographRecords } from './photograph-record';
 import { type SpeciesRecord, speciesRecordSchema } from './species-record';
 
 export interface ContentSources {
   species: SpeciesRecord[];
   /** Sorted by `order`. */
   criteria: CriterionRecord[];
+  photographs: PhotographRecord[];
   /** Maps a reference id to its citation. */
   citations: Record<string, string>;
   /** Species whose file exists but is malformed; a reference to one is not reported again. */
@@ -76,6 +78,7 @@ export function readContentSources(): { sources: ContentSources; errors: Content
   const sources = {
     species: species.records,
     criteria: criteria.records,
+    photographs: readPhotographRecords(),
     citations: readYamlFile('content/references.yaml', z.record(idSchema, textSchema)),
     malformedSpeciesIds: new Set(species.errors.map(({ file }) => path.basename(file, '.yaml')))
   };

@@ -1,5 +1,5 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
-import { dirname, join } from 'node:path';
+import { dirname, resolve } from 'node:path';
 import sharp from 'sharp';
 import { createTreeScene } from '../answers/trees/scene';
 import { encodeWebp, type Encoding } from '../encode-webp';
@@ -21,8 +21,8 @@ interface TreeOptions {
 export interface RenderJob {
   name: string;
   options: IllustrationOptions | TreeOptions | { svg: string };
-  /** Each path is relative to OUTPUT_DIRECTORY. */
-  outputs: (Encoding & { path: string })[];
+  /** Each path is absolute or relative to OUTPUT_DIRECTORY. */
+  outputs: ((Encoding | { jpegQuality: number }) & { path: string })[];
 }
 
 async function renderPixels(options: RenderJob['options']): Promise<Illustration> {
@@ -38,13 +38,19 @@ async function renderPixels(options: RenderJob['options']): Promise<Illustration
   return { pixels: data, width: info.width, height: info.height, channels: 3 };
 }
 
+function encodeOutput(illustration: Illustration, output: RenderJob['outputs'][number]) {
+  if (!('jpegQuality' in output)) return encodeWebp(illustration, output);
+  const { pixels, ...raw } = illustration;
+  return sharp(pixels, { raw }).jpeg({ quality: output.jpegQuality, mozjpeg: true }).toBuffer();
+}
+
 /** Writes the outputs of job and returns the byte count of the first. */
 export async function runRenderJob({ options, outputs }: RenderJob): Promise<number> {
   const illustration = await renderPixels(options);
-  const files = await Promise.all(outputs.map((output) => encodeWebp(illustration, output)));
+  const files = await Promise.all(outputs.map((output) => encodeOutput(illustration, output)));
   outputs.forEach(({ path }, index) => {
-    mkdirSync(dirname(join(OUTPUT_DIRECTORY, path)), { recursive: true });
-    writeFileSync(join(OUTPUT_DIRECTORY, path), files[index]);
+    mkdirSync(dirname(resolve(OUTPUT_DIRECTORY, path)), { recursive: true });
+    writeFileSync(resolve(OUTPUT_DIRECTORY, path), files[index]);
   });
   return files[0].length;
 }
