@@ -17,5 +17,7 @@ export async function readResponseChunks(
     await onChunk(chunk.value);
     bytesWritten += chunk.value.length;
     onProgress?.({ bytesWritten, totalBytes });
+    // In Node, a read never settles when the abort follows the last chunk.
+    signal?.throwIfAborted();
   }
 }

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { LocationSection } from './LocationSection';
+import { NetworkSection } from './NetworkSection';
 import { PhotoAccessSection } from './PhotoAccessSection';
 import { SampleDataSection } from './SampleDataSection';
 import type { SimulatorSectionProps } from './section-props';
@@ -8,5 +9,6 @@ import type { SimulatorSectionProps } from './section-props';
 export const SIMULATOR_SECTIONS: ComponentType<SimulatorSectionProps>[] = [
   SampleDataSection,
   LocationSection,
+  NetworkSection,
   PhotoAccessSection
 ];

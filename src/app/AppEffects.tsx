@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useImportRecovery } from '@/features/backup';
 import { useDeletionRecovery } from '@/features/data-deletion';
 import { usePhotoRecovery } from '@/features/photo-capture';
+import { useDownloadRunner } from '@/features/photo-download';
 import { useTrackRecorder } from '@/features/track-recording';
 import { useDependencies } from '@/shared/store';
 import { useSnackbar } from '@/shared/ui';
@@ -23,6 +24,7 @@ export function AppEffects({ store }: { store: AppStore }) {
   );
 
   useDeletionRecovery();
+  useDownloadRunner();
   useImportRecovery();
   usePhotoRecovery();
   useTrackRecorder();

@@ -4,6 +4,7 @@ import { preferencesSlice, settingsSlice } from '@/entities/settings';
 import { guidanceSlice } from '@/features/guidance';
 import { identificationSlice } from '@/features/identification';
 import { noteDraftsSlice } from '@/features/note-editing';
+import { photoDownloadSlice } from '@/features/photo-download';
 import { locationAccessSlice } from '@/features/positioning';
 import { quizSlice } from '@/features/quiz';
 import { recordingSlice } from '@/features/track-recording';
@@ -11,6 +12,7 @@ import { baseApi, type Dependencies } from '@/shared/store';
 
 const rootReducer = combineSlices(
   baseApi,
+  photoDownloadSlice,
   quizSlice,
   preferencesSlice,
   settingsSlice,

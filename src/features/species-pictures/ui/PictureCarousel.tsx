@@ -49,7 +49,7 @@ export function PictureCarousel({
             {t('pictureIndex', { number: activeIndex + 1, total: pictures.length })}
           </AppText>
           <AppText variant="caption" color="onIllustration">
-            {activePicture.kind === 'own' ? activePicture.credit : activePicture.caption}
+            {activePicture.subtitle}
           </AppText>
         </Column>
         {children}

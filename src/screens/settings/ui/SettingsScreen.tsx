@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BackupSection } from '@/features/backup';
 import { DeleteAllButton } from '@/features/data-deletion';
+import { DownloadsSection } from '@/features/photo-download';
 import { StorageSection } from '@/features/storage-usage';
 import { useCatalog } from '@/shared/store';
 import { ListCard, ListRow, Screen, StackHeader } from '@/shared/ui';
@@ -21,6 +22,7 @@ export function SettingsScreen() {
     <Screen testID="settings-screen" header={<StackHeader title={t('common:settings')} />}>
       <DisplaySection />
       <PrivacySection />
+      <DownloadsSection />
       <StorageSection />
       <BackupSection />
       <ListCard>

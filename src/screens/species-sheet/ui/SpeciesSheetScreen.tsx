@@ -2,6 +2,7 @@ import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
+import { SpeciesDownloadControl } from '@/features/photo-download';
 import { PictureCarousel, useSpeciesPictures } from '@/features/species-pictures';
 import type { Species } from '@/shared/content';
 import type { ScreenProps } from '@/shared/navigation';
@@ -53,7 +54,11 @@ export function SpeciesSheetScreen({ route }: ScreenProps<'SpeciesSheet'>) {
 
 /** Separate from the screen, so that a change of pictures renders the carousel only. */
 function SheetPictures({ species }: { species: Species }) {
-  return <PictureCarousel pictures={useSpeciesPictures(species)} />;
+  return (
+    <PictureCarousel pictures={useSpeciesPictures(species)}>
+      <SpeciesDownloadControl speciesId={species.id} />
+    </PictureCarousel>
+  );
 }
 
 const styles = StyleSheet.create({

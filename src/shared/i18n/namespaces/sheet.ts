@@ -9,8 +9,11 @@ export const sheet = defineMessages({
       section: 'Cut in half',
       boleteSection: 'Freshly cut on the left, some minutes later on the right',
       pores: 'The pores, close up',
-      underside: 'The underside, close up'
+      underside: 'The underside, close up',
+      'cap-surface': 'The upper surface, close up',
+      'stipe-surface': 'The stem, close up'
     },
+    identifiedBy: 'identified by {{name}}',
     enlargePicture: 'Enlarge: {{caption}}',
     previousPicture: 'Previous picture',
     nextPicture: 'Next picture',
@@ -53,8 +56,11 @@ export const sheet = defineMessages({
       section: 'En coupe',
       boleteSection: 'Coupe fraîche à gauche, quelques minutes après à droite',
       pores: 'Les pores, de près',
-      underside: 'Le dessous, de près'
+      underside: 'Le dessous, de près',
+      'cap-surface': 'Le dessus, de près',
+      'stipe-surface': 'Le pied, de près'
     },
+    identifiedBy: 'identifié par {{name}}',
     enlargePicture: 'Agrandir : {{caption}}',
     previousPicture: 'Image précédente',
     nextPicture: 'Image suivante',

@@ -1,0 +1,6 @@
+export {
+  useDeleteDownloadsMutation,
+  useListDownloadedKeysQuery,
+  useMeasureDownloadsQuery
+} from './api/downloaded-photo-api';
+export * from './model';

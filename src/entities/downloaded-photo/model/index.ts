@@ -1,0 +1,6 @@
+export {
+  DOWNLOADED_PHOTO_DIRECTORY,
+  getDownloadedPhotoPath,
+  listDownloadablePhotos,
+  type DownloadablePhoto
+} from './downloaded-photo';

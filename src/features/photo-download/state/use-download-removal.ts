@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDeleteDownloadsMutation } from '@/entities/downloaded-photo';
+import { useSnackbar } from '@/shared/ui';
+
+/** Without `speciesId`, the returned function removes the downloads of every species. */
+export function useDownloadRemoval(speciesId?: string): () => Promise<void> {
+  const { t } = useTranslation('downloads');
+  const showSnackbar = useSnackbar();
+  const [deleteDownloads] = useDeleteDownloadsMutation();
+  return async () => {
+    const { error } = await deleteDownloads({ speciesId });
+    showSnackbar(t(error ? 'removalFailed' : 'removed'));
+  };
+}

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { useByteCountFormatter } from '@/shared/i18n';
+import { useAppDispatch } from '@/shared/store';
+import { AppText, Button, Card, Column, ProgressBar, Row } from '@/shared/ui';
+
+import type { DownloadPlan } from '../api/plan-download';
+import { endDownload, selectProgress } from '../state/photo-download-slice';
+
+export function DownloadProgressCard({ plan }: { plan: DownloadPlan }) {
+  const { t } = useTranslation(['downloads', 'common']);
+  const dispatch = useAppDispatch();
+  const formatByteCount = useByteCountFormatter();
+  const { photoCount, byteCount } = useSelector(selectProgress);
+  return (
+    <Card testID="download-progress" style={styles.card}>
+      <Row isWrapping>
+        <Column style={styles.texts}>
+          <AppText variant="bodyStrong">{t('downloading')}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {t('progress', {
+              number: Math.min(photoCount + 1, plan.entries.length),
+              total: plan.entries.length,
+              size: formatByteCount(byteCount),
+              totalSize: formatByteCount(plan.byteCount)
+            })}
+          </AppText>
+        </Column>
+        <Button
+          testID="cancel-download"
+          label={t('common:cancel')}
+          variant="outlined"
+          isCompact
+          onPress={() => dispatch(endDownload())}
+        />
+      </Row>
+      <ProgressBar progress={byteCount / plan.byteCount} label={t('downloading')} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { width: '100%' },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 170 }
+});
