@@ -36,7 +36,7 @@ export function PoiSummary({ poi, distanceText }: { poi: Poi; distanceText?: str
             {distanceText}
           </AppText>
         )}
-        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+        <AppText variant="caption" color="textSecondary">
           {[formatDateTime(poi.createdAt), ...poi.speciesIds.map(getSpeciesLabel)].join(' · ')}
         </AppText>
       </Column>

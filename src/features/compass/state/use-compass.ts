@@ -31,7 +31,7 @@ export function useCompass(): Compass {
   useEffect(() => {
     if (!isVisible) return;
     const estimateHeading = createHeadingEstimator();
-    let targetRotation = rotation.get();
+    let targetRotation: number | undefined;
     let isCanceled = false;
     let stopWatch: (() => void) | undefined;
 
@@ -45,9 +45,10 @@ export function useCompass(): Compass {
       stopWatch = orientationSensors.watchOrientation((sample) => {
         const estimate = estimateHeading(sample, positionStore.getValue(), clock.getTime());
         if (!estimate) return;
-        targetRotation = unwrapHeading(targetRotation, estimate.heading);
+        const isFirstSample = targetRotation === undefined;
+        targetRotation = unwrapHeading(targetRotation ?? 0, estimate.heading);
         heading.set(estimate.heading);
-        rotation.set(withTiming(targetRotation, ROTATION_TIMING));
+        rotation.set(isFirstSample ? targetRotation : withTiming(targetRotation, ROTATION_TIMING));
         estimateStore.setValue(estimate);
       });
     }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CopyableCoordinates, usePosition } from '@/features/positioning';
 import { sizes, spacing } from '@/shared/theme';
@@ -11,27 +11,29 @@ import { CompassDial } from './CompassDial';
 import type { PlotContent } from './DialPlot';
 import { useBearingFormatter } from './use-bearing-formatter';
 
-const MIN_DIAL_SIZE = 180;
+const MIN_DIAL_SIZE = 232;
 const MAX_DIAL_SIZE = 520;
-const READOUT_HEIGHT = 34 + sizes.touchTarget + spacing.sm;
 
-/** Fills the remaining height of its parent, and scrolls when the smallest dial does not fit. */
+/** Grows into the free height of its parent, which must scroll when the smallest dial overflows. */
 export function CompassView({ compass, ...content }: PlotContent & { compass: Compass }) {
   const [dialSize, setDialSize] = useState(MIN_DIAL_SIZE);
   return (
-    <ScrollView
-      testID="compass-view"
-      style={styles.view}
-      contentContainerStyle={styles.content}
-      onLayout={({ nativeEvent: { layout } }) => {
-        const fittingSize = Math.min(layout.width - 2 * spacing.lg, layout.height - READOUT_HEIGHT);
-        setDialSize(Math.floor(Math.max(MIN_DIAL_SIZE, Math.min(MAX_DIAL_SIZE, fittingSize))));
-      }}
-    >
+    <View testID="compass-view" style={styles.view}>
       <HeadingReadout compass={compass} />
       <PositionReadout compass={compass} />
-      <CompassDial compass={compass} size={dialSize} {...content} />
-    </ScrollView>
+      <View
+        style={styles.dialArea}
+        onLayout={({ nativeEvent: { layout } }) => {
+          // A hidden screen reports an empty layout.
+          if (layout.width > 0) setDialSize(Math.floor(Math.min(layout.width, layout.height)));
+        }}
+      >
+        {/* Out of the flow, so that the dial's size does not feed back into the measurement. */}
+        <View style={styles.dial}>
+          <CompassDial compass={compass} size={dialSize} {...content} />
+        </View>
+      </View>
+    </View>
   );
 }
 
@@ -64,13 +66,19 @@ function PositionReadout({ compass }: { compass: Compass }) {
 }
 
 const styles = StyleSheet.create({
-  view: { flex: 1 },
-  content: {
+  view: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm
   },
+  dialArea: {
+    alignSelf: 'stretch',
+    flexGrow: 1,
+    minHeight: MIN_DIAL_SIZE,
+    maxHeight: MAX_DIAL_SIZE
+  },
+  dial: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   readout: { minHeight: sizes.touchTarget, justifyContent: 'center' }
 });

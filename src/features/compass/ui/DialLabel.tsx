@@ -1,6 +1,6 @@
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { createStylesHook, radii, spacing, type ColorName } from '@/shared/theme';
+import { createStylesHook, spacing, type ColorName } from '@/shared/theme';
 import { AppText } from '@/shared/ui';
 
 const LABEL_WIDTH = 96;
@@ -54,12 +54,5 @@ const useStyles = createStylesHook((colors) => ({
   },
   cardinal: {},
   range: { fontSize: 11, paddingHorizontal: spacing.xs, backgroundColor: colors.surface },
-  marker: {
-    maxWidth: LABEL_WIDTH,
-    fontSize: 11,
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.control,
-    overflow: 'hidden',
-    backgroundColor: colors.surfaceMuted
-  }
+  marker: { maxWidth: LABEL_WIDTH, fontSize: 12 }
 }));

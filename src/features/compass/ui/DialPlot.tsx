@@ -82,6 +82,17 @@ export function DialPlot({ points, target, trackSegments, radius, rotation }: Di
   const clipRadius = plotRadius + MARKER_MARGIN;
   return (
     <>
+      {/* Under the plot, so that no label hides the track. */}
+      {[rangeLabel, ...labels].map(({ name, x, y }, index) => (
+        <DialLabel
+          key={index}
+          text={name}
+          x={radius + x}
+          y={radius + y}
+          rotation={rotation}
+          variant={index === 0 ? 'range' : 'marker'}
+        />
+      ))}
       <View
         testID="compass-plot"
         style={[styles.clip, { inset: radius - clipRadius, borderRadius: clipRadius }]}
@@ -119,16 +130,6 @@ export function DialPlot({ points, target, trackSegments, radius, rotation }: Di
           )}
         </Svg>
       </View>
-      {[rangeLabel, ...labels].map(({ name, x, y }, index) => (
-        <DialLabel
-          key={index}
-          text={name}
-          x={radius + x}
-          y={radius + y}
-          rotation={rotation}
-          variant={index === 0 ? 'range' : 'marker'}
-        />
-      ))}
     </>
   );
 }

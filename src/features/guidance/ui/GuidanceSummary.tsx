@@ -31,7 +31,7 @@ export function GuidanceSummary({ compass, target }: { compass: Compass; target:
         <GuidanceSymbol hasArrived={hasArrived} />
       )}
       <Column isFlexible>
-        <AppText color="textSecondary" numberOfLines={1}>
+        <AppText color="textSecondary" numberOfLines={2}>
           {target.name}
         </AppText>
         {guidance ? (

@@ -13,6 +13,8 @@ import { AppText, Column, Icon, Row } from '@/shared/ui';
 import { MAX_ACCURACY_M } from '../model/filter-fixes';
 import { selectRecording } from '../state/recording-slice';
 
+const START_WARNING_DISTANCE_M = 200;
+
 /** The distance and duration of the track in progress, and what limits the recording. */
 export function RecordingStatus({ track }: { track: Track }) {
   const { t } = useTranslation('navigate');
@@ -42,7 +44,7 @@ export function RecordingStatus({ track }: { track: Track }) {
           </AppText>
         </Column>
       </Row>
-      {startAccuracyM > MAX_ACCURACY_M && (
+      {startAccuracyM > MAX_ACCURACY_M && track.distanceM < START_WARNING_DISTANCE_M && (
         <AppText role="alert" variant="caption" color="warning">
           {t('track.weakStart', { accuracy: formatDistance(startAccuracyM) })}
         </AppText>

@@ -1,6 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { usePois } from '@/entities/poi';
 import { CompassHint, CompassView, useCompass } from '@/features/compass';
@@ -12,13 +11,12 @@ import {
 } from '@/features/guidance';
 import { GpsBadge, LocationNotice, usePositionWatch } from '@/features/positioning';
 import { useRecordingPause } from '@/features/track-recording';
-import { ColorSchemeContext, spacing } from '@/shared/theme';
-import { AppText, Row, Screen, StackHeader, useBottomClearance } from '@/shared/ui';
+import { ColorSchemeContext } from '@/shared/theme';
+import { AppText, Column, Row, Screen, StackHeader } from '@/shared/ui';
 
 /** Always dark. Leaving the screen resumes the recording. */
 export function BatterySaverScreen() {
   const { t } = useTranslation('navigate');
-  const paddingBottom = useBottomClearance();
   const pois = usePois();
   const target = useTarget();
   const trackSegments = useVisibleTrackSegments();
@@ -29,18 +27,14 @@ export function BatterySaverScreen() {
   return (
     <ColorSchemeContext value="dark">
       <StatusBar style="light" />
-      <Screen
-        testID="battery-saver-screen"
-        isScrollable={false}
-        header={<StackHeader title={t('saver.title')} />}
-      >
+      <Screen testID="battery-saver-screen" header={<StackHeader title={t('saver.title')} />}>
         <CompassView
           compass={compass}
           points={pois}
           target={target}
           trackSegments={trackSegments}
         />
-        <ScrollView style={styles.panel} contentContainerStyle={[styles.rows, { paddingBottom }]}>
+        <Column gap="md">
           {status === 'granted' ? <GpsBadge /> : <LocationNotice />}
           {target ? (
             <GuidanceSummary key={target.id ?? target.name} compass={compass} target={target} />
@@ -54,13 +48,8 @@ export function BatterySaverScreen() {
           <AppText variant="caption" color="textSecondary">
             {t('saver.message')}
           </AppText>
-        </ScrollView>
+        </Column>
       </Screen>
     </ColorSchemeContext>
   );
 }
-
-const styles = StyleSheet.create({
-  panel: { flexGrow: 0, maxHeight: '50%' },
-  rows: { gap: spacing.md, paddingHorizontal: spacing.lg }
-});

@@ -19,9 +19,9 @@ export function LostScreen() {
       header={<StackHeader title={t('lost.title')} />}
       footer={<EmergencyCallButton />}
     >
-      <AppText>{t('lost.advice')}</AppText>
       <LocationNotice />
       <PositionCard isSearching={status === 'granted'} />
+      <AppText>{t('lost.advice')}</AppText>
       <Destinations />
       <ListCard>
         <ListRow

@@ -15,6 +15,8 @@ import { TargetRow } from './TargetRow';
 
 interface ControlPanelProps {
   compass: Compass;
+  /** Over the map the height is limited, and the card scrolls. */
+  isOverMap: boolean;
   isGranted: boolean;
   isCoverageHintShown: boolean;
   onOpenPoiForm: (request: PoiFormRequest) => void;
@@ -30,7 +32,7 @@ export function ControlPanel(props: ControlPanelProps) {
 
   return (
     <View
-      style={[styles.panel, { paddingBottom }]}
+      style={[styles.panel, props.isOverMap && styles.limited, { paddingBottom }]}
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
     >
       <QuickActions isGranted={isGranted} onOpenPoiForm={onOpenPoiForm} />
@@ -75,10 +77,10 @@ const useStyles = createStylesHook((colors) => ({
     alignSelf: 'center',
     width: '100%',
     maxWidth: sizes.maxContentWidth,
-    maxHeight: '68%',
     gap: spacing.sm,
     pointerEvents: 'box-none'
   },
+  limited: { maxHeight: '60%' },
   card: {
     flexShrink: 1,
     marginHorizontal: spacing.md,

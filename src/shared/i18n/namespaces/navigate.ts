@@ -122,7 +122,7 @@ export const navigate = defineMessages({
     lost: {
       title: 'I’m lost',
       advice:
-        'Stop and take a moment. If you are hurt, cold or losing the light, call 112 and read out this position.',
+        'Stop and take a moment. If you are hurt, cold or losing the light, call 112 and read out your position.',
       position: 'Your position',
       searching:
         'Move to where you can see the sky. It can take a minute. You can call 112 without a position.',
@@ -264,7 +264,7 @@ export const navigate = defineMessages({
     lost: {
       title: 'Je suis perdu',
       advice:
-        'Arrêtez-vous un instant. En cas de blessure, de froid ou à la nuit tombante, appelez le 112 et lisez cette position.',
+        'Arrêtez-vous un instant. En cas de blessure, de froid ou à la nuit tombante, appelez le 112 et donnez votre position.',
       position: 'Votre position',
       searching:
         'Placez-vous là où vous voyez le ciel. Cela peut prendre une minute. Vous pouvez appeler le 112 sans position.',
