@@ -114,12 +114,13 @@
     - Cortinarius purpureus
     - Cortinarius uliginosus
 - rating: toxic
-  reason: Gastrointestinal poisoning or suspected nephrotoxicity, not rated as such by the tables.
+  reason: Gastrointestinal poisoning or suspected nephrotoxicity.
   species:
     - Cortinarius bolaris
     - Cortinarius limonius
     - Cortinarius traganus
     - Entoloma nidorosum
+    - Entoloma sericeum
 - rating: toxic
   reason: Gastrointestinal poisoning (Russulaceae), not rated as such by the tables.
   species:
