@@ -6,7 +6,7 @@ import {
 } from '@/shared/geo';
 
 export const TILE_SIZE = 256;
-export const MIN_ZOOM = 1;
+const MIN_ZOOM = 1;
 export const MAX_ZOOM = 19;
 export const WALKING_ZOOM = 15;
 

@@ -1,8 +1,9 @@
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { projectToMercator, type Coordinates } from '@/shared/geo';
+import { createValueStore } from '@/shared/lib';
 
 import {
   BUNDLED_SOURCE,
@@ -13,12 +14,15 @@ import {
 } from '../model/tile-source';
 import {
   centerOnPoint,
+  clampValue,
   containsPoint,
   fitExtent,
   getBoundsExtent,
   getCoordinatesExtent,
   getPointsExtent,
   getUncoveredExtent,
+  MAX_ZOOM,
+  TILE_SIZE,
   WALKING_ZOOM,
   type CameraPose,
   type MapFrame
@@ -31,6 +35,9 @@ const MAX_INITIAL_OVERZOOM = 2;
 
 export type SharedPosition = SharedValue<(Coordinates & { accuracyM: number }) | null>;
 
+/** In `pending`, the first fix that a map covers starts the following. */
+type FollowMode = 'pending' | 'on' | 'off';
+
 interface CameraControlOptions {
   frame: MapFrame;
   sources: TileSource[];
@@ -39,9 +46,12 @@ interface CameraControlOptions {
   focusedSegments?: Coordinates[][];
 }
 
+/** The lowest zoom at which the map fills the view. */
 function fitSource(source: TileCoverage, frame: MapFrame): CameraPose {
-  const pose = fitExtent(getBoundsExtent(source.bounds), frame, WALKING_ZOOM);
-  return { ...pose, zoom: Math.max(pose.zoom, Math.min(...source.levels)) };
+  const { minX, minY, maxX, maxY } = getBoundsExtent(source.bounds);
+  const worldSize = Math.max(frame.width / (maxX - minX), frame.height / (maxY - minY));
+  const zoom = clampValue(Math.log2(worldSize / TILE_SIZE), Math.min(...source.levels), MAX_ZOOM);
+  return { x: (minX + maxX) / 2, y: (minY + maxY) / 2, zoom };
 }
 
 /** Undefined when no map covers `coordinates`. */
@@ -67,19 +77,20 @@ export function useCameraControl({
 }: CameraControlOptions) {
   const [initialPose] = useState(() => findWalkingPose(position.get(), sources, frame));
   const { camera, viewport } = useCamera(initialPose ?? fitSource(BUNDLED_SOURCE, frame), frame);
-  // In `pending`, the first fix that a map covers starts the following.
-  const [followMode, setFollowMode] = useState<'pending' | 'on' | 'off'>(
-    initialPose ? 'on' : 'pending'
+  // A store, because a fix that is already queued must see a change of mode at once.
+  const [followStore] = useState(() =>
+    createValueStore<FollowMode>(initialPose ? 'on' : 'pending')
   );
+  const followMode = useSyncExternalStore(followStore.subscribe, followStore.getValue);
   const { requestedSource, setRequestedSource } = useSourceRequest();
 
-  const stopFollowing = useCallback(() => setFollowMode('off'), []);
+  const stopFollowing = useCallback(() => followStore.setValue('off'), [followStore]);
   const showPose = useCallback(
     (pose: CameraPose) => {
-      setFollowMode('off');
+      followStore.setValue('off');
       moveCamera(camera, pose, CAMERA_DURATION_MS);
     },
-    [camera]
+    [camera, followStore]
   );
   const showSource = (source: TileCoverage) => showPose(fitSource(source, frame));
 
@@ -91,12 +102,13 @@ export function useCameraControl({
       findWalkingPose(fix, sources, frame)?.zoom ?? WALKING_ZOOM
     );
     moveCamera(camera, centerOnPoint(projectToMercator(fix), zoom, frame), CAMERA_DURATION_MS);
-    setFollowMode('on');
-  }, [camera, frame, position, sources]);
+    followStore.setValue('on');
+  }, [camera, followStore, frame, position, sources]);
 
   const followFix = useCallback(
     (fix: Coordinates) => {
-      if (followMode === 'on') {
+      if (followStore.getValue() === 'off') return;
+      if (followStore.getValue() === 'on') {
         // Only the centre moves, so that a fix does not interrupt a zoom.
         const { x, y } = centerOnPoint(projectToMercator(fix), camera.zoom.get(), frame);
         return moveCameraCenter(camera, { x, y });
@@ -104,16 +116,16 @@ export function useCameraControl({
       const pose = findWalkingPose(fix, sources, frame);
       if (!pose) return;
       moveCamera(camera, pose, 0);
-      setFollowMode('on');
+      followStore.setValue('on');
     },
-    [camera, followMode, frame, sources]
+    [camera, followStore, frame, sources]
   );
   useAnimatedReaction(
     () => position.get(),
     (fix) => {
-      if (fix && followMode !== 'off') scheduleOnRN(followFix, fix);
+      if (fix) scheduleOnRN(followFix, fix);
     },
-    [followFix, followMode]
+    [followFix]
   );
 
   const revealTarget = useEffectEvent((lat: number, lon: number) => {

@@ -14,7 +14,7 @@ import { MapPlane } from './MapPlane';
 const BACKDROP_LEVEL_OFFSET = 3;
 const RETENTION_MS = 700;
 /** In dp. Hides the hairline between tiles at fractional offsets. */
-const TILE_OVERLAP = 0.4;
+const TILE_OVERLAP = 1;
 
 interface TileLayersProps {
   camera: Camera;
