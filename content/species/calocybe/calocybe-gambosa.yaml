@@ -57,6 +57,14 @@ lookAlikes:
       en: "A smooth cap and narrow, very crowded gills, in spring."
       fr: "Un chapeau lisse et des lames étroites très serrées, au printemps."
     isExpertOnly: true
+  - id: clitocybe-phyllophila
+    distinguishingFeature:
+      en: "A thin, frosted cap and gills running slightly down, in autumn litter."
+      fr: "Un chapeau mince et givré, des lames un peu décurrentes, dans la litière en automne."
+    reverseFeature:
+      en: "A thick, compact cap and notched gills, in spring."
+      fr: "Un chapeau épais et compact, des lames échancrées, au printemps."
+    isExpertOnly: true
 traits:
   hymenophore: [gills]
   flesh-color-change: [none]

@@ -33,6 +33,14 @@ lookAlikes:
     reverseFeature:
       en: "Pink gills, a floury smell and no reddening."
       fr: "Des lames roses, une odeur de farine, sans rougissement."
+  - id: clitocybe-phyllophila
+    distinguishingFeature:
+      en: "A frosted, whitish cap and crowded cream gills, in autumn."
+      fr: "Un chapeau blanchâtre givré et des lames crème serrées, en automne."
+    reverseFeature:
+      en: "A grey-brown cap and broad, notched pink gills, in spring."
+      fr: "Un chapeau gris-brun et de larges lames roses échancrées, au printemps."
+    isExpertOnly: true
 traits:
   hymenophore: [gills]
   flesh-color-change: [none]
