@@ -41,14 +41,6 @@ lookAlikes:
     reverseFeature:
       en: "Whitish caps that only stain orange."
       fr: "Des chapeaux blanchâtres, seulement tachés d’orange."
-  - id: suillus-variegatus
-    distinguishingFeature:
-      en: "A thick layer of olive-brown tubes that can be pulled off the cap."
-      fr: "Une épaisse couche de tubes brun olive, séparable du chapeau."
-    reverseFeature:
-      en: "A very thin layer of white pores that runs down the stem and does not peel."
-      fr: "Une très mince couche de pores blancs, décurrente et non séparable."
-    isExpertOnly: true
 traits:
   hymenophore: [pores]
   cap-color: [white, yellow, light-brown, gray, orange, purple]
@@ -70,7 +62,7 @@ traits:
   woodland-type: [conifer]
   stipe-ornament: [plain]
   stipe-ring: [absent]
-  stipe-color: [white, orange, brown]
+  stipe-color: [white, orange]
   stipe-shape: [cylindrical, swollen]
   stipe-interior: [solid]
   stipe-base-flesh: [same, orange]

@@ -10,7 +10,7 @@ commonNames:
   fr: [Vesse de loup en forme de poire]
   it: []
   de: [Birnenstäubling]
-  es: [Hongo pera]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 1621
 fruitingMonths: [8, 9, 10, 11]

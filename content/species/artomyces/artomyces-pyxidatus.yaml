@@ -6,11 +6,11 @@ family: Auriscalpiaceae
 order: Russulales
 synonyms: [Clavicorona pyxidata]
 commonNames:
-  en: [Crown-tipped coral, Crown-tipped coral fungus]
+  en: ["Crown-tipped coral"]
   fr: [Clavaire en chandelier, Clavaire couronnée, Clavaire à pyxides]
   it: []
   de: [Becherkoralle, Verzweigte Becherkoralle]
-  es: [Hongo coral coronado]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 697
 fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11]

@@ -10,10 +10,10 @@ commonNames:
   fr: [Géastre hygrométrique]
   it: [Fungo barometro]
   de: [Wetterstern, Gemeiner Wetterstern]
-  es: [Hongo estrellita]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 577
-fruitingMonths: [1, 3, 4, 5, 6, 9, 10, 11, 12]
+fruitingMonths: [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]
 edibility: inedible
 edibilityNote:
   en: "Leathery outside and powdery inside; not eaten."

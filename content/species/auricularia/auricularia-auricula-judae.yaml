@@ -13,7 +13,7 @@ commonNames:
   es: [Oreja de Judas]
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 1482
-fruitingMonths: [1, 2, 3, 4, 5, 6, 9, 10, 11, 12]
+fruitingMonths: [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]
 edibility: edible
 edibilityNote:
   en: "Eaten cooked, fresh or dried, for its crunch. Large or repeated helpings may affect blood clotting; soak dried ones briefly and cook them at once."

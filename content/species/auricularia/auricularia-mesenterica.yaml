@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, svampeatlas, taxref-v18, uib-bolets]
 franceRecordCount: 1178
-fruitingMonths: [1, 2, 3, 4, 5, 6, 9, 10, 11, 12]
+fruitingMonths: [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]
 edibility: inedible
 edibilityNote:
   en: "Too rubbery and hairy to eat."

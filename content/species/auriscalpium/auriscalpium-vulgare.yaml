@@ -10,7 +10,7 @@ commonNames:
   fr: [Hydne cure-oreille, Hydne cure-oreilles]
   it: []
   de: [Ohrlöffel-Stacheling]
-  es: [Hongo auricular]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 603
 fruitingMonths: [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]
@@ -26,6 +26,14 @@ description:
 summary:
   en: ["Tiny hairy cap with spines", "Thin stem attached at the side", "On pine cones"]
   fr: ["Minuscule chapeau velu à aiguillons", "Pied grêle fixé sur le côté", "Sur cônes de pin"]
+lookAlikes:
+  - id: strobilurus-tenacellus
+    distinguishingFeature:
+      en: "Gills under a smooth cap, on a central stem."
+      fr: "Des lames sous un chapeau lisse, à pied central."
+    reverseFeature:
+      en: "Spines under a bristly cap, fixed by its edge."
+      fr: "Des aiguillons sous un chapeau hirsute, fixé par le bord."
 traits:
   hymenophore: [spines]
   cap-color: [dark-brown, light-brown]

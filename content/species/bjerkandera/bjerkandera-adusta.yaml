@@ -10,7 +10,7 @@ commonNames:
   fr: [Tramète brûlée, Polypore brûlé]
   it: []
   de: [Angebrannter Rauchporling]
-  es: [Hongo ahumado de repisa]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets]
 franceRecordCount: 2437
 fruitingMonths: [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]

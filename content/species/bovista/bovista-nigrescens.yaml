@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, wikipedia-mycomorphbox]
 franceRecordCount: 116
-fruitingMonths: [3, 5, 6, 7, 8, 9, 10, 11]
+fruitingMonths: [5, 6, 7, 8, 9, 10, 11]
 edibility: edible
 edibilityNote:
   en: "Eaten cooked when young and entirely white inside. Slice it first, and discard any that shows colour or the outline of a mushroom."
@@ -27,6 +27,13 @@ summary:
   en: ["Stemless white ball ripening shiny black-brown", "Purple-brown spore powder", "In upland pasture"]
   fr: ["Boule blanche sans pied, brun-noir luisant à maturité", "Poudre brun pourpré", "Dans les pâturages d’altitude"]
 lookAlikes:
+  - id: scleroderma-bovista
+    distinguishingFeature:
+      en: "A firm, heavy, brownish ball on a tuft of cords, soon blackish inside."
+      fr: "Une boule brunâtre, ferme et lourde, sur une touffe de cordons, vite noirâtre dedans."
+    reverseFeature:
+      en: "A light ball, white outside and soft and white inside when young."
+      fr: "Une boule légère, blanche dehors, tendre et blanche dedans à l’état jeune."
   - id: amanita-phalloides
     distinguishingFeature:
       en: "In the egg stage, the outline of a cap, gills and stem when cut."

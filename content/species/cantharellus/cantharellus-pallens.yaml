@@ -27,6 +27,13 @@ summary:
   en: ["Thick cap with a whitish bloom", "Ridges brightest near the margin", "Stains rusty when handled"]
   fr: ["Chapeau épais à pruine blanchâtre", "Plis plus vifs vers la marge", "Roussit au toucher"]
 lookAlikes:
+  - id: omphalotus-olearius
+    distinguishingFeature:
+      en: "Thin, crowded true gills and orange flesh, on olive or oak stumps and roots."
+      fr: "De vraies lames fines et serrées, une chair orangée, sur souches et racines d’olivier ou de chêne."
+    reverseFeature:
+      en: "Blunt, forked ridges and whitish flesh, on soil."
+      fr: "Des plis obtus et fourchus, une chair blanchâtre, au sol."
   - id: omphalotus-illudens
     distinguishingFeature:
       en: "Thin, crowded true gills and orange flesh, in tufts on wood or buried roots."

@@ -6,7 +6,7 @@ family: Cantharellaceae
 order: Cantharellales
 synonyms: [Craterellus tubaeformis]
 commonNames:
-  en: [Funnel Chanterelle, Trumpet Chanterelle, Winter Chanterelle]
+  en: [Trumpet Chanterelle, Funnel Chanterelle, Winter Chanterelle]
   fr: [Chanterelle en tube, Craterelle en tube]
   it: []
   de: [Trompeten-Pfifferling]

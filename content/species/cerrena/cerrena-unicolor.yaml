@@ -6,11 +6,11 @@ family: Cerrenaceae
 order: Polyporales
 synonyms: []
 commonNames:
-  en: [Mossy Maze Polypore, Labyrinth turkeytail]
+  en: ["Mossy Maze Polypore"]
   fr: [Tramète à ligne noire, Tramète unicolore]
   it: []
   de: [Aschgrauer Wirrling]
-  es: [Políporo Laberíntico]
+  es: []
 references: [dgfm-taxref, fongibase, fungid, inaturalist, taxref-v18]
 franceRecordCount: 153
 fruitingMonths: [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]

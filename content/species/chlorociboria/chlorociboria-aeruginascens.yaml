@@ -26,6 +26,14 @@ description:
 summary:
   en: ["Tiny blue-green cups", "Wood stained the same colour", "On wet, barkless branches"]
   fr: ["Minuscules coupes bleu-vert", "Bois teinté de la même couleur", "Sur branches écorcées humides"]
+lookAlikes:
+  - id: ascocoryne-sarcoides
+    distinguishingFeature:
+      en: "Pinkish-purple, gelatinous discs and lobes."
+      fr: "Des disques et des lobes gélatineux, rose pourpré."
+    reverseFeature:
+      en: "Blue-green cups on wood stained the same colour."
+      fr: "Des coupes bleu-vert sur un bois teinté de même."
 traits:
   hymenophore: [smooth]
   cap-color: [blue, olive]

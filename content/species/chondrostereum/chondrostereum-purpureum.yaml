@@ -10,7 +10,7 @@ commonNames:
   fr: [Stérée pourpre]
   it: []
   de: [Violetter Knorpelschichtpilz]
-  es: [Hongo Púrpura de Madera]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 795
 fruitingMonths: [1, 2, 9, 10, 11, 12]

@@ -10,10 +10,10 @@ commonNames:
   fr: [Clathre rouge, Cage grillagée, Clathre grillagé]
   it: [Cuore di strega]
   de: [Scharlachroter Gitterling, Gitterling, Roter Gitterpilz]
-  es: [Hongo jaula roja]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 396
-fruitingMonths: [4, 5, 6, 7, 9, 10, 11, 12]
+fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11, 12]
 edibility: inedible
 edibilityNote:
   en: "Foul-smelling and not eaten."

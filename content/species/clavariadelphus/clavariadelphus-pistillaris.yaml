@@ -6,7 +6,7 @@ family: Clavariadelphaceae
 order: Gomphales
 synonyms: [Clavaria pistillaris, Clavariella pistillaris]
 commonNames:
-  en: [Giant Club, Common club coral, Common club coral fungus]
+  en: ["Giant Club", "Common club coral"]
   fr: [Clavaire en pilon, Clavaire en massue]
   it: []
   de: [Große Herkuleskeule, Herkuleskeule, Herkules-Riesenkeule]

@@ -6,11 +6,11 @@ family: Clavulinaceae
 order: Cantharellales
 synonyms: [Clavaria cristata, Clavulina cristata]
 commonNames:
-  en: [Crested Coral, White Coral Fungus, Crested coral fungus]
+  en: ["Crested Coral", "White Coral Fungus"]
   fr: ["Clavaire crêtée", "Clavaire à crêtes"]
   it: []
   de: [Kammförmiger Korallenpilz, Kammförmige Koralle, Kammförmiger Ziegenbart]
-  es: [Hongo patas de pájaro]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 2243
 fruitingMonths: [8, 9, 10, 11]

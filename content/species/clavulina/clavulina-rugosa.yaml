@@ -6,11 +6,11 @@ family: Clavulinaceae
 order: Cantharellales
 synonyms: [Clavaria rugosa, Ramaria rugosa]
 commonNames:
-  en: [Wrinkled Club, Wrinkled club fungus]
+  en: ["Wrinkled Club"]
   fr: [Clavaire rugueuse]
   it: []
   de: [Runzeliger Korallenpilz, Runzelige Koralle, Runzeliger Keulenpilz]
-  es: [Clavito]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 1036
 fruitingMonths: [9, 10, 11, 12]

@@ -6,11 +6,11 @@ family: Clavariaceae
 order: Agaricales
 synonyms: [Clavaria corniculata, Ramariopsis corniculata, Clavaria fastigiata, Clavaria muscoides, Clavaria pratensis]
 commonNames:
-  en: [Meadow Coral, Meadow coral fungus]
+  en: ["Meadow Coral"]
   fr: [Clavaire cornue, Clavaire corniculée]
   it: []
   de: [Geweihförmige Wiesenkoralle, Gelbe Wiesenkoralle]
-  es: [Hongo coral de prado naranja]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 485
 fruitingMonths: [9, 10, 11, 12]

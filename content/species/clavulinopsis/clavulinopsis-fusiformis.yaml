@@ -10,7 +10,7 @@ commonNames:
   fr: [Clavaire en fuseau]
   it: []
   de: [Spindelförmiges Wiesenkeulchen, Spindelförmige Wiesenkeule]
-  es: [Hongo coral amarillo]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 281
 fruitingMonths: [8, 9, 10, 11]

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, fungid, inaturalist, taxref-v18]
 franceRecordCount: 751
-fruitingMonths: [6, 8, 9, 10, 11, 12]
+fruitingMonths: [6, 7, 8, 9, 10, 11, 12]
 edibility: unknown
 edibilityNote:
   en: "Tiny and tough, with no rating in the lists consulted."

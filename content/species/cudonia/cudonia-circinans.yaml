@@ -7,13 +7,13 @@ order: Helotiales
 synonyms: []
 commonNames:
   en: [Redleg Jellybaby]
-  fr: [Cudonie en cercles, Cudonie noircissante]
+  fr: ["Cudonie en cercles"]
   it: []
   de: [Helm-Kreisling]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, svampeatlas, taxref-v18]
 franceRecordCount: 255
-fruitingMonths: [7, 8, 9, 10, 12]
+fruitingMonths: [7, 8, 9, 10]
 edibility: toxic
 edibilityNote:
   en: "Reported to contain the same kind of toxin as the false morel, which harms the liver after a delay of several hours."

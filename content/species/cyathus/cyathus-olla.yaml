@@ -6,14 +6,14 @@ family: Agaricaceae
 order: Agaricales
 synonyms: [Cyathus campanulatus, Cyathus vernicosus]
 commonNames:
-  en: [Field Bird's Nest, Olla Group]
+  en: ["Field Bird's Nest"]
   fr: [Cyathe en vase, Cyathus en forme de pot]
   it: []
   de: [Bleigrauer Topf-Teuerling, Topfteuerling, Bleigrauer Teuerling]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets]
 franceRecordCount: 350
-fruitingMonths: [1, 6, 9, 10, 11, 12]
+fruitingMonths: [1, 6, 7, 8, 9, 10, 11, 12]
 edibility: inedible
 edibilityNote:
   en: "Far too small and leathery to eat."

@@ -10,7 +10,7 @@ commonNames:
   fr: [Cyathe strié]
   it: []
   de: [Gestreifter Teuerling]
-  es: [Hongo nido de pájaro]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 1328
 fruitingMonths: [7, 8, 9, 10, 11]

@@ -6,7 +6,7 @@ family: Polyporaceae
 order: Polyporales
 synonyms: [Trametes confragosa, Daedalea rubescens, Trametes rubescens]
 commonNames:
-  en: [Blushing Bracket, Thin-maze Polypore, Thin-walled Maze Polypore]
+  en: ["Blushing Bracket"]
   fr: ["Tramète rougissante", "Lenzite tricolore"]
   it: []
   de: [Rötende Tramete, Braunroter Blätterwirrling, Raue Tramete]

@@ -6,7 +6,7 @@ family: Auriculariaceae
 order: Auriculariales
 synonyms: [Exidia impressa, Exidia truncata]
 commonNames:
-  en: [Witches' Butter, Black Witch's Butter, Black Witches' Butter]
+  en: ["Witches' Butter", "Black Witches' Butter"]
   fr: [Exidie glanduleuse]
   it: []
   de: [Stoppeliger Drüsling, Abgestutzter Drüsling, Becherförmiger Drüsling]

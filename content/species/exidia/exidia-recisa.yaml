@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, fungid]
 franceRecordCount: 146
-fruitingMonths: [1, 2, 4, 5, 9, 10, 11, 12]
+fruitingMonths: [1, 2, 3, 4, 10, 11, 12]
 edibility: unknown
 edibilityNote:
   en: "A small jelly that the lists consulted do not rate. Do not eat it."

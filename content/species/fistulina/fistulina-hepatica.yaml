@@ -22,13 +22,13 @@ description:
   en: >-
     A thick, soft bracket 8 to 25 cm across, shaped like a tongue and attached directly or by a short side stem. The top is
     pinkish orange at first, then blood red and finally liver brown, rough with tiny pimples and sticky in damp weather.
-    The fine pores are cream to straw yellow and bruise reddish brown; under a lens each tube stands free of its neighbours.
+    The fine pores are cream to straw yellow and turn reddish brown with bruising or age; under a lens each tube stands free of its neighbours.
     The flesh is red, marbled with paler veins like raw beef, and oozes a red juice. The smell is faint and slightly sour.
     It grows low on the trunks and stumps of old oaks and sweet chestnuts, from midsummer to autumn.
   fr: >-
     Console épaisse et molle de 8 à 25 cm, en forme de langue, sessile ou portée par un court pied latéral. La face supérieure,
     d’abord rose orangé, devient rouge sang puis brun foie ; elle est finement papilleuse et gluante par temps humide.
-    Les pores, fins, crème à jaune paille, se tachent de brun-rouge ; à la loupe, les tubes sont libres entre eux.
+    Les pores, fins, crème à jaune paille, deviennent brun-rouge au toucher ou avec l’âge ; à la loupe, les tubes sont libres entre eux.
     La chair rouge, marbrée de veines claires comme une viande crue, laisse s’écouler un suc rouge. L’odeur est faible, un peu acidulée.
     Elle vient au bas des troncs et sur les souches des vieux chênes et châtaigniers, du milieu de l’été à l’automne.
 summary:
@@ -37,7 +37,7 @@ summary:
 traits:
   hymenophore: [pores]
   cap-color: [red, orange, pink, dark-brown]
-  pore-color: [white, yellow, pink, red]
+  pore-color: [white, yellow, pink, red, brown]
   pore-bruising: [brown]
   host-tree: [oak, chestnut]
   flesh-color-change: [none, pink-red]

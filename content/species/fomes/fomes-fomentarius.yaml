@@ -6,7 +6,7 @@ family: Polyporaceae
 order: Polyporales
 synonyms: [Polyporus fomentarius, Ungulina fomentaria]
 commonNames:
-  en: [Hoof Fungus, Tinder Bracket, Ice Man Fungus]
+  en: ["Hoof Fungus", "Tinder Bracket"]
   fr: [Amadouvier, Fomes allume-feu, Polypore allume-feu]
   it: []
   de: [Zunderschwamm, Echter Zunderschwamm]

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, svampeatlas, taxref-v18]
 franceRecordCount: 247
-fruitingMonths: [3, 5, 6, 7, 8, 9, 10]
+fruitingMonths: [5, 6, 7, 8, 9, 10]
 edibility: unknown
 edibilityNote:
   en: "Corky, and not rated in the lists consulted."

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, taxref-v18]
 franceRecordCount: 248
-fruitingMonths: [1, 2, 6, 7, 8, 9, 10, 11]
+fruitingMonths: [6, 7, 8, 9, 10, 11]
 edibility: unknown
 edibilityNote:
   en: "Resinous and corky, with no rating in the lists consulted."

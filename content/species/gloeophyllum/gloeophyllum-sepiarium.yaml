@@ -10,7 +10,7 @@ commonNames:
   fr: [Lenzite des clôtures, Gloeophylle des haies, Lenzite des poutres]
   it: []
   de: [Zaun-Blättling]
-  es: [Hongo de laminillas de las coníferas]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets]
 franceRecordCount: 531
 fruitingMonths: [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]

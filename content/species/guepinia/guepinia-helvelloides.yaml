@@ -10,7 +10,7 @@ commonNames:
   fr: ["Guépinie en helvelle"]
   it: []
   de: [Fleischroter Gallerttrichterling, Fleischroter Gallerttrichter, Rötlicher Gallerttrichter]
-  es: [Lengua de lobo]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets]
 franceRecordCount: 578
 fruitingMonths: [7, 8, 9, 10]

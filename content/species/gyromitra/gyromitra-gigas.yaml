@@ -6,8 +6,8 @@ family: Discinaceae
 order: Pezizales
 synonyms: [Discina gigas, Maublancomyces gigas, Neogyromitra gigas]
 commonNames:
-  en: [Giant's False Morel]
-  fr: [Fausse morille géante, Gyromitre géante, Cerveau de veau]
+  en: ["Giant False Morel"]
+  fr: ["Fausse morille géante", "Gyromitre géant", "Cerveau de veau"]
   it: []
   de: [Riesen-Lorchel]
   es: []
@@ -50,14 +50,6 @@ lookAlikes:
     reverseFeature:
       en: "A bulky, folded head on a very short, chambered stem."
       fr: "Une grosse tête plissée sur un pied très court, cloisonné."
-    isExpertOnly: true
-  - id: verpa-conica
-    distinguishingFeature:
-      en: "A small, smooth thimble hanging free on a long stem."
-      fr: "Un petit dé lisse, libre sur un long pied."
-    reverseFeature:
-      en: "A large, coarsely folded head on a massive stem."
-      fr: "Une grosse tête à plis grossiers sur un pied massif."
     isExpertOnly: true
 traits:
   hymenophore: [smooth, pitted]

@@ -37,9 +37,10 @@ summary:
   fr: ["Petite console entièrement cannelle", "Chair molle, spongieuse et concolore", "Vire au violet à l’ammoniaque", "Sur branches mortes"]
 lookAlikes:
   - id: fistulina-hepatica
+    isExpertOnly: true
     distinguishingFeature:
-      en: A sticky red top, cream pores, and marbled flesh that oozes red juice.
-      fr: Un dessus rouge et gluant, des pores crème et une chair marbrée laissant couler un suc rouge.
+      en: A sticky red top, pores that are cream when young, and marbled flesh that oozes red juice.
+      fr: Un dessus rouge et gluant, des pores d’abord crème et une chair marbrée laissant couler un suc rouge.
     reverseFeature:
       en: Dry and plain cinnamon throughout, pores included, with no marbling and no red juice.
       fr: Sec et uniformément cannelle, pores compris, sans marbrures ni suc rouge.

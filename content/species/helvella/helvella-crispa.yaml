@@ -13,7 +13,7 @@ commonNames:
   es: ["Oreja de gato"]
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 1337
-fruitingMonths: [9, 10, 11, 12]
+fruitingMonths: [8, 9, 10, 11, 12]
 edibility: toxic
 edibilityNote:
   en: "Traditionally eaten after long cooking, and one list still rates it edible, but it is poisonous raw and suspected of containing gyromitrin-like compounds."
@@ -41,14 +41,6 @@ lookAlikes:
     reverseFeature:
       en: "A thick, deeply ribbed stem."
       fr: "Un pied épais, profondément côtelé."
-  - id: verpa-conica
-    distinguishingFeature:
-      en: "A brown thimble on a round, unribbed stem, in spring."
-      fr: "Un dé brun sur un pied cylindrique sans côtes, au printemps."
-    reverseFeature:
-      en: "A cream saddle on a deeply ribbed stem, in autumn."
-      fr: "Une selle crème sur un pied profondément côtelé, en automne."
-    isExpertOnly: true
 traits:
   hymenophore: [smooth]
   cap-color: [white, light-brown]

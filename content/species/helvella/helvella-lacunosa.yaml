@@ -10,10 +10,10 @@ commonNames:
   fr: [Helvelle lacuneuse]
   it: []
   de: [Grubenlorchel]
-  es: [Hongo chipotle]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 783
-fruitingMonths: [6, 9, 10, 11, 12]
+fruitingMonths: [6, 7, 8, 9, 10, 11, 12]
 edibility: toxic
 edibilityNote:
   en: "Eaten well cooked in some regions, but it upsets the stomach when raw or undercooked and may hold traces of gyromitrin."

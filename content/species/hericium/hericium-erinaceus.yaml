@@ -10,10 +10,10 @@ commonNames:
   fr: [Hydne hérisson]
   it: []
   de: [Igel-Stachelbart]
-  es: [Hongo melena de león]
+  es: ["Melena de león"]
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 126
-fruitingMonths: [2, 9, 10, 11, 12]
+fruitingMonths: [8, 9, 10, 11, 12]
 edibility: edible
 edibilityNote:
   en: "Good cooked when young, but rare in the wild and protected in several countries. Eat cultivated ones instead."

@@ -6,7 +6,7 @@ family: Bondarzewiaceae
 order: Russulales
 synonyms: [Fomes annosus, Fomitopsis annosa, Ungulina annosa, Heterobasidion cryptarum]
 commonNames:
-  en: [Root Rot, Annosus Root Disease, Conifer-base Polypore]
+  en: ["Root Rot", "Conifer-base Polypore"]
   fr: [Polypore du rond des pins, Amadouvier ancien]
   it: []
   de: [Gemeiner Wurzelschwamm]

@@ -7,7 +7,7 @@ order: Pezizales
 synonyms: [Peziza hemisphaerica, Patella albida]
 commonNames:
   en: [Glazed Cup, Brown-haired White Cup]
-  fr: [Pézize hémisphérique, Pezize hémisphérique, Lachnée hémisphérique]
+  fr: ["Pézize hémisphérique", "Lachnée hémisphérique"]
   it: []
   de: [Halbkugeliger Borstlingsbecherling, Halbkugeliger Borstling, Halbkugeliger Borstenbecherling]
   es: []

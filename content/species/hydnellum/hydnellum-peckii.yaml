@@ -9,7 +9,7 @@ commonNames:
   en: [Devil's Tooth, Bleeding tooth fungus, Red-juice Tooth]
   fr: [Hydne diabolique, Hydnelle de Peck]
   it: []
-  de: [Scharfer Korkstacheling, Blutender Korkstachling, Scharfer Korkstachling]
+  de: ["Scharfer Korkstacheling"]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, wikipedia-mycomorphbox]
 franceRecordCount: 115

@@ -20,12 +20,12 @@ edibilityNote:
   fr: "Se consomme bien cuit, comme le pied de mouton. Vérifiez la présence d’aiguillons sous chaque chapeau blanc."
 description:
   en: >-
-    A chalk-white to ivory hedgehog, long known in Europe as Hydnum albidum. The fleshy, lobed cap reaches 5 to 12 cm or more and stains yellowish with handling. Fine, crowded, whitish spines run onto the short, stout stem, and the white flesh is brittle. It grows in autumn on chalky soil under beech, oak or pine. Its small spores, seen under a microscope, confirm it.
+    A chalk-white to ivory hedgehog, long known in Europe as Hydnum albidum. The fleshy, lobed cap reaches 5 to 15 cm and stains yellowish with handling. Crowded spines, cream and then pale salmon, run onto the short, stout stem, and the white flesh is brittle. It grows in autumn on chalky soil under beech, oak or pine. Its small spores, seen under a microscope, confirm it.
   fr: >-
-    Hydne blanc de craie à ivoire, longtemps nommé Hydnum albidum en Europe. Le chapeau charnu et lobé atteint 5 à 12 cm, parfois plus, et jaunit au toucher. Des aiguillons fins, serrés et blanchâtres descendent sur le pied court et trapu ; la chair est blanche, cassante. Il vient en automne sur sol calcaire, sous hêtres, chênes ou pins. Ses petites spores, vues au microscope, confirment la détermination.
+    Hydne blanc de craie à ivoire, longtemps nommé Hydnum albidum en Europe. Le chapeau charnu et lobé atteint 5 à 15 cm et jaunit au toucher. Des aiguillons serrés, crème puis saumon pâle, descendent sur le pied court et trapu ; la chair est blanche, cassante. Il vient en automne sur sol calcaire, sous hêtres, chênes ou pins. Ses petites spores, vues au microscope, confirment la détermination.
 summary:
-  en: ["Chalk-white cap that stains yellowish", "Fine, crowded white spines", "On chalky soil"]
-  fr: ["Chapeau blanc de craie, jaunissant", "Aiguillons blancs, fins et serrés", "Sur sol calcaire"]
+  en: ["Chalk-white cap that stains yellowish", "Crowded spines, cream to pale salmon", "On chalky soil"]
+  fr: ["Chapeau blanc de craie, jaunissant", "Aiguillons serrés, crème à saumon pâle", "Sur sol calcaire"]
 hasNoKnownToxicLookAlike: true
 lookAlikes:
   - id: hydnum-repandum

@@ -6,7 +6,7 @@ family: Hydnaceae
 order: Cantharellales
 synonyms: []
 commonNames:
-  en: [Wood Hedgehog, Sweet Tooth]
+  en: ["Wood Hedgehog"]
   fr: [Pied de mouton]
   it: ["Steccherino dorato"]
   de: [Semmel-Stoppelpilz, Gelblicher Semmelstoppelpilz, Semmelgelber Stacheling]

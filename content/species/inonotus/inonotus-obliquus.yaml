@@ -6,11 +6,11 @@ family: Hymenochaetaceae
 order: Hymenochaetales
 synonyms: [Polyporus obliquus, Poria obliqua, Xanthochrous obliquus]
 commonNames:
-  en: [Chaga fungus, Chaga, Chaga mushroom]
+  en: ["Chaga"]
   fr: [Polypore incrusté, Polypore oblique]
   it: []
   de: [Schiefer Schillerporling, Tschaga-Pilz]
-  es: [Chaga, Nariz de Carbón]
+  es: ["Chaga"]
 references: [dgfm-taxref, fongibase, inaturalist, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 91
 fruitingMonths: [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]

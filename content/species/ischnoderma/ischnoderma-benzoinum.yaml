@@ -7,13 +7,13 @@ order: Polyporales
 synonyms: [Lasiochlaena benzoina, Polyporus benzoinus]
 commonNames:
   en: [Benzoin Bracket]
-  fr: [Polypore balsamique, Polypore à odeur de Benjoin]
+  fr: ["Polypore balsamique", "Polypore à odeur de benjoin"]
   it: []
   de: [Schwarzgebänderter Harzporling]
   es: []
 references: [dgfm-taxref, fongibase, svampeatlas, taxref-v18]
 franceRecordCount: 547
-fruitingMonths: [2, 8, 9, 10, 11, 12]
+fruitingMonths: [8, 9, 10, 11, 12]
 edibility: unknown
 edibilityNote:
   en: "Soon hard, and not rated in the lists consulted."

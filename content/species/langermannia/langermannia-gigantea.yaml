@@ -13,7 +13,7 @@ commonNames:
   es: [Bejín grande]
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 266
-fruitingMonths: [3, 6, 8, 9, 10, 11]
+fruitingMonths: [6, 7, 8, 9, 10, 11]
 edibility: edible
 edibilityNote:
   en: "Edible sliced and cooked while the flesh is firm and pure white. Once it yellows it upsets the stomach. Leave small ones, which can be confused with Amanita eggs."
@@ -27,6 +27,13 @@ summary:
   en: ["Huge, smooth white ball", "No stem", "On rich ground, often among nettles"]
   fr: ["Énorme boule blanche et lisse", "Pas de pied", "Sur sol riche, souvent parmi les orties"]
 lookAlikes:
+  - id: amanita-phalloides
+    distinguishingFeature:
+      en: "In the egg stage, a small ball showing a cap, gills and stem when cut."
+      fr: "Au stade d’œuf, une petite boule montrant chapeau, lames et pied à la coupe."
+    reverseFeature:
+      en: "A far larger ball, uniformly white inside when young."
+      fr: "Une boule bien plus grosse, uniformément blanche dedans à l’état jeune."
   - id: amanita-virosa
     distinguishingFeature:
       en: "In the egg stage, a small ball showing a cap and gills when cut."
@@ -46,7 +53,7 @@ traits:
   cap-color: [white, light-brown]
   host-tree: [grassland, other-broadleaf]
   flesh-color: [white, yellow, brown]
-  cap-diameter: [over-12, 6-to-12]
+  cap-diameter: [over-12]
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]

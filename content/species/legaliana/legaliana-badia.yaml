@@ -13,7 +13,7 @@ commonNames:
   es: [Peziza parda]
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 334
-fruitingMonths: [4, 5, 7, 8, 9, 10, 11]
+fruitingMonths: [7, 8, 9, 10, 11]
 edibility: unknown
 edibilityNote:
   en: "Harmful raw according to common report, and unrated in the lists consulted. Do not eat it."

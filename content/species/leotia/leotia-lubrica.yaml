@@ -26,6 +26,14 @@ description:
 summary:
   en: ["Rubbery, olive-yellow head", "No gills or ridges", "Granular yellow stem"]
   fr: ["Tête gélatineuse jaune olive", "Ni lames ni plis", "Pied jaune granuleux"]
+lookAlikes:
+  - id: craterellus-lutescens
+    distinguishingFeature:
+      en: "A thin, dry brown funnel with a fruity smell."
+      fr: "Un mince entonnoir brun et sec, à odeur fruitée."
+    reverseFeature:
+      en: "A rounded, rubbery, olive-yellow head."
+      fr: "Une tête arrondie et gélatineuse, jaune olive."
 traits:
   hymenophore: [smooth]
   cap-color: [yellow, olive, light-brown]

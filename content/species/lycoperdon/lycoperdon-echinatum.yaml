@@ -10,7 +10,7 @@ commonNames:
   fr: [Vesse de loup hérisson]
   it: []
   de: [Igel-Stäubling, Igelbovist]
-  es: [Bola erizada]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 715
 fruitingMonths: [8, 9, 10, 11]

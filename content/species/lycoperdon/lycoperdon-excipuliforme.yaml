@@ -9,11 +9,11 @@ commonNames:
   en: [Pestle Puffball]
   fr: [Calvatie en coupe]
   it: []
-  de: [Beutelstäubling, Beutel Großstäubling, Beutel-Spaltsporenstäubling]
+  de: ["Beutelstäubling", "Beutel-Spaltsporenstäubling"]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 1527
-fruitingMonths: [9, 10, 11]
+fruitingMonths: [8, 9, 10, 11]
 edibility: unknown
 edibilityNote:
   en: "Some people eat it young, but only one of the lists consulted rates it edible, which is too little to recommend it."

@@ -6,7 +6,7 @@ family: Lycoperdaceae
 order: Agaricales
 synonyms: []
 commonNames:
-  en: [Soft Puffball, Smooth Puffball]
+  en: ["Soft Puffball"]
   fr: [Lycoperdon mou]
   it: []
   de: [Weicher Stäubling]

@@ -13,7 +13,7 @@ commonNames:
   es: [Pedo de lobo]
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, wikipedia-mycomorphbox]
 franceRecordCount: 687
-fruitingMonths: [9, 10, 11]
+fruitingMonths: [7, 8, 9, 10, 11]
 edibility: unknown
 edibilityNote:
   en: "Only one list rates it edible, and its smell is off-putting. Do not eat it."

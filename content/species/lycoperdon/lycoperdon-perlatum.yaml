@@ -6,14 +6,14 @@ family: Lycoperdaceae
 order: Agaricales
 synonyms: [Lycoperdon gemmatum]
 commonNames:
-  en: [Common Puffball, Gem-studded Puffball, Devil's snuffbox]
+  en: ["Common Puffball", "Devil's snuffbox"]
   fr: [Vesse de loup perlée]
   it: [Vescia perlata]
   de: [Flaschen-Stäubling, Flaschenbovist]
   es: ["Bejín perlado", "Cuesco de lobo"]
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets]
 franceRecordCount: 4475
-fruitingMonths: [8, 9, 10, 11]
+fruitingMonths: [7, 8, 9, 10, 11]
 edibility: edible
 edibilityNote:
   en: "Edible cooked while pure white and uniform inside. Cut each one from top to bottom: the outline of a cap and gills means a young Amanita, which can kill."

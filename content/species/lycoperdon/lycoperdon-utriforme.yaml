@@ -27,6 +27,13 @@ summary:
   en: ["Large, squat ball with a mosaic skin", "Whole top crumbles away", "In dry pasture"]
   fr: ["Grosse boule trapue à peau en mosaïque", "Sommet s’effritant en entier", "Dans les pâturages secs"]
 lookAlikes:
+  - id: amanita-phalloides
+    distinguishingFeature:
+      en: "In the egg stage, a smooth skin and the outline of a cap, gills and stem when cut."
+      fr: "Au stade d’œuf, une peau lisse et l’ébauche d’un chapeau, de lames et d’un pied à la coupe."
+    reverseFeature:
+      en: "A mosaic skin, and no outline of a mushroom inside."
+      fr: "Une peau en mosaïque, sans ébauche de champignon à l’intérieur."
   - id: scleroderma-citrinum
     distinguishingFeature:
       en: "A hard ochre ball with a thick rind, blackish inside, near trees."

@@ -9,7 +9,7 @@ commonNames:
   en: [Toad's Ear]
   fr: [Otidée peau de crapaud]
   it: []
-  de: [Kröten-Öhrling, Kröten-Oehrling]
+  de: ["Kröten-Öhrling"]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 269

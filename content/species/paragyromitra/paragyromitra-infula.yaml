@@ -10,10 +10,10 @@ commonNames:
   fr: [Gyromitre en turban]
   it: []
   de: [Bischofsmütze]
-  es: [Oreja de ratón]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 167
-fruitingMonths: [9, 10, 11]
+fruitingMonths: [8, 9, 10, 11]
 edibility: toxic
 edibilityNote:
   en: "Suspected of containing gyromitrin, like the related false morels, which damages the liver after a delay of several hours."

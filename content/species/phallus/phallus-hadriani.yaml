@@ -10,7 +10,7 @@ commonNames:
   fr: [Satyre des dunes]
   it: []
   de: [Dünen-Stinkmorchel]
-  es: [Hongo falo de la arena]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, wikipedia-mycomorphbox]
 franceRecordCount: 82
 fruitingMonths: [4, 5, 9, 10, 11, 12]

@@ -7,7 +7,7 @@ order: Hymenochaetales
 synonyms: [Fomes igniarius, Ochroporus igniarius, Polyporus igniarius, Ochroporus ossatus, Phellinus trivialis, Polyporus ungulatus]
 commonNames:
   en: ["Willow Bracket"]
-  fr: [Faux amadouvier, Carie du tronc des feuillus]
+  fr: ["Faux amadouvier"]
   it: []
   de: [Weiden-Feuerschwamm, Falscher Zunderschwamm, Gemeiner Feuerschwamm]
   es: []

@@ -10,10 +10,10 @@ commonNames:
   fr: [Polypore bai, Polypore à pied couleur de poix]
   it: []
   de: [Kastanienbrauner Schwarzfußporling, Schwarzroter Porling, Kastanienbrauner Stielporling]
-  es: [Hongo de pies negros]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 859
-fruitingMonths: [4, 5, 6, 8, 9, 10, 11, 12]
+fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11, 12]
 edibility: unknown
 edibilityNote:
   en: "As tough as leather, and not rated in the lists consulted."

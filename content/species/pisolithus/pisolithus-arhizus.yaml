@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, fungid]
 franceRecordCount: 274
-fruitingMonths: [7, 9, 10, 11, 12]
+fruitingMonths: [7, 8, 9, 10, 11, 12]
 edibility: unknown
 edibilityNote:
   en: "The German list accepts it, and young ones serve locally as a seasoning, but it is close to the poisonous earthballs and is not recommended here."

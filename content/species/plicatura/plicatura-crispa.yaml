@@ -9,7 +9,7 @@ commonNames:
   en: [Crimped gill]
   fr: [Plicature du hêtre, Plicature crispée]
   it: []
-  de: [Krauser Adernzähling, Krauser Aderzähling]
+  de: ["Krauser Adernzähling"]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 1337

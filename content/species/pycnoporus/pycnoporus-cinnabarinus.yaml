@@ -10,7 +10,7 @@ commonNames:
   fr: [Tramète cinabre, Pycnopore cinabre]
   it: []
   de: [Zinnobertramete, Nördlicher Zinnoberschwamm, Zinnoberschwamm]
-  es: [Hongo cinabrio de repisa]
+  es: []
 references: [dgfm-taxref, fongibase, fungid, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 679
 fruitingMonths: [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]

@@ -7,9 +7,9 @@ order: Gomphales
 synonyms: [Clavaria flava, Clavaria obtusissima, Ramaria obtusissima]
 commonNames:
   en: []
-  fr: [Clavaire jaune, Ramaire jaune, Ramaire sanguine]
+  fr: ["Clavaire jaune", "Ramaire jaune"]
   it: []
-  de: [Schwefelgelbe Koralle, Abgestutzte Koralle]
+  de: ["Schwefelgelbe Koralle"]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets]
 franceRecordCount: 161

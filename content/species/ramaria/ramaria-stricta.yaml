@@ -6,14 +6,14 @@ family: Gomphaceae
 order: Gomphales
 synonyms: [Clavaria stricta, Clavariella stricta, Corallium strictum, Merisma strictum, Clavaria condensata, Clavaria kewensis]
 commonNames:
-  en: [Upright Coral, Upright Coral Fungus]
+  en: ["Upright Coral"]
   fr: [Clavaire dressée, Ramaire étroite, Clavaire droite]
   it: []
   de: [Steife Koralle, Gleichfarbige Koralle]
-  es: [Mano de santo]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 1761
-fruitingMonths: [9, 10, 11, 12]
+fruitingMonths: [8, 9, 10, 11, 12]
 edibility: toxic
 edibilityNote:
   en: "Bitter and tough, and part of a genus that the German list rates as causing stomach poisoning."
@@ -48,7 +48,6 @@ lookAlikes:
     reverseFeature:
       en: "A small tuft of thin, straight branches."
       fr: "Une petite touffe de rameaux fins et droits."
-    isExpertOnly: true
 traits:
   hymenophore: [smooth]
   cap-color: [light-brown, yellow]

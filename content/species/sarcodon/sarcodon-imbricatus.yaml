@@ -7,7 +7,7 @@ order: Thelephorales
 synonyms: [Sarcodon imbricatum, Hydnum badium]
 commonNames:
   en: [Scaly Tooth, Shingled hedgehog]
-  fr: [Hydne imbriqué, Epervier, Sarcodon imbriqué]
+  fr: ["Hydne imbriqué", "Épervier", "Sarcodon imbriqué"]
   it: []
   de: [Fichten-Habichtspilz, Habichtspilz, Habichts-Stacheling]
   es: []

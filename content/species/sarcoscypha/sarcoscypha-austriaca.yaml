@@ -6,7 +6,7 @@ family: Sarcoscyphaceae
 order: Pezizales
 synonyms: [Lachnea austriaca, Peziza imperialis]
 commonNames:
-  en: [Scarlet Elfcup, Scarlet fairy cup fungus]
+  en: ["Scarlet Elfcup"]
   fr: [Pézize d'Autriche]
   it: []
   de: [Österreichischer Kelchbecherling]

@@ -10,7 +10,7 @@ commonNames:
   fr: [Scléroderme aréolé]
   it: []
   de: [Leopardenfell-Hartbovist, Leoparden-Hartbovist, Dünnschaliger Hartbovist]
-  es: [Hongo bola de tierra]
+  es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 750
 fruitingMonths: [7, 8, 9, 10, 11]

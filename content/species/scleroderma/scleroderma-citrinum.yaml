@@ -6,14 +6,14 @@ family: Sclerodermataceae
 order: Boletales
 synonyms: [Scleroderma vulgare]
 commonNames:
-  en: [Common Earthball, Pigskin Poison Puffball]
+  en: ["Common Earthball"]
   fr: [Scléroderme vulgaire, Scléroderme citrin, Scléroderme citron]
   it: []
   de: [Dickschaliger Kartoffelbovist]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 2999
-fruitingMonths: [8, 9, 10, 11]
+fruitingMonths: [7, 8, 9, 10, 11]
 edibility: toxic
 edibilityNote:
   en: "Causes vomiting and diarrhoea, often within an hour or two, sometimes with faintness and disturbed vision."

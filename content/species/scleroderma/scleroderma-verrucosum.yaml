@@ -42,7 +42,6 @@ lookAlikes:
     reverseFeature:
       en: "A small, scaly brown ball on a rooting base, soon dark inside."
       fr: "Une petite boule brune écailleuse, à base radicante, vite sombre dedans."
-    isExpertOnly: true
 traits:
   hymenophore: [enclosed]
   cap-color: [light-brown, yellow, dark-brown]

@@ -10,10 +10,10 @@ commonNames:
   fr: ["Sparassis crépu", "Clavaire crépue"]
   it: []
   de: [Krause Glucke]
-  es: [Hongo coliflor]
+  es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 724
-fruitingMonths: [9, 10, 11]
+fruitingMonths: [8, 9, 10, 11]
 edibility: edible
 edibilityNote:
   en: "Good when young and cream coloured, well washed and cooked. Browned specimens are indigestible."
@@ -27,6 +27,14 @@ summary:
   en: ["Large, cream, sponge-like mass", "Flat, tightly curled lobes", "At the foot of pines"]
   fr: ["Grosse masse crème en éponge", "Lobes aplatis et crépus", "Au pied des pins"]
 lookAlikes:
+  - id: ramaria-botrytis
+    distinguishingFeature:
+      en: "Stout, round branches with short tips, wine red when young."
+      fr: "De gros rameaux cylindriques à pointes courtes, vineuses dans la jeunesse."
+    reverseFeature:
+      en: "Flat, curled cream lobes with no red tips."
+      fr: "Des lobes crème, plats et crépus, sans pointes rouges."
+    isExpertOnly: true
   - id: sparassis-brevipes
     distinguishingFeature:
       en: "Broad, upright, barely curled blades, with fir, beech or oak."
@@ -46,7 +54,7 @@ traits:
   cap-color: [white, yellow, light-brown]
   host-tree: [pine, spruce, larch]
   flesh-color: [white]
-  cap-diameter: [over-12, 6-to-12]
+  cap-diameter: [over-12]
   substrate: [wood, soil]
   clustering: [single, tufted]
   flesh-texture: [fleshy, brittle]

@@ -10,7 +10,7 @@ commonNames:
   fr: [Stérée hirsute, Stéréum laineux striguleux]
   it: [Falso poliporo a mensola]
   de: [Striegeliger Schichtpilz]
-  es: [Hongo cola de guajolote]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 5495
 fruitingMonths: [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]

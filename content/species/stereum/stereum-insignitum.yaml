@@ -6,14 +6,14 @@ family: Stereaceae
 order: Russulales
 synonyms: []
 commonNames:
-  en: [False turkeytail]
+  en: []
   fr: [Stérée remarquable]
   it: []
   de: [Prächtiger Schichtpilz]
   es: []
 references: [dgfm-taxref, fongibase, fungid, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 753
-fruitingMonths: [1, 4, 5, 6, 8, 9, 10, 11, 12]
+fruitingMonths: [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]
 edibility: inedible
 edibilityNote:
   en: "Papery and tough."

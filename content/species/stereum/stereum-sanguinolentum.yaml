@@ -6,7 +6,7 @@ family: Stereaceae
 order: Russulales
 synonyms: [Thelephora sanguinolenta]
 commonNames:
-  en: [Bleeding Conifer Crust, Bleeding Conifer Parchment, Bleeding Stereum]
+  en: ["Bleeding Conifer Crust", "Bleeding Stereum"]
   fr: [Stérée sanguinolente, Stéreum saignant]
   it: []
   de: [Blutender Nadelholz-Schichtpilz, Blutender Schichtpilz]

@@ -7,7 +7,7 @@ order: Thelephorales
 synonyms: [Phylacteria anthocephala, Merisma clavulare, Thelephora digitata]
 commonNames:
   en: []
-  fr: [Téléphore à tête fleurie, Théléphore à tête ramifiée]
+  fr: ["Théléphore à tête fleurie", "Théléphore à tête ramifiée"]
   it: []
   de: [Blumenartige Lederkoralle, Blumenartiger Erdwarzenpilz, Blumenartiger Warzenpilz]
   es: []

@@ -6,8 +6,8 @@ family: Thelephoraceae
 order: Thelephorales
 synonyms: [Thelephora laciniata, Thelephora minor]
 commonNames:
-  en: [Earthfan, Common Fiber Vase]
-  fr: [Téléphore terrestre, Théléphore terrestre]
+  en: ["Earthfan"]
+  fr: ["Théléphore terrestre"]
   it: []
   de: [Erd-Warzenpilz, Fächerförmiger Erd-Warzenpilz]
   es: []

@@ -10,7 +10,7 @@ commonNames:
   fr: [Tramète hirsute]
   it: []
   de: [Striegelige Tramete]
-  es: [Hongo peludo de repisa]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 1271
 fruitingMonths: [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]

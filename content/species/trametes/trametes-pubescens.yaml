@@ -7,13 +7,13 @@ order: Polyporales
 synonyms: []
 commonNames:
   en: []
-  fr: [Tramète pubescente, Tramete pubescente]
+  fr: ["Tramète pubescente"]
   it: []
   de: [Samtige Tramete]
   es: []
 references: [dgfm-taxref, fongibase, svampeatlas, taxref-v18]
 franceRecordCount: 429
-fruitingMonths: [1, 2, 3, 4, 5, 6, 8, 9, 10, 11, 12]
+fruitingMonths: [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]
 edibility: unknown
 edibilityNote:
   en: "Light and corky, with no rating in the lists consulted."

@@ -6,7 +6,7 @@ family: Polyporaceae
 order: Polyporales
 synonyms: [Coriolus versicolor, Polyporus versicolor]
 commonNames:
-  en: [Turkeytail, Many-zoned Polypore, Turkey tail mushroom]
+  en: ["Turkeytail", "Many-zoned Polypore"]
   fr: [Tramète versicolore, Tramète à couleur changeante]
   it: []
   de: [Schmetterlings-Tramete, Schmetterlings-Porling, Bunter Porling]

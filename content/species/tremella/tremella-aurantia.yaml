@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase]
 franceRecordCount: 303
-fruitingMonths: [1, 2, 6, 9, 10, 11, 12]
+fruitingMonths: [1, 2, 3, 9, 10, 11, 12]
 edibility: unknown
 edibilityNote:
   en: "Not rated in the European lists consulted. Do not eat it."

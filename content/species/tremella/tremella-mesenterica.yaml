@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, svampeatlas, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 2515
-fruitingMonths: [1, 2, 3, 4, 5, 6, 8, 9, 10, 11, 12]
+fruitingMonths: [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]
 edibility: inedible
 edibilityNote:
   en: "Almost all water; the lists disagree, and it has no value as food."

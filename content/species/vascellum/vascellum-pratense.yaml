@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, svampeatlas, taxref-v18]
 franceRecordCount: 1067
-fruitingMonths: [6, 8, 9, 10, 11, 12]
+fruitingMonths: [6, 7, 8, 9, 10, 11, 12]
 edibility: unknown
 edibilityNote:
   en: "Occasionally eaten young, but unrated in the lists consulted. Do not eat it."

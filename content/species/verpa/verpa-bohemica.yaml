@@ -42,7 +42,6 @@ lookAlikes:
     reverseFeature:
       en: "A cap with deep lengthwise wrinkles."
       fr: "Un chapeau à profondes rides longitudinales."
-    isExpertOnly: true
   - id: morchella-esculenta
     isExpertOnly: true
     distinguishingFeature:

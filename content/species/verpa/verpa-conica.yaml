@@ -6,7 +6,7 @@ family: Morchellaceae
 order: Pezizales
 synonyms: [Verpa digitaliformis, Verpa helvelloides]
 commonNames:
-  en: [Thimble Morel, Early Morel, Bell morel]
+  en: ["Thimble Morel", "Bell morel"]
   fr: [Verpe conique]
   it: []
   de: [Glockenverpel, Fingerhut-Verpel]
@@ -14,11 +14,10 @@ commonNames:
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 263
 fruitingMonths: [3, 4, 5]
-edibility: edible
-isToxicRaw: true
+edibility: unknown
 edibilityNote:
-  en: "A poor edible that must be thoroughly cooked and eaten in small amounts. One list has reservations, and it is scarce enough to leave."
-  fr: "Comestible médiocre, à bien cuire et à manger en petite quantité. Une liste émet des réserves, et sa rareté invite à l’épargner."
+  en: "Eaten well cooked in some regions, but the lists disagree, it is harmful raw and it resembles the poisonous Verpa bohemica. Do not eat it."
+  fr: "Consommée bien cuite dans certaines régions, mais les listes divergent ; elle est toxique crue et ressemble à la verpe de Bohême, toxique. Ne la consommez pas."
 description:
   en: >-
     A smooth or slightly puckered, honey to olive-brown cap, 1.5 to 4 cm tall, sits on the stem like a thimble on a finger, attached only at the top. The cream stem, up to 12 cm long, has fine granular bands and a cottony pith. The flesh is thin and fragile. It grows in spring on chalky soil, especially under hawthorn and ash in scrub and hedges.
@@ -27,6 +26,14 @@ description:
 summary:
   en: ["Smooth brown thimble, free of the stem", "Finely banded cream stem", "Under hawthorn in spring"]
   fr: ["Dé brun et lisse, libre autour du pied", "Pied crème finement zébré", "Sous les aubépines au printemps"]
+lookAlikes:
+  - id: morchella-semilibera
+    distinguishingFeature:
+      en: "A pitted head, joined to the stem halfway up."
+      fr: "Une tête alvéolée, soudée au pied à mi-hauteur."
+    reverseFeature:
+      en: "A smooth thimble, attached only at the top."
+      fr: "Un dé lisse, fixé par le seul sommet."
 traits:
   hymenophore: [smooth]
   cap-color: [light-brown, dark-brown, olive]
