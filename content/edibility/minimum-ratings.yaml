@@ -66,7 +66,14 @@
     - Tricholoma equestre
 - rating: toxic
   reason: Kidney damage, reported or suspected.
-  species: [Amanita proxima, Cortinarius meinhardii, Cortinarius splendens]
+  species:
+    [
+      Amanita ovoidea,
+      Amanita proxima,
+      Amanita solitaria,
+      Cortinarius meinhardii,
+      Cortinarius splendens
+    ]
 - rating: toxic
   reason: Ibotenic acid and muscimol.
   species: [Amanita gemmata, Amanita muscaria, Amanita pantherina, Amanita regalis]
@@ -136,3 +143,20 @@
     - Russula queletii
     - Russula sardonia
     - Russula silvestris
+- rating: toxic
+  reason: Muscarine, established or reported (Clitocybe and its segregates).
+  species:
+    - Clitocybe phyllophila
+    - Clitocybe quisquiliarum
+    - Clitocybe rivulosa
+    - Singerocybe phaeophthalma
+- rating: toxic
+  reason: Gastrointestinal poisoning (Chlorophyllum, Tricholoma), not rated as such by the tables.
+  species:
+    - Chlorophyllum rachodes
+    - Tricholoma pessundatum
+    - Tricholoma saponaceum
+    - Tricholoma ustale
+- rating: toxic
+  reason: Gastrointestinal poisoning when raw or undercooked, and in some people when cooked.
+  genera: [Armillaria, Desarmillaria]
