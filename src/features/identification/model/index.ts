@@ -11,3 +11,4 @@ export { getDistinction } from './distinction';
 export { planNextQuestion, type QuestionPlan } from './question-selection';
 export { getTopCandidates, type Candidate } from './ranking';
 export { getResults, TOP_CANDIDATE_COUNT, type Results } from './results';
+export { getTraitColumn } from './trait-columns';

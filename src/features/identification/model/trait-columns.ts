@@ -1,5 +1,5 @@
 import type { Catalog, Criterion } from '@/shared/content';
-import { getRequired, memoizeByObject } from '@/shared/lib';
+import { getRequired, groupBy, memoizeByObject } from '@/shared/lib';
 
 /**
  * The values of one criterion for every species. Species with the same set of values share a
@@ -13,7 +13,10 @@ export interface TraitColumn {
 }
 
 export function getTraitColumn(catalog: Catalog, criterion: Criterion): TraitColumn {
-  return getRequired(getTraitColumns(catalog), criterion.id);
+  const columns = getColumnCache(catalog);
+  const column = columns.get(criterion) ?? createTraitColumn(catalog, criterion);
+  columns.set(criterion, column);
+  return column;
 }
 
 export function includesAnswer(answerMask: number, answerIndex: number): boolean {
@@ -24,23 +27,22 @@ export const getSpeciesIndexes = memoizeByObject(
   (catalog: Catalog) => new Map(catalog.species.map(({ id }, index) => [id, index]))
 );
 
-const getTraitColumns = memoizeByObject((catalog: Catalog) => {
+const getColumnCache = memoizeByObject<Catalog, Map<Criterion, TraitColumn>>(() => new Map());
+
+const getTraitsByCriterion = memoizeByObject((catalog: Catalog) =>
+  groupBy(catalog.speciesTraits, ({ criterionId }) => criterionId)
+);
+
+function createTraitColumn(catalog: Catalog, criterion: Criterion): TraitColumn {
   const speciesIndexes = getSpeciesIndexes(catalog);
-  const columns = new Map(
-    catalog.criteria.map((criterion) => [
-      criterion.id,
-      {
-        answerBits: new Map(criterion.answers.map(({ id }, index) => [id, 1 << index])),
-        answerMasks: [0],
-        patternIndexes: new Uint16Array(catalog.species.length)
-      }
-    ])
-  );
-  for (const { speciesId, criterionId, answerIds } of catalog.speciesTraits) {
-    const { answerBits, answerMasks, patternIndexes } = getRequired(columns, criterionId);
-    const answerMask = answerIds.reduce((mask, id) => mask | getRequired(answerBits, id), 0);
+  const allAnswerIds = criterion.answers.map(({ id }) => id);
+  const answerMasks = [0];
+  const patternIndexes = new Uint16Array(catalog.species.length);
+  for (const { speciesId, answerIds } of getTraitsByCriterion(catalog).get(criterion.id) ?? []) {
+    let answerMask = 0;
+    for (const answerId of answerIds) answerMask |= 1 << allAnswerIds.indexOf(answerId);
     if (!answerMasks.includes(answerMask)) answerMasks.push(answerMask);
     patternIndexes[getRequired(speciesIndexes, speciesId)] = answerMasks.indexOf(answerMask);
   }
-  return columns;
-});
+  return { answerMasks, patternIndexes };
+}

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { useAppDispatch, useCatalog } from '@/shared/store';
 
 import { FIRST_CRITERION_ID, getApplicableAnswers, isOutOfScope, planNextQuestion } from '../model';
+import { useTraitIndexing } from './use-trait-indexing';
 import { answerCriterion, openCriterion, selectIdentification } from './identification-slice';
 
 /** The question on screen and the moves from it. `criterion` is undefined when none is left. */
@@ -12,6 +13,8 @@ export function useQuestionFlow({ onOutOfScope }: { onOutOfScope: () => void }) 
   const dispatch = useAppDispatch();
   const { answers, openedCriterionId } = useSelector(selectIdentification);
   const plan = useMemo(() => planNextQuestion(catalog, answers), [catalog, answers]);
+
+  useTraitIndexing();
 
   const shownCriterionId = isOutOfScope(catalog, answers) ? FIRST_CRITERION_ID : openedCriterionId;
   const openedCriterion = shownCriterionId ? catalog.findCriterion(shownCriterionId) : undefined;

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,7 @@ import { useSelector } from 'react-redux';
 import { useAddSessionMutation } from '@/entities/identification-session';
 import { linkCurrentPosition, PositionConsent } from '@/features/session-position';
 import { useAppDispatch, useCatalog } from '@/shared/store';
-import { AppText, Button, Icon, Row, useSnackbar } from '@/shared/ui';
+import { Button, Row, useSnackbar } from '@/shared/ui';
 
 import { getApplicableAnswers, type Candidate } from '../model';
 import { markIdentificationSaved, selectIdentification } from '../state/identification-slice';
@@ -17,6 +18,7 @@ export function SaveIdentificationButton({ candidates }: { candidates: Candidate
   const { t } = useTranslation(['identify', 'common']);
   const catalog = useCatalog();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const showSnackbar = useSnackbar();
   const { answers, savedSessionId } = useSelector(selectIdentification);
   const { restartQuestions } = useIdentificationActions();
@@ -47,11 +49,16 @@ export function SaveIdentificationButton({ candidates }: { candidates: Candidate
   return (
     <>
       <Button testID="next-mushroom" label={t('nextMushroom')} onPress={restartQuestions} />
-      <Row role="alert" style={{ justifyContent: 'center', minHeight: 44 }}>
-        <Icon glyph={Check} color="edible" />
-        <AppText variant="bodyStrong" style={{ flexShrink: 1 }}>
-          {t('saved')}
-        </AppText>
+      <Row aria-live="polite">
+        <Button
+          testID="open-saved-identification"
+          variant="plain"
+          isCompact
+          icon={Check}
+          label={t('saved')}
+          onPress={() => navigation.navigate('SavedIdentification', { sessionId: savedSessionId })}
+          style={{ flex: 1 }}
+        />
         <PositionConsent sessionId={savedSessionId} />
       </Row>
     </>

@@ -67,7 +67,7 @@ export const identify = defineMessages({
     compare: 'Compare',
     compareLeaders: 'Compare the first two',
     save: 'Save identification',
-    saved: 'Saved in My Data.',
+    saved: 'Saved. Add a photo or a note',
     nextMushroom: 'Next mushroom'
   },
   fr: {
@@ -140,7 +140,7 @@ export const identify = defineMessages({
     compare: 'Comparer',
     compareLeaders: 'Comparer les deux premières',
     save: 'Enregistrer l’identification',
-    saved: 'Enregistrée dans Mon carnet.',
+    saved: 'Enregistrée. Ajouter une photo ou une note',
     nextMushroom: 'Champignon suivant'
   }
 });
