@@ -32,6 +32,14 @@ lookAlikes:
     reverseFeature:
       en: "A smoother, taller stem and a lasting aniseed smell."
       fr: "Un pied plus lisse, plus élancé, et une odeur anisée durable."
+  - id: agaricus-bresadolanus
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A swollen, slightly yellowing base with a root-like cord, a thin ring and little smell."
+      fr: "Une base renflée, un peu jaunissante, à cordon mycélien, un anneau mince et peu d’odeur."
+    reverseFeature:
+      en: "A large ring with a cogwheel underneath, and a clear aniseed smell."
+      fr: "Un ample anneau à roue dentée et une nette odeur d’anis."
 traits:
   hymenophore: [gills]
   cap-color: [white, yellow]

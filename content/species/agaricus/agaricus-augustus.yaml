@@ -7,7 +7,7 @@ order: Agaricales
 synonyms: [Agaricus peronatus, Agaricus perrarus]
 commonNames:
   en: [The Prince]
-  fr: [Agaric impérial, Agaric auguste, Psalliote impérial]
+  fr: [Agaric auguste, Agaric impérial, Psalliote impériale]
   it: []
   de: [Riesen-Egerling, Riesen-Champignon, Braunschuppiger Riesen-Champignon]
   es: []
@@ -32,6 +32,14 @@ lookAlikes:
     reverseFeature:
       en: "Flat scales, darkening gills and an almond smell."
       fr: "Des squames plates, des lames brunissantes, une odeur d’amande."
+  - id: agaricus-bresadolanus
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A swollen, slightly yellowing base with a root-like cord, a thin ring and little smell."
+      fr: "Une base renflée, un peu jaunissante, à cordon mycélien, un anneau mince et peu d’odeur."
+    reverseFeature:
+      en: "A large cap with golden-brown scales, a fleecy stem and an almond smell."
+      fr: "Un grand chapeau à squames brun doré, un pied floconneux, une odeur d’amande."
 traits:
   hymenophore: [gills]
   cap-color: [light-brown, yellow, dark-brown, orange]

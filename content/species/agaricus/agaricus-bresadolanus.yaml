@@ -13,11 +13,11 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, taxref-v18]
 franceRecordCount: 137
-fruitingMonths: [5, 8, 9, 10, 11, 12]
-edibility: unknown
+fruitingMonths: [5, 6, 7, 8, 9, 10, 11, 12]
+edibility: toxic
 edibilityNote:
-  en: "Not rated by the consulted lists, but it is known for causing stomach upsets. Do not eat it."
-  fr: "Absent des listes consultées, il est toutefois connu pour provoquer des troubles digestifs. Ne le consommez pas."
+  en: "Causes stomach pain, vomiting and diarrhoea. It is picked by mistake for the field mushroom in parks and gardens."
+  fr: "Provoque douleurs abdominales, vomissements et diarrhées. Il est ramassé par erreur pour le rosé des prés dans les parcs et les jardins."
 description:
   en: "It looks like a field mushroom, with a whitish cap of 4 to 10 cm bearing faint grey-brown scales and gills that pass from pink to dark brown. The stem, however, has a swollen base that yellows a little and ends in a white, root-like cord. The ring is thin and the smell slight. It grows in parks, gardens and trodden grass, often near false acacia."
   fr: "Il évoque un rosé des prés par son chapeau blanchâtre de 4 à 10 cm, à fines squames gris-brun, et ses lames roses puis brun foncé. Mais le pied a une base renflée, un peu jaunissante, prolongée par un cordon mycélien blanc. Anneau mince, odeur faible. Il pousse dans les parcs, les jardins et les pelouses piétinées, souvent près des robiniers."

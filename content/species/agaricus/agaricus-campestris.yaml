@@ -26,6 +26,7 @@ summary:
   fr: ["Lames rose vif puis chocolat", "Pied court, atténué, à anneau mince", "Dans les prés pâturés"]
 lookAlikes:
   - id: agaricus-bresadolanus
+    isExpertOnly: true
     distinguishingFeature:
       en: "A swollen base with a root-like cord."
       fr: "Une base renflée, prolongée d’un cordon mycélien."

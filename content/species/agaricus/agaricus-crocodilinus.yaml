@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist]
 franceRecordCount: 232
-fruitingMonths: [5, 6, 8, 9, 10, 11]
+fruitingMonths: [5, 6, 7, 8, 9, 10, 11]
 edibility: unknown
 edibilityNote:
   en: "Often eaten like the horse mushroom, but no consulted source rates it under this name, and it accumulates a great deal of cadmium."

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, svampeatlas, taxref-v18, wikidata]
 franceRecordCount: 571
-fruitingMonths: [4, 7, 8, 9, 10, 11]
+fruitingMonths: [7, 8, 9, 10, 11]
 edibility: unknown
 edibilityNote:
   en: "Often gathered as the wood mushroom, but no consulted source rates it separately, and young ones resemble deadly white amanitas."

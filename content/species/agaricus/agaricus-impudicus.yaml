@@ -9,7 +9,7 @@ commonNames:
   en: ["Tufted Wood Mushroom"]
   fr: [Agaric variable]
   it: []
-  de: [Braunscheckiger Stink-Champignon, Braunschuppigiger Stinkchampignon]
+  de: [Braunscheckiger Stink-Champignon]
   es: []
 references: [dgfm-taxref, fongibase, fungid, svampeatlas, wikipedia-mycomorphbox]
 franceRecordCount: 469

@@ -24,6 +24,23 @@ description:
 summary:
   en: ["Rusty brown scales", "Thick stem without a bulb", "Flesh turning blood red"]
   fr: ["Squames brun-roux", "Pied épais sans bulbe", "Chair devenant rouge sang"]
+lookAlikes:
+  - id: agaricus-bresadolanus
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A swollen, slightly yellowing base with a root-like cord, a thin ring and little smell."
+      fr: "Une base renflée, un peu jaunissante, à cordon mycélien, un anneau mince et peu d’odeur."
+    reverseFeature:
+      en: "Rusty brown scales, gills that ripen blackish brown, and flesh that turns blood red."
+      fr: "Des squames brun-roux, des lames devenant brun-noir et une chair virant au rouge sang."
+  - id: chlorophyllum-molybdites
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "Buff scales on white, gills that end up greenish, and green spores."
+      fr: "Des écailles beiges sur fond blanc, des lames finalement verdâtres et une sporée verte."
+    reverseFeature:
+      en: "Rusty brown scales, gills that ripen blackish brown, and flesh that turns blood red."
+      fr: "Des squames brun-roux, des lames devenant brun-noir et une chair virant au rouge sang."
 traits:
   hymenophore: [gills]
   cap-color: [dark-brown, light-brown]

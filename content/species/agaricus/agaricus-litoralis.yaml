@@ -7,7 +7,7 @@ order: Agaricales
 synonyms: [Agaricus spissicaulis, Agaricus biberi, Agaricus maskae, Psalliota spissa]
 commonNames:
   en: ["Coastal Mushroom"]
-  fr: [Agaric épais, Agaric littoral, Psalliote épais]
+  fr: [Agaric épais, Agaric littoral, Psalliote épaisse]
   it: []
   de: [Strand-Egerling]
   es: []

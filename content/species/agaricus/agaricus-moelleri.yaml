@@ -6,7 +6,7 @@ family: Agaricaceae
 order: Agaricales
 synonyms: [Agaricus meleagris, Agaricus praeclaresquamosus]
 commonNames:
-  en: [Inky Mushroom, Inky Agaricus]
+  en: [Inky Mushroom]
   fr: [Agaric pintade, Psalliote pintade]
   it: []
   de: [Perlhuhn-Karbol-Egerling, Perlhuhnegerling]
@@ -59,8 +59,8 @@ lookAlikes:
       en: "A short, tapering stem that never yellows, and gills pink from the start."
       fr: "Un pied court, atténué, jamais jaunissant, et des lames roses dès le début."
     reverseFeature:
-      en: "Fine sooty scales, a ring, a yellowing bulb and an inky smell."
-      fr: "De fines squames gris de suie, un anneau, un bulbe jaunissant, une odeur d’encre."
+      en: "Fine sooty scales, a large ring, a yellowing bulb and an inky smell."
+      fr: "De fines squames gris de suie, un ample anneau, un bulbe jaunissant, une odeur d’encre."
   - id: coprinus-comatus
     isExpertOnly: true
     distinguishingFeature:

@@ -7,7 +7,7 @@ order: Agaricales
 synonyms: [Psalliota sylvatica, Agaricus haemorrhoidarius, Agaricus silvaticus, Psalliota haemorrhoidaria, Psalliota sanguinaria]
 commonNames:
   en: [Blushing Wood Mushroom]
-  fr: [Psalliote des bois, Agaric des forêts, Psalliote des forêts]
+  fr: [Agaric des forêts, Psalliote des forêts]
   it: []
   de: [Wald-Champignon, Kleiner Waldchampignon, Kleinsporiger Blut-Egerling]
   es: []
@@ -39,6 +39,14 @@ lookAlikes:
     reverseFeature:
       en: "A slimmer, slightly bulbous stem."
       fr: "Un pied plus grêle, un peu bulbeux."
+  - id: agaricus-bresadolanus
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A swollen, slightly yellowing base with a root-like cord, a thin ring and little smell."
+      fr: "Une base renflée, un peu jaunissante, à cordon mycélien, un anneau mince et peu d’odeur."
+    reverseFeature:
+      en: "Reddish-brown scales and flesh that quickly turns red, in conifer litter."
+      fr: "Des squames brun-roux et une chair vite rougissante, dans la litière de conifères."
 traits:
   hymenophore: [gills]
   cap-color: [light-brown, dark-brown]

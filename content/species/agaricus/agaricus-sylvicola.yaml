@@ -7,7 +7,7 @@ order: Agaricales
 synonyms: [Agaricus silvicola]
 commonNames:
   en: [Wood Mushroom]
-  fr: [Agaric anisé, Agaric anisé des bois, Psalliote anisé des bois]
+  fr: [Agaric anisé, Agaric anisé des bois, Psalliote anisée des bois]
   it: [Prataiolo di bosco]
   de: [Dünnfleischiger Anis-Champignon]
   es: []
@@ -32,6 +32,14 @@ lookAlikes:
     reverseFeature:
       en: "A more rounded bulb; a microscope is needed to be sure."
       fr: "Un bulbe plus arrondi ; le microscope seul permet de trancher."
+  - id: agaricus-bresadolanus
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A swollen, slightly yellowing base with a root-like cord, a thin ring and little smell."
+      fr: "Une base renflée, un peu jaunissante, à cordon mycélien, un anneau mince et peu d’odeur."
+    reverseFeature:
+      en: "A smooth, yellowing cap, a large, floppy ring and a clear aniseed smell."
+      fr: "Un chapeau lisse, jaunissant, un anneau ample et une nette odeur d’anis."
 traits:
   hymenophore: [gills]
   cap-color: [white, yellow]

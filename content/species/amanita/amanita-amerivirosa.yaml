@@ -27,11 +27,11 @@ summary:
 lookAlikes:
   - id: amanita-virosa
     distinguishingFeature:
-      en: "Usually a conical, lopsided cap and a torn ring; just as deadly."
-      fr: "Un chapeau plutôt conique, asymétrique, un anneau déchiré ; tout aussi mortelle."
+      en: "Usually a conical, lopsided cap, a shaggy stem and a torn ring; just as deadly."
+      fr: "Un chapeau plutôt conique, asymétrique, un pied pelucheux, un anneau déchiré ; tout aussi mortelle."
     reverseFeature:
-      en: "Usually a more regular cap and a more lasting ring."
-      fr: "Un chapeau souvent plus régulier et un anneau plus tenace."
+      en: "Usually a larger, more regular cap and a nearly smooth stem; just as deadly."
+      fr: "Un chapeau souvent plus grand, plus régulier, et un pied presque lisse ; tout aussi mortelle."
   - id: agaricus-sylvicola
     distinguishingFeature:
       en: "Gills that darken to brown, and no sac."
@@ -47,6 +47,27 @@ lookAlikes:
     reverseFeature:
       en: "White all over, never reddening, with a sac at the base."
       fr: "Une blancheur totale, sans rougissement, et une volve en sac."
+  - id: tricholoma-columbetta
+    distinguishingFeature:
+      en: "Notched gills, and a stem with no ring, bulb or sac, often stained blue-green at the base."
+      fr: "Des lames échancrées et un pied sans anneau, bulbe ni volve, souvent taché de bleu-vert à la base."
+    reverseFeature:
+      en: "Free white gills, usually a ring, and a sac around the base: dig up the whole stem."
+      fr: "Des lames blanches libres, ordinairement un anneau, et une volve en sac : déterrez le pied entier."
+  - id: agaricus-campestris
+    distinguishingFeature:
+      en: "Pink, then chocolate gills, and no sac at the base."
+      fr: "Des lames roses puis chocolat, et aucune volve."
+    reverseFeature:
+      en: "Gills that stay white, and a sac around the base: dig up the whole stem."
+      fr: "Des lames toujours blanches et une volve en sac : déterrez le pied entier."
+  - id: agaricus-arvensis
+    distinguishingFeature:
+      en: "Gills that darken to chocolate, a cogwheel under the ring and no sac."
+      fr: "Des lames devenant chocolat, un anneau à roue dentée, pas de volve."
+    reverseFeature:
+      en: "Gills that stay white, and a sac around the base: dig up the whole stem."
+      fr: "Des lames toujours blanches et une volve en sac : déterrez le pied entier."
 traits:
   hymenophore: [gills]
   cap-color: [white]

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 5724
-fruitingMonths: [9, 10, 11]
+fruitingMonths: [8, 9, 10, 11, 12]
 edibility: toxic
 edibilityNote:
   en: "Rated poisonous, though only mildly so. The greater danger is taking a death cap for it."
@@ -32,6 +32,13 @@ lookAlikes:
     reverseFeature:
       en: "Pale gills that never darken, and a raw potato smell."
       fr: "Des lames qui restent pâles et une odeur de pomme de terre crue."
+  - id: agaricus-sylvicola
+    distinguishingFeature:
+      en: "Gills that turn brown, no patches on the cap, and an aniseed smell."
+      fr: "Des lames brunissantes, un chapeau sans plaques et une odeur d’anis."
+    reverseFeature:
+      en: "Pale gills that never darken, a large rimmed bulb and a raw potato smell."
+      fr: "Des lames qui restent pâles, un gros bulbe marginé et une odeur de pomme de terre crue."
 traits:
   hymenophore: [gills]
   cap-color: [yellow, white, olive]

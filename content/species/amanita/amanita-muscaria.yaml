@@ -6,14 +6,14 @@ family: Amanitaceae
 order: Agaricales
 synonyms: [Agaricus muscarius, Amanita puella]
 commonNames:
-  en: [Fly Agaric, Fly Amanita]
+  en: [Fly Agaric]
   fr: [Amanite tue-mouches, Fausse oronge]
   it: ["Ovolo malefico"]
   de: ["Fliegenpilz"]
   es: ["Matamoscas", "Falsa oronja"]
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 4021
-fruitingMonths: [8, 9, 10, 11]
+fruitingMonths: [7, 8, 9, 10, 11, 12]
 edibility: toxic
 edibilityNote:
   en: "Ibotenic acid and muscimol cause vomiting, confusion and deep drowsiness within 30 minutes to 3 hours. Poisoning can be serious."

@@ -14,7 +14,7 @@ commonNames:
 references: [dgfm-taxref, fongibase, svampeatlas, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 302
 fruitingMonths: [8, 9, 10, 11, 12]
-edibility: inedible
+edibility: toxic
 edibilityNote:
   en: "Traditionally eaten in the south, but suspected in kidney poisonings and easily confused with Amanita proxima and the deadly white amanitas. Do not eat it."
   fr: "Consommée par tradition dans le Midi, mais suspectée dans des atteintes rénales et facile à confondre avec Amanita proxima et les amanites blanches mortelles. Ne la consommez pas."

@@ -6,14 +6,14 @@ family: Amanitaceae
 order: Agaricales
 synonyms: [Amanita umbrina]
 commonNames:
-  en: [Panthercap, European Panther]
+  en: [Panthercap]
   fr: [Amanite panthère]
   it: ["Tignosa bruna"]
   de: [Pantherpilz]
-  es: [Amanita Pantera]
+  es: [Amanita pantera]
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 1914
-fruitingMonths: [7,8,9,10,11]
+fruitingMonths: [6, 7, 8, 9, 10, 11]
 edibility: toxic
 edibilityNote:
   en: "Causes severe pantherina syndrome within 30 minutes to 3 hours: confusion, agitation, convulsions and sometimes coma. Deaths are rare but known."

@@ -13,7 +13,7 @@ commonNames:
   es: ["Oronja verde"]
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 3057
-fruitingMonths: [7,8,9,10,11,12]
+fruitingMonths: [6, 7, 8, 9, 10, 11, 12]
 edibility: deadly
 edibilityNote:
   en: "Half a cap can kill, cooked or not: amatoxins cause vomiting and diarrhoea after 6 to 24 hours, then destroy the liver during a false recovery. Call emergency services at once, even without symptoms."
@@ -145,6 +145,41 @@ lookAlikes:
     reverseFeature:
       en: "A streaked cap, flesh that never reddens and a sac at the base."
       fr: "Un chapeau vergeté, une chair immuable et une volve en sac."
+  - id: tricholoma-sejunctum
+    distinguishingFeature:
+      en: "Deeply notched gills, a floury smell, and no ring or sac."
+      fr: "Des lames très échancrées, une odeur de farine, ni anneau ni volve."
+    reverseFeature:
+      en: "Free white gills, usually a ring, and a sac around the base: dig up the whole stem."
+      fr: "Des lames blanches libres, ordinairement un anneau, et une volve en sac : déterrez le pied entier."
+  - id: tricholoma-equestre
+    distinguishingFeature:
+      en: "Bright yellow, notched gills, and a yellow stem with no ring or sac."
+      fr: "Des lames jaune vif, échancrées, et un pied jaune sans anneau ni volve."
+    reverseFeature:
+      en: "Free white gills, usually a ring, and a sac around the base: dig up the whole stem."
+      fr: "Des lames blanches libres, ordinairement un anneau, et une volve en sac : déterrez le pied entier."
+  - id: tricholoma-saponaceum
+    distinguishingFeature:
+      en: "Notched, well-spaced gills, a soapy smell, and no ring or sac."
+      fr: "Des lames échancrées, espacées, une odeur de savon, ni anneau ni volve."
+    reverseFeature:
+      en: "Free white gills, usually a ring, and a sac around the base: dig up the whole stem."
+      fr: "Des lames blanches libres, ordinairement un anneau, et une volve en sac : déterrez le pied entier."
+  - id: tricholoma-columbetta
+    distinguishingFeature:
+      en: "Notched gills, and a stem with no ring, bulb or sac, often stained blue-green at the base."
+      fr: "Des lames échancrées et un pied sans anneau, bulbe ni volve, souvent taché de bleu-vert à la base."
+    reverseFeature:
+      en: "Free white gills, usually a ring, and a sac around the base: dig up the whole stem."
+      fr: "Des lames blanches libres, ordinairement un anneau, et une volve en sac : déterrez le pied entier."
+  - id: macrolepiota-excoriata
+    distinguishingFeature:
+      en: "A cap skin torn in a star, and a small bulb with no sac."
+      fr: "Une cuticule excoriée en étoile et un petit bulbe sans volve."
+    reverseFeature:
+      en: "An unbroken cap skin, and a sac around the base: dig up the whole stem."
+      fr: "Une cuticule non déchirée et une volve en sac : déterrez le pied entier."
 traits:
   hymenophore: [gills]
   cap-color: [olive, yellow, white, light-brown, gray, dark-brown]

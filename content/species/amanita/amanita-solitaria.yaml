@@ -6,9 +6,9 @@ family: Amanitaceae
 order: Agaricales
 synonyms: [Amanita echinocephala, Aspidella solitaria]
 commonNames:
-  en: [Solitary Amanita, Coker's amanita]
+  en: [Solitary Amanita]
   fr: [Amanite épineuse, Amanite à squames pointues]
-  it: [Amanita verrucosa]
+  it: []
   de: [Stachelschuppiger Wulstling, Igel-Wulstling]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets]

@@ -75,6 +75,34 @@ lookAlikes:
     reverseFeature:
       en: "A bare white cap, flesh that never reddens and a buried sac."
       fr: "Un chapeau blanc et nu, une chair immuable et une volve en sac enfouie."
+  - id: tricholoma-columbetta
+    distinguishingFeature:
+      en: "Notched gills, and a stem with no ring, bulb or sac, often stained blue-green at the base."
+      fr: "Des lames échancrées et un pied sans anneau, bulbe ni volve, souvent taché de bleu-vert à la base."
+    reverseFeature:
+      en: "Free white gills, usually a ring, and a sac around the base: dig up the whole stem."
+      fr: "Des lames blanches libres, ordinairement un anneau, et une volve en sac : déterrez le pied entier."
+  - id: agaricus-sylvicola
+    distinguishingFeature:
+      en: "Gills turning greyish pink, then brown, an aniseed smell and no sac."
+      fr: "Des lames gris rosé puis brunes, une odeur d’anis, pas de volve."
+    reverseFeature:
+      en: "Gills that stay white, and a sac around the base: dig up the whole stem."
+      fr: "Des lames toujours blanches et une volve en sac : déterrez le pied entier."
+  - id: macrolepiota-excoriata
+    distinguishingFeature:
+      en: "A cap skin torn in a star, and a small bulb with no sac."
+      fr: "Une cuticule excoriée en étoile et un petit bulbe sans volve."
+    reverseFeature:
+      en: "An unbroken cap skin, and a sac around the base: dig up the whole stem."
+      fr: "Une cuticule non déchirée et une volve en sac : déterrez le pied entier."
+  - id: amanita-vaginata
+    distinguishingFeature:
+      en: "A deeply grooved, usually grey cap, and no bulb."
+      fr: "Un chapeau d’ordinaire gris, à marge cannelée, et pas de bulbe."
+    reverseFeature:
+      en: "A white cap with a smooth edge, and a bulb, even when the ring is lost."
+      fr: "Un chapeau blanc à marge lisse et un bulbe, même si l’anneau est tombé."
 traits:
   hymenophore: [gills]
   cap-color: [white]

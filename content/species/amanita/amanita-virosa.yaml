@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 495
-fruitingMonths: [7,8,9,10]
+fruitingMonths: [7, 8, 9, 10, 11]
 edibility: deadly
 edibilityNote:
   en: "One specimen can kill. Its amatoxins survive cooking and attack the liver, with the first vomiting only after 6 to 24 hours: call emergency services without waiting."
@@ -75,6 +75,27 @@ lookAlikes:
     reverseFeature:
       en: "A conical white cap, a shaggy stem and a sac at the base."
       fr: "Un chapeau blanc conique, un pied pelucheux et une volve en sac."
+  - id: tricholoma-columbetta
+    distinguishingFeature:
+      en: "Notched gills, and a stem with no ring, bulb or sac, often stained blue-green at the base."
+      fr: "Des lames échancrées et un pied sans anneau, bulbe ni volve, souvent taché de bleu-vert à la base."
+    reverseFeature:
+      en: "Free white gills, usually a ring, and a sac around the base: dig up the whole stem."
+      fr: "Des lames blanches libres, ordinairement un anneau, et une volve en sac : déterrez le pied entier."
+  - id: tricholoma-album
+    distinguishingFeature:
+      en: "A matt cap, notched gills, and no ring or sac."
+      fr: "Un chapeau mat, des lames échancrées, ni anneau ni volve."
+    reverseFeature:
+      en: "Free white gills, usually a ring, and a sac around the base: dig up the whole stem."
+      fr: "Des lames blanches libres, ordinairement un anneau, et une volve en sac : déterrez le pied entier."
+  - id: agaricus-campestris
+    distinguishingFeature:
+      en: "Pink, then chocolate gills, and no sac at the base."
+      fr: "Des lames roses puis chocolat, et aucune volve."
+    reverseFeature:
+      en: "Gills that stay white, and a sac around the base: dig up the whole stem."
+      fr: "Des lames toujours blanches et une volve en sac : déterrez le pied entier."
 traits:
   hymenophore: [gills]
   cap-color: [white]

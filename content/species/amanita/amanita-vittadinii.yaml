@@ -1,13 +1,13 @@
 id: amanita-vittadinii
 edition: full
 sciName: Amanita vittadinii
-authority: "(Morettii) Vittad."
+authority: "(Moretti) Vittad."
 family: Amanitaceae
 order: Agaricales
 synonyms: [Saproamanita vittadinii, Armillaria vittadinii, Aspidella vittadinii, Lepidella vittadinii, Lepiota vittadinii]
 commonNames:
   en: [Barefoot Amanita]
-  fr: []
+  fr: [Amanite de Vittadini]
   it: []
   de: ["Spindelfüßiger Wulstling"]
   es: []

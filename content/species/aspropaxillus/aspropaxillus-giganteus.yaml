@@ -34,6 +34,13 @@ lookAlikes:
     reverseFeature:
       en: "A squat stem and a wider, ivory cap with no boss."
       fr: "Un pied trapu et un chapeau ivoire plus large, sans mamelon."
+  - id: clitocybe-rivulosa
+    distinguishingFeature:
+      en: "A thin, frosted cap of about 6 cm at most, on a slender stem."
+      fr: "Un chapeau mince et givré d’environ 6 cm au plus, sur un pied grêle."
+    reverseFeature:
+      en: "A fleshy funnel of 15 cm or more when grown, on a thick stem."
+      fr: "Un entonnoir charnu d’au moins 15 cm à maturité, sur un pied épais."
 traits:
   hymenophore: [gills]
   cap-color: [white, light-brown]

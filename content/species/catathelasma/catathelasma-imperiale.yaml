@@ -6,7 +6,7 @@ family: Tricholomataceae
 order: Agaricales
 synonyms: [Armillaria imperialis, Biannularia imperialis, Clitocybe imperialis, Armillaria nobilis]
 commonNames:
-  en: [Imperial mushroom]
+  en: [Imperial Mushroom]
   fr: ["Armillaire impériale"]
   it: []
   de: [Wurzel-Möhrling, Doppelring-Möhrling]

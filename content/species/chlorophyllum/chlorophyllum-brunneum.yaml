@@ -7,7 +7,7 @@ order: Agaricales
 synonyms: [Macrolepiota brunnea, Lepiota bohemica, Macrolepiota bohemica]
 commonNames:
   en: ["Brown Parasol"]
-  fr: [Lépiote vénéneuse, Lépiote des jardins, Lépiote déguenillée des jardins]
+  fr: [Lépiote des jardins, Lépiote vénéneuse, Lépiote déguenillée des jardins]
   it: []
   de: [Garten-Safranschirmling, Gerandetknolliger Garten-Safranschirmling]
   es: []

@@ -10,7 +10,7 @@ commonNames:
   fr: [Lépiote de Morgan, Coulemelle à spores vertes, Fausse coulemelle]
   it: []
   de: [Grünblättriger Schirmpilz]
-  es: [Parasol de Laminillas Verdes, Parasol verde]
+  es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 12
 fruitingMonths: [6, 7, 8, 9, 10, 11]
@@ -19,8 +19,8 @@ edibilityNote:
   en: "Causes violent vomiting and diarrhoea, sometimes bloody, after 1 to 3 hours; hospital treatment is often needed."
   fr: "Provoque après 1 à 3 heures des vomissements violents et des diarrhées parfois sanglantes, qui imposent souvent l’hospitalisation."
 description:
-  en: "A large white parasol, 8 to 25 cm across, with buff scales gathered near the centre. The free gills stay white for a long time, then turn grey-green as the green spores ripen. The smooth stem has a thick double ring, and its flesh may redden. This tropical lawn species forms rings in watered grass; in Europe it is rare, in the warmest regions and in greenhouses."
-  fr: "Grande lépiote blanche de 8 à 25 cm, à écailles beiges groupées vers le centre. Les lames, libres, restent longtemps blanches, puis deviennent gris-vert quand mûrissent les spores vertes. Le pied, lisse, porte un épais anneau double ; sa chair peut rougir. Cette espèce tropicale forme des cercles dans les pelouses arrosées ; en Europe, elle reste rare, dans les régions les plus chaudes et les serres."
+  en: "A large white parasol, 8 to 25 cm across, with buff scales gathered near the centre. The free gills stay white for a long time, then turn grey-green; the spore print is dull green, but young caps may give none. The smooth stem has a thick double ring, and its flesh may redden. This tropical lawn species forms rings in watered grass; in Europe it is rare, in the warmest regions and in greenhouses."
+  fr: "Grande lépiote blanche de 8 à 25 cm, à écailles beiges groupées vers le centre. Les lames, libres, restent longtemps blanches, puis deviennent gris-vert ; la sporée est vert terne, mais les jeunes chapeaux n’en donnent pas toujours. Le pied, lisse, porte un épais anneau double ; sa chair peut rougir. Cette espèce tropicale forme des cercles dans les pelouses arrosées ; en Europe, elle reste rare, dans les régions les plus chaudes et les serres."
 summary:
   en: ["Gills turning grey-green", "Green spore print", "Smooth stem with a thick ring"]
   fr: ["Lames devenant gris-vert", "Sporée verte", "Pied lisse à anneau épais"]
@@ -61,7 +61,7 @@ traits:
   cap-color: [white, light-brown]
   host-tree: [grassland, other-broadleaf]
   flesh-color-change: [none, pink-red]
-  flesh-color: [white]
+  flesh-color: [white, orange-red]
   cap-surface: [scaly, dry]
   cap-diameter: [over-12, 6-to-12, under-6]
   stipe-position: [central]
@@ -82,7 +82,7 @@ traits:
   stipe-width: [over-10, 3-to-10]
   stipe-surface: [smooth]
   smell: [mild]
-  spore-print: [white, yellow]
+  spore-print: [white, yellow, brown]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 16, colors: ['#e8dfca', '#f2eee2'], disc: '#a8865e', scales: '#bc9e78', scaleKind: coarse }

@@ -6,7 +6,7 @@ family: Tricholomataceae
 order: Agaricales
 synonyms: [Clitocybe deceptiva, Clitocybe depauperata, Clitocybe luffii]
 commonNames:
-  en: [Fragrant Funnel, Fragrant Clitocybe]
+  en: [Fragrant Funnel]
   fr: [Clitocybe anisé strié, Clitocybe parfumé]
   it: []
   de: [Duft-Trichterling, Langstieliger Anistrichterling, Langstieliger Duft-Trichterling]

@@ -6,7 +6,7 @@ family: Tricholomataceae
 order: Agaricales
 synonyms: [Clitocybe decembris, Pseudolyophyllum metachroum, Clitocybe aquosoumbrina, Clitocybe dicolor]
 commonNames:
-  en: [Twotone funnel]
+  en: [Twotone Funnel]
   fr: [Clitocybe bicolore, Clitocybe à centre brun, Clitocybe de couleur variable]
   it: []
   de: [Staubfüßiger Trichterling]

@@ -28,6 +28,7 @@ summary:
   fr: ["Chapeau blanc glacé, à taches aqueuses", "Lames crème serrées, peu décurrentes", "Base cotonneuse agglomérant la litière"]
 lookAlikes:
   - id: clitopilus-prunulus
+    isExpertOnly: true
     distinguishingFeature:
       en: "A suede-like cap, fragile flesh smelling of dough, and deeply decurrent pink gills."
       fr: "Un chapeau suédé, une chair fragile à odeur de farine et des lames roses très décurrentes."
@@ -88,7 +89,7 @@ traits:
   cap-diameter: [6-to-12, under-6]
   gill-color: [white, pink, yellow]
   gill-spacing: [crowded]
-  smell: [fruity, mild, spicy, foul]
+  smell: [fruity, mild, spicy, foul, mealy]
   stipe-color: [white, brown]
   stipe-shape: [cylindrical, swollen]
   stipe-interior: [solid, hollow]

@@ -6,7 +6,7 @@ family: Tricholomataceae
 order: Agaricales
 synonyms: [Collybia rivulosa]
 commonNames:
-  en: [Fool's Funnel]
+  en: [Fool’s Funnel]
   fr: ["Clitocybe du bord des routes"]
   it: []
   de: [Rinnigbereifter Trichterling, Feld-Trichterling]
@@ -58,12 +58,12 @@ lookAlikes:
 traits:
   hymenophore: [gills]
   cap-color: [white, light-brown, pink, gray]
-  host-tree: [grassland]
+  host-tree: [grassland, other-broadleaf, oak, birch]
   cap-surface: [dry, cracked, zoned]
   cap-diameter: [under-6, 6-to-12]
-  gill-color: [white, gray, yellow]
+  gill-color: [white, gray, yellow, pink]
   gill-spacing: [crowded]
-  smell: [mild, fruity, mealy]
+  smell: [mild, fruity, mealy, foul]
   stipe-color: [white, brown]
   stipe-shape: [cylindrical]
   stipe-interior: [solid, hollow]

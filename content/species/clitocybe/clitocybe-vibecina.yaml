@@ -9,7 +9,7 @@ commonNames:
   en: [Mealy Funnel]
   fr: [Clitocybe moisi, Clitocybe tardif, Clitocybe de Lange]
   it: []
-  de: [Geriefter Mehltrichterling, Staubfüßiger Trichterling, Weicher Mehltrichterling]
+  de: [Geriefter Mehltrichterling, Weicher Mehltrichterling]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 265

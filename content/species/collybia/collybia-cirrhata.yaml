@@ -9,7 +9,7 @@ commonNames:
   en: [Piggyback Shanklet]
   fr: []
   it: []
-  de: [Seidiger Zwergrübling/-Sklerotienrübling, Augen-Rübling, Seidiger Sklerotienrübling]
+  de: [Seidiger Sklerotienrübling, Augen-Rübling]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, wikipedia-mycomorphbox]
 franceRecordCount: 375

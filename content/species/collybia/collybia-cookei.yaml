@@ -9,7 +9,7 @@ commonNames:
   en: [Splitpea Shanklet]
   fr: [Collybie à sclérote jaune]
   it: []
-  de: [Gelbknolliger Zwergrübling/-Sklerotienrübling, Gelbknolliger Sklerotienrübling]
+  de: [Gelbknolliger Sklerotienrübling]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 361

@@ -9,7 +9,7 @@ commonNames:
   en: [Lentil Shanklet]
   fr: [Collybie à sclérote noir]
   it: []
-  de: [Braunknolliger Zwergrübling/-Sklerotienrübling]
+  de: [Braunknolliger Sklerotienrübling]
   es: []
 references: [dgfm-taxref, fongibase, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 295

@@ -2,7 +2,7 @@ id: collybiopsis-confluens
 edition: full
 sciName: Collybiopsis confluens
 authority: "(Pers.) R.H. Petersen"
-family: Tricholomataceae
+family: Omphalotaceae
 order: Agaricales
 synonyms: [Agaricus confluens, Collybia confluens, Gymnopus confluens, Collybia ingrata, Marasmius archyropus]
 commonNames:

@@ -2,7 +2,7 @@ id: collybiopsis-peronata
 edition: full
 sciName: Collybiopsis peronata
 authority: "(Bolton) R.H. Petersen"
-family: Tricholomataceae
+family: Omphalotaceae
 order: Agaricales
 synonyms: [Collybia peronata, Gymnopus peronatus, Marasmius urens]
 commonNames:

@@ -2,7 +2,7 @@ id: collybiopsis-ramealis
 edition: full
 sciName: Collybiopsis ramealis
 authority: "(Bull.) Millsp."
-family: Tricholomataceae
+family: Omphalotaceae
 order: Agaricales
 synonyms: [Marasmiellus ramealis, Agaricus ramealis, Gymnopus ramealis, Marasmius ramealis, Marasmius amadelphus]
 commonNames:

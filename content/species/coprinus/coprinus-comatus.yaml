@@ -6,7 +6,7 @@ family: Agaricaceae
 order: Agaricales
 synonyms: [Coprinus ovatus]
 commonNames:
-  en: [Shaggy Inkcap, Lawyer's-wig, Shaggy Mane]
+  en: [Shaggy Inkcap, Lawyer’s Wig]
   fr: [Coprin chevelu]
   it: []
   de: [Schopftintling]
@@ -32,6 +32,14 @@ lookAlikes:
     reverseFeature:
       en: "A shaggy cylindrical cap, blackening gills and no sac."
       fr: "Un chapeau cylindrique méchuleux, des lames noircissantes, pas de volve."
+  - id: agaricus-bresadolanus
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A swollen, slightly yellowing base with a root-like cord, a thin ring and little smell."
+      fr: "Une base renflée, un peu jaunissante, à cordon mycélien, un anneau mince et peu d’odeur."
+    reverseFeature:
+      en: "A tall, shaggy, cylindrical cap that dissolves into ink."
+      fr: "Un haut chapeau cylindrique et méchuleux, qui se liquéfie en encre."
 traits:
   hymenophore: [gills]
   cap-color: [white, light-brown, gray, black]

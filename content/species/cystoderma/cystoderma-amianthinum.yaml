@@ -4,7 +4,7 @@ sciName: Cystoderma amianthinum
 authority: "(Scop.) Fayod"
 family: Agaricaceae
 order: Agaricales
-synonyms: [Lepiota amianthina, Cystoderma amiathinum]
+synonyms: [Lepiota amianthina]
 commonNames:
   en: ["Earthy Powdercap"]
   fr: [Cystoderme furfuracé, Cystoderme roussi]
@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 2192
-fruitingMonths: [4, 9, 10, 11, 12]
+fruitingMonths: [8, 9, 10, 11, 12]
 edibility: inedible
 edibilityNote:
   en: "Of no culinary value, and close in size and shape to deadly small dapperlings."

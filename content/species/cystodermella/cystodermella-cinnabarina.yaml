@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 245
-fruitingMonths: [4, 9, 10, 11, 12]
+fruitingMonths: [8, 9, 10, 11, 12]
 edibility: unknown
 edibilityNote:
   en: "Its edibility is not established, and it can be confused with reddish dapperlings that contain amatoxins."

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 272
-fruitingMonths: [4, 9, 10, 11]
+fruitingMonths: [8, 9, 10, 11]
 edibility: inedible
 edibilityNote:
   en: "Foul-smelling, tiny and suspected of being poisonous."

@@ -14,7 +14,7 @@ commonNames:
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 2614
 fruitingMonths: [8, 9, 10, 11, 12]
-edibility: unknown
+edibility: inedible
 edibilityNote:
   en: "Sometimes eaten, but it gives some people digestive upsets and none of our sources rates it plainly edible."
   fr: "Parfois consommée, elle cause des troubles digestifs à certains et aucune de nos sources ne la dit comestible sans réserve."

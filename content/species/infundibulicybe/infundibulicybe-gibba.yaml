@@ -6,7 +6,7 @@ family: Tricholomataceae
 order: Agaricales
 synonyms: [Clitocybe gibba, Clitocybe infundibuliformis]
 commonNames:
-  en: [Common Funnel, Funnel clitocybe]
+  en: [Common Funnel]
   fr: [Clitocybe en entonnoir]
   it: [Imbutino]
   de: [Ockerbrauner Trichterling]
@@ -49,6 +49,22 @@ lookAlikes:
       en: "A deep, buff funnel with gills running far down the stem."
       fr: "Un entonnoir profond, chamois, à lames très décurrentes."
     isExpertOnly: true
+  - id: clitocybe-quisquiliarum
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A small, flattish, matt ivory cap, and gills broadly attached or barely decurrent."
+      fr: "Un petit chapeau assez plat, ivoire mat, et des lames adnées ou à peine décurrentes."
+    reverseFeature:
+      en: "A deep, buff funnel with a tiny boss, and gills running far down the stem."
+      fr: "Un entonnoir profond, chamois, à petit mamelon, et des lames très décurrentes."
+  - id: clitocybe-rivulosa
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A small, flattish, frosted white cap, and gills broadly attached or barely decurrent."
+      fr: "Un petit chapeau assez plat, givré de blanc, et des lames adnées ou à peine décurrentes."
+    reverseFeature:
+      en: "A deep, buff funnel with a tiny boss, and gills running far down the stem."
+      fr: "Un entonnoir profond, chamois, à petit mamelon, et des lames très décurrentes."
 traits:
   hymenophore: [gills]
   cap-color: [light-brown, pink, white, orange]

@@ -10,13 +10,13 @@ commonNames:
   fr: ["Lépiote brun-incarnat", "Lépiote brun rose"]
   it: []
   de: [Fleischbräunlicher Schirmling, Fleischbräunlicher Schirmpilz, Fleischbrauner Schirmling]
-  es: [Lepiota Marrón Rojiza]
+  es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 111
-fruitingMonths: [6, 9, 10, 11, 12]
+fruitingMonths: [5, 6, 7, 8, 9, 10, 11, 12]
 edibility: deadly
 edibilityNote:
-  en: "Contains the amatoxins of the death cap and has killed whole families. Vomiting starts after 6 to 24 hours, then the liver fails: call emergency services at once."
+  en: "Contains the amatoxins of the death cap and has caused several deaths. Vomiting starts after 6 to 24 hours, then the liver fails: call emergency services at once."
   fr: "Contient les amatoxines de l’amanite phalloïde et a causé plusieurs décès. Les vomissements débutent après 6 à 24 heures, puis le foie est détruit : appelez aussitôt les secours."
 description:
   en: "The cap, 2 to 7 cm across, has a dark centre and concentric wine-brown scales on a pale ground. The gills are white and free. The short, pinkish stem has only a woolly ring zone, with dark belts of scales below. The flesh may flush pink and smells faintly fruity. It grows in lawns, parks, gardens and hedges, mostly in warm regions. Confirmation needs a microscope."

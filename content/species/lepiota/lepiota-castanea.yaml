@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets]
 franceRecordCount: 508
-fruitingMonths: [9, 10, 11]
+fruitingMonths: [8, 9, 10, 11]
 edibility: deadly
 edibilityNote:
   en: "Reported to contain amatoxins, which attack the liver after a delay of 6 to 24 hours. Treat any ingestion as an emergency."

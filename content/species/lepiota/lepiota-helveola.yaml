@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, taxref-v18]
 franceRecordCount: 50
-fruitingMonths: [8, 9, 10, 11]
+fruitingMonths: [7, 8, 9, 10, 11]
 edibility: deadly
 edibilityNote:
   en: "Causes the same liver-destroying amatoxin poisoning as the death cap, after a delay of 6 to 24 hours. Call emergency services at once."
@@ -26,6 +26,7 @@ summary:
   fr: ["Petit chapeau écailleux ocre incarnat", "Petit anneau fragile", "Chair un peu rosissante"]
 lookAlikes:
   - id: macrolepiota-procera
+    isExpertOnly: true
     distinguishingFeature:
       en: "A far larger size, a snakeskin stem and a sliding ring."
       fr: "Une taille bien supérieure, un pied chiné et un anneau coulissant."

@@ -49,7 +49,7 @@ traits:
   cap-surface: [scaly, dry, cracked]
   cap-diameter: [under-6]
   stipe-position: [central]
-  stipe-ring: [present, absent]
+  stipe-ring: [present, absent, cobweb]
   stipe-color: [white, brown, red]
   stipe-shape: [cylindrical, swollen]
   stipe-interior: [hollow, solid]

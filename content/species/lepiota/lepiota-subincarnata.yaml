@@ -56,6 +56,14 @@ lookAlikes:
     reverseFeature:
       en: "A small, pinkish cap and a thin stem with woolly bands instead of a ring."
       fr: "Un petit chapeau rosâtre et un pied grêle à guirlandes laineuses, sans véritable anneau."
+  - id: macrolepiota-procera
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A cap over 10 cm on a very tall snakeskin stem with a sliding double ring."
+      fr: "Un chapeau de plus de 10 cm, un très long pied chiné à anneau double coulissant."
+    reverseFeature:
+      en: "A small, pinkish cap and a thin stem with woolly bands instead of a ring."
+      fr: "Un petit chapeau rosâtre et un pied grêle à guirlandes laineuses, sans véritable anneau."
 traits:
   hymenophore: [gills]
   cap-color: [pink, light-brown, red, white, dark-brown, orange]

@@ -6,10 +6,10 @@ family: Tricholomataceae
 order: Agaricales
 synonyms: [Clitocybe glaucocana, Rhodopaxillus glaucocanus, Tricholoma glaucocanum]
 commonNames:
-  en: [Pale violet blewit]
+  en: [Pale Violet Blewit]
   fr: [Lépiste blanchâtre, Tricholome gris glauque]
   it: []
-  de: [Blassblauer Rötelritterling, Blaßblauer Rötelritterling, Lavendelfarbener Rötelritterling]
+  de: [Blassblauer Rötelritterling, Lavendelfarbener Rötelritterling]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 397

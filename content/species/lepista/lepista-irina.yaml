@@ -7,7 +7,7 @@ order: Agaricales
 synonyms: [Clitocybe irina, Collybia irina, Rhodopaxillus irinus, Tricholoma cyclophilum, Tricholoma irinum]
 commonNames:
   en: ["Flowery Blewit"]
-  fr: [Tricholome à odeur d'iris, Lépiste à odeur d'iris]
+  fr: [Tricholome à odeur d’iris, Lépiste à odeur d’iris]
   it: []
   de: [Veilchen-Rötelritterling, Veilchen-Ritterling]
   es: []

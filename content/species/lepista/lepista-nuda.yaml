@@ -49,6 +49,13 @@ lookAlikes:
     reverseFeature:
       en: "Deep violet when young, with a fruity scent."
       fr: "Un violet soutenu dans la jeunesse et un parfum fruité."
+  - id: mycena-pura
+    distinguishingFeature:
+      en: "A thin cap with a lined edge, a slender, hollow stem and a radish smell."
+      fr: "Un chapeau mince à marge striée, un pied grêle et creux, une odeur de radis."
+    reverseFeature:
+      en: "A fleshy cap, a stout, solid stem and a fruity scent."
+      fr: "Un chapeau charnu, un pied robuste et plein, un parfum fruité."
 traits:
   hymenophore: [gills]
   cap-color: [purple, light-brown, dark-brown, blue]

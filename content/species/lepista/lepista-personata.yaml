@@ -27,7 +27,14 @@ description:
 summary:
   en: ["Violet stem under a beige cap", "Pale gills with no violet", "Rings in grass, late in the year"]
   fr: ["Chapeau beige sur un pied fibrillé de violet", "Lames pâles, sans violet", "En ronds dans l’herbe, en arrière-saison"]
-lookAlikes: []
+lookAlikes:
+  - id: entoloma-sinuatum
+    distinguishingFeature:
+      en: "A white stem, gills that are yellowish, then salmon pink, and a floury smell."
+      fr: "Un pied blanc, des lames jaunâtres puis rose saumon et une odeur de farine."
+    reverseFeature:
+      en: "A stem streaked with violet, and gills that are never yellow."
+      fr: "Un pied fibrillé de violet et des lames jamais jaunes."
 traits:
   hymenophore: [gills]
   cap-color: [light-brown, gray, white]

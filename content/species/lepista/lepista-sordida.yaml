@@ -27,7 +27,14 @@ description:
 summary:
   en: ["Thin, dingy lilac cap that dries pale", "Slim stem with no cobweb", "On compost and rich soil"]
   fr: ["Chapeau mince, lilas sale, pâlissant au sec", "Pied grêle sans cortine", "Sur compost et sols riches"]
-lookAlikes: []
+lookAlikes:
+  - id: inocybe-geophylla
+    distinguishingFeature:
+      en: "In its lilac form, a silky, pointed cap, clay-brown gills and a spermatic smell."
+      fr: "Dans sa forme lilas, un chapeau soyeux et pointu, des lames brun argile, une odeur spermatique."
+    reverseFeature:
+      en: "A smooth, moist cap, lilac gills and a pale pink spore print."
+      fr: "Un chapeau lisse et imbu, des lames lilas et une sporée rose pâle."
 traits:
   hymenophore: [gills]
   cap-color: [purple, light-brown, gray, pink]

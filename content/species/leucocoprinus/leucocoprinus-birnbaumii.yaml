@@ -10,7 +10,7 @@ commonNames:
   fr: [Lépiote jaune]
   it: []
   de: [Gelber Faltenschirmling]
-  es: [Hongo Amarillo de las Macetas]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 59
 fruitingMonths: [1,2,3,4,5,6,7,8,9,10,11,12]

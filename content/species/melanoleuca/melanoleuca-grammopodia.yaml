@@ -6,7 +6,7 @@ family: Tricholomataceae
 order: Agaricales
 synonyms: [Melanoleuca polito-inaequalipes, Melanoleuca politoinequalipes, Melanoleuca pseudobrevipes, Melanoleuca subbrevipes]
 commonNames:
-  en: [Grooved cavalier]
+  en: [Grooved Cavalier]
   fr: [Melanoleuca à pied strié, Tricholome à pied rayé]
   it: []
   de: [Rillstieliger Weichritterling]

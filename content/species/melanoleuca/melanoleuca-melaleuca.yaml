@@ -6,7 +6,7 @@ family: Tricholomataceae
 order: Agaricales
 synonyms: [Melanoleuca brevispora, Melanoleuca robertiana]
 commonNames:
-  en: [Bald knight]
+  en: [Bald Knight]
   fr: [Melanoleuca blanc et noir, Tricholome noir et blanc]
   it: []
   de: [Gemeiner Weichritterling]

@@ -9,7 +9,7 @@ commonNames:
   en: [Redspored Dapperling]
   fr: [Lépiote à lamelles rouges, Lépiote à lames rouges]
   it: []
-  de: [Blutblättriger Zwergschirmling, Blutblättrigiger Zwergschirmling]
+  de: [Blutblättriger Zwergschirmling]
   es: []
 references: [dgfm-taxref, fongibase, svampeatlas, taxref-v18]
 franceRecordCount: 274

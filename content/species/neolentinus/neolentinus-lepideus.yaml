@@ -6,7 +6,7 @@ family: Gloeophyllaceae
 order: Gloeophyllales
 synonyms: [Lentinus gallicus, Clitocybe lepidea, Lentinus lepideus, Panus lepideus, Lentinus domesticus, Lentinus squamosus]
 commonNames:
-  en: [Scaly Sawgill, Trainwrecker, Scaly Lentinus]
+  en: [Scaly Sawgill, Trainwrecker]
   fr: [Lentin écailleux]
   it: []
   de: [Schuppiger Sägeblättling]

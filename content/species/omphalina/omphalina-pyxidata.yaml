@@ -6,7 +6,7 @@ family: Tricholomataceae
 order: Agaricales
 synonyms: [Agaricus pyxidatus, Clitocybe pyxidata, Omphalia pyxidata]
 commonNames:
-  en: [Cinnamon navel]
+  en: [Cinnamon Navel]
   fr: [Omphale en coupe]
   it: []
   de: [Rotbrauner Nabeling, Scherbenbrauner Nabeling]

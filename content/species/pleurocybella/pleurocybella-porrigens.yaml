@@ -6,7 +6,7 @@ family: Tricholomataceae
 order: Agaricales
 synonyms: [Nothopanus porrigens, Phyllotus porrigens]
 commonNames:
-  en: [Angel's Wings]
+  en: [Angel’s Wings]
   fr: ["Pleurote en oreille", "Pleurote étalé"]
   it: []
   de: [Ohrförmiger Seitling]

@@ -26,7 +26,21 @@ description:
 summary:
   en: ["Clusters of cream funnels", "Gills forming a net down the stem", "Branching stems on broadleaved wood"]
   fr: ["Bouquets de cornets crème", "Lames en réseau sur le pied", "Pieds ramifiés, sur feuillus"]
-lookAlikes: []
+lookAlikes:
+  - id: omphalotus-illudens
+    distinguishingFeature:
+      en: "Orange to yellow gills, stem and flesh."
+      fr: "Des lames, un pied et une chair orange à jaunes."
+    reverseFeature:
+      en: "White flesh, and whitish gills forming a net on the stem."
+      fr: "Une chair blanche et des lames blanchâtres en réseau sur le pied."
+  - id: omphalotus-olearius
+    distinguishingFeature:
+      en: "Orange to yellow gills, stem and flesh."
+      fr: "Des lames, un pied et une chair orange à jaunes."
+    reverseFeature:
+      en: "White flesh, and whitish gills forming a net on the stem."
+      fr: "Une chair blanche et des lames blanchâtres en réseau sur le pied."
 traits:
   hymenophore: [gills]
   cap-color: [white, light-brown, yellow]

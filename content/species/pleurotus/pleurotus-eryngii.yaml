@@ -4,7 +4,7 @@ sciName: Pleurotus eryngii
 authority: "(DC.) Quél."
 family: Pleurotaceae
 order: Agaricales
-synonyms: [Omphalomyces fuscus, Pleurotus aquifolii, Pleurotus fuscus, Pleurotus nebrodensis]
+synonyms: [Omphalomyces fuscus, Pleurotus aquifolii, Pleurotus fuscus]
 commonNames:
   en: ["King Oyster", "King Trumpet Mushroom"]
   fr: [Pleurote du panicaut]

@@ -7,7 +7,7 @@ order: Agaricales
 synonyms: [Pleurotus allochrous, Pleurotus columbinus, Pleurotus limpidus, Pleurotus spodoleucus]
 commonNames:
   en: [Oyster Mushroom]
-  fr: [Pleurote en huître, Pleurote en forme d'huître]
+  fr: [Pleurote en huître, Pleurote en forme d’huître]
   it: ["Gelone", "Orecchione"]
   de: [Austernseitling, Taubenblauer Seitling]
   es: ["Seta de ostra"]

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 1254
-fruitingMonths: [4, 6, 7, 8, 9, 10, 11]
+fruitingMonths: [5, 6, 7, 8, 9, 10, 11]
 edibility: unknown
 edibilityNote:
   en: "Only one consulted source calls it edible, which is not enough to recommend it."

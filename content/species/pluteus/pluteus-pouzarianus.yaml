@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, fungid]
 franceRecordCount: 254
-fruitingMonths: [4, 5, 6, 7, 9, 10, 11]
+fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11]
 edibility: unknown
 edibilityNote:
   en: "Probably often taken for the deer shield, but no consulted source rates it."

@@ -14,7 +14,7 @@ commonNames:
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 900
 fruitingMonths: [8, 9, 10, 11]
-edibility: unknown
+edibility: toxic
 edibilityNote:
   en: "Bitter, and reported to contain muscarine, which causes sweating, salivation and a slow pulse within about 2 hours."
   fr: "Amer, il contiendrait de la muscarine, qui provoque sueurs, salivation et ralentissement du cœur dans les 2 heures environ."

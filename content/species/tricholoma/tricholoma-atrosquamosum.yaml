@@ -6,7 +6,7 @@ family: Tricholomataceae
 order: Agaricales
 synonyms: [Tricholoma murinaceum, Tricholoma nigromarginatum]
 commonNames:
-  en: [Dark scaled knight]
+  en: [Dark Scaled Knight]
   fr: [Tricholome à squames noires]
   it: []
   de: [Schwarzschuppiger Ritterling, Pfefferiger Schuppen-Ritterling, Schwarzschuppiger Erd-Ritterling]

@@ -34,6 +34,30 @@ lookAlikes:
     reverseFeature:
       en: "A slender, ringed stem, under willows."
       fr: "Un pied grêle, annelé, sous les saules."
+  - id: clitocybe-phyllophila
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A frosted white cap, gills with no notch, and a woolly base binding the litter, in autumn."
+      fr: "Un chapeau blanc givré, des lames non échancrées et une base cotonneuse agglomérant la litière, en automne."
+    reverseFeature:
+      en: "A grey, finely scaly cap, notched gills and a cottony ring, under willows."
+      fr: "Un chapeau gris finement squamuleux, des lames échancrées et un anneau cotonneux, sous les saules."
+  - id: clitocybe-quisquiliarum
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A small, flattish, matt ivory cap, and gills broadly attached or barely decurrent."
+      fr: "Un petit chapeau assez plat, ivoire mat, et des lames adnées ou à peine décurrentes."
+    reverseFeature:
+      en: "A grey, finely scaly cap, notched gills and a cottony ring, under willows."
+      fr: "Un chapeau gris finement squamuleux, des lames échancrées et un anneau cotonneux, sous les saules."
+  - id: clitocybe-rivulosa
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A small, flattish, frosted white cap, and gills broadly attached or barely decurrent."
+      fr: "Un petit chapeau assez plat, givré de blanc, et des lames adnées ou à peine décurrentes."
+    reverseFeature:
+      en: "A grey, finely scaly cap, notched gills and a cottony ring, under willows."
+      fr: "Un chapeau gris finement squamuleux, des lames échancrées et un anneau cotonneux, sous les saules."
 traits:
   hymenophore: [gills]
   cap-color: [gray, light-brown, white]

@@ -50,6 +50,36 @@ lookAlikes:
       en: "A satiny white cap with no scales or warts, notched gills, and no ring or bulb."
       fr: "Un chapeau blanc satiné, sans écailles ni verrues, des lames échancrées, ni anneau ni bulbe."
     isExpertOnly: true
+  - id: entoloma-sinuatum
+    distinguishingFeature:
+      en: "Notched gills that are yellowish, then salmon pink, and a strong floury smell."
+      fr: "Des lames échancrées, jaunâtres puis rose saumon, et une forte odeur de farine."
+    reverseFeature:
+      en: "Gills that stay white, and a white spore print."
+      fr: "Des lames restant blanches et une sporée blanche."
+  - id: inocybe-geophylla
+    distinguishingFeature:
+      en: "A small cap, gills that turn clay brown and a spermatic smell."
+      fr: "Un petit chapeau, des lames devenant brun argile et une odeur spermatique."
+    reverseFeature:
+      en: "A larger cap, and gills that stay white."
+      fr: "Un chapeau plus grand et des lames restant blanches."
+  - id: clitocybe-quisquiliarum
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A small, flattish, matt ivory cap, and gills broadly attached or barely decurrent."
+      fr: "Un petit chapeau assez plat, ivoire mat, et des lames adnées ou à peine décurrentes."
+    reverseFeature:
+      en: "A fleshy, satiny white cap, often spotted pink or blue, and notched gills."
+      fr: "Un chapeau blanc charnu et satiné, souvent taché de rose ou de bleu, et des lames échancrées."
+  - id: clitocybe-rivulosa
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A small, flattish, frosted white cap, and gills broadly attached or barely decurrent."
+      fr: "Un petit chapeau assez plat, givré de blanc, et des lames adnées ou à peine décurrentes."
+    reverseFeature:
+      en: "A fleshy, satiny white cap, often spotted pink or blue, and notched gills."
+      fr: "Un chapeau blanc charnu et satiné, souvent taché de rose ou de bleu, et des lames échancrées."
 traits:
   hymenophore: [gills]
   cap-color: [white]
@@ -59,7 +89,7 @@ traits:
   gill-color: [white]
   gill-spacing: [crowded, distant]
   smell: [mild, mealy]
-  stipe-color: [white]
+  stipe-color: [white, green]
   stipe-shape: [cylindrical, rooting]
   stipe-interior: [solid]
   gill-attachment: [attached]

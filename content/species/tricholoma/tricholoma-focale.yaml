@@ -6,7 +6,7 @@ family: Tricholomataceae
 order: Agaricales
 synonyms: [Tricholoma robustum]
 commonNames:
-  en: [Booted Knight, Necklace Tricholoma]
+  en: [Booted Knight]
   fr: [Tricholome cravaté]
   it: []
   de: [Halsband-Ritterling, Orangebrauner Halsbandritterling]

@@ -6,7 +6,7 @@ family: Tricholomataceae
 order: Agaricales
 synonyms: [Tricholoma goliath, Tricholoma nauseosum]
 commonNames:
-  en: [Matsutake, Spicy knight]
+  en: [Matsutake, Spicy Knight]
   fr: [Matsutaké, Tricholome Matsutaké]
   it: []
   de: [Starkriechender Ritterling, Matsutake]
@@ -16,8 +16,8 @@ franceRecordCount: 18
 fruitingMonths: [7, 8, 9, 10]
 edibility: edible
 edibilityNote:
-  en: "Highly prized, cooked, especially in Japan. It is scarce in Europe outside the north, where it should be left, and resembles suspect ringed knights."
-  fr: "Très recherché, surtout au Japon, il se mange cuit. Rare en Europe hors des pays nordiques, il mérite d’y être épargné, et ressemble à des tricholomes annelés suspects."
+  en: "Highly prized, cooked, especially in Japan. Outside northern Europe it is scarce and should be left. It resembles suspect ringed knights."
+  fr: "Très recherché, surtout au Japon, il se mange cuit. Rare en Europe hors des pays nordiques, il mérite d’être épargné. Il ressemble à des tricholomes annelés suspects."
 description:
   en: >-
     The firm cap, 6 to 20 cm wide, bears broad, flattened brown scales on a cream ground. A thick, cottony veil hides the crowded, whitish gills and leaves a ring; the long, deeply buried stem is white above it and belted with brown below. Its scent is powerful, sweet and spicy, recalling cinnamon. It grows in old pine forests on poor, sandy soil, chiefly in Fennoscandia.

@@ -6,7 +6,7 @@ family: Tricholomataceae
 order: Agaricales
 synonyms: [Tricholoma cedretorum, Tricholoma tridentinum]
 commonNames:
-  en: [Red-brown Trich, Tacked knight]
+  en: [Tacked Knight]
   fr: [Tricholome farineux des pins]
   it: []
   de: [Getropfter Ritterling]

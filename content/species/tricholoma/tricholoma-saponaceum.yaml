@@ -6,7 +6,7 @@ family: Tricholomataceae
 order: Agaricales
 synonyms: []
 commonNames:
-  en: [Soapy Knight, Soapy Trich]
+  en: [Soapy Knight]
   fr: [Tricholome à odeur de savon]
   it: []
   de: [Seifenritterling]

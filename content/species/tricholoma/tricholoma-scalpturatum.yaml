@@ -34,6 +34,30 @@ lookAlikes:
     reverseFeature:
       en: "No ring, only a fleeting wisp of veil."
       fr: "Pas d’anneau, tout au plus une cortine fugace."
+  - id: clitocybe-phyllophila
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A frosted white cap, gills with no notch, and a woolly base binding the litter, in autumn."
+      fr: "Un chapeau blanc givré, des lames non échancrées et une base cotonneuse agglomérant la litière, en automne."
+    reverseFeature:
+      en: "A finely scaly, greyish cap, and notched gills that yellow with age."
+      fr: "Un chapeau grisâtre, finement méchuleux, et des lames échancrées jaunissant avec l’âge."
+  - id: clitocybe-quisquiliarum
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A small, flattish, matt ivory cap, and gills broadly attached or barely decurrent."
+      fr: "Un petit chapeau assez plat, ivoire mat, et des lames adnées ou à peine décurrentes."
+    reverseFeature:
+      en: "A finely scaly, greyish cap, and notched gills that yellow with age."
+      fr: "Un chapeau grisâtre, finement méchuleux, et des lames échancrées jaunissant avec l’âge."
+  - id: clitocybe-rivulosa
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A small, flattish, frosted white cap, and gills broadly attached or barely decurrent."
+      fr: "Un petit chapeau assez plat, givré de blanc, et des lames adnées ou à peine décurrentes."
+    reverseFeature:
+      en: "A finely scaly, greyish cap, and notched gills that yellow with age."
+      fr: "Un chapeau grisâtre, finement méchuleux, et des lames échancrées jaunissant avec l’âge."
 traits:
   hymenophore: [gills]
   cap-color: [gray, light-brown, white]

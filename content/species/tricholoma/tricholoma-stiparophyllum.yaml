@@ -6,7 +6,7 @@ family: Tricholomataceae
 order: Agaricales
 synonyms: [Tricholoma pseudoalbum]
 commonNames:
-  en: [Chemical knight]
+  en: [Chemical Knight]
   fr: [Tricholome blanc des bouleaux]
   it: []
   de: [Strohblasser Ritterling, Weißer Birken-Ritterling]

@@ -34,6 +34,14 @@ lookAlikes:
     reverseFeature:
       en: "A darker cap, no smell and gills that stay greyish."
       fr: "Un chapeau plus sombre, aucune odeur et des lames restant grisâtres."
+  - id: amanita-franchetii
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "Yellow warts, a swollen base and usually a yellow-edged ring."
+      fr: "Des verrues jaunes, une base renflée et ordinairement un anneau bordé de jaune."
+    reverseFeature:
+      en: "A felted, mouse-grey cap, notched greyish gills and a fragile white stem with no ring or bulb."
+      fr: "Un chapeau feutré gris souris, des lames grisâtres échancrées, un pied blanc fragile sans anneau ni bulbe."
 traits:
   hymenophore: [gills]
   cap-color: [gray, dark-brown, black]

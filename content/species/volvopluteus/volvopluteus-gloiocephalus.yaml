@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 797
-fruitingMonths: [4, 9, 10, 11, 12]
+fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11, 12]
 edibility: inedible
 edibilityNote:
   en: "Some people eat it, but it is mediocre, sources disagree, and young ones with white gills are nearly identical to deadly amanitas. Leave it."
