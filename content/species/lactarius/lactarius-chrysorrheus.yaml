@@ -7,7 +7,7 @@ order: Russulales
 synonyms: []
 commonNames:
   en: [Yellowdrop Milkcap]
-  fr: [Lactaire à lait jaunissant, Lactaire à lait jaune d'or]
+  fr: [Lactaire à lait jaunissant, Lactaire à lait jaune d’or]
   it: []
   de: [Goldflüssiger Milchling]
   es: []

@@ -6,11 +6,11 @@ family: Russulaceae
 order: Russulales
 synonyms: [Agaricus deliciosus, Lactarius lateritius, Lactarius pinicola]
 commonNames:
-  en: [Saffron Milkcap, Red Pine Mushroom]
-  fr: [Lactaire délicieuse, Lactaire délicieux, Safrané]
+  en: [Saffron Milkcap]
+  fr: [Lactaire délicieux, Safrané]
   it: []
   de: [Echter Reizker, Edelreizker]
-  es: [Enchilado, Mízcalo, Níscalo]
+  es: [Níscalo, Mízcalo]
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 1247
 fruitingMonths: [9, 10, 11, 12]

@@ -6,8 +6,8 @@ family: Russulaceae
 order: Russulales
 synonyms: []
 commonNames:
-  en: [False Saffron Milkcap, Orange-latex Milky]
-  fr: [Lactaire de l'épicéa, Lactaire sanguin de l'épicéa, Lactaire des épinettes]
+  en: [False Saffron Milkcap]
+  fr: [Lactaire de l’épicéa, Lactaire sanguin de l’épicéa]
   it: []
   de: [Fichtenreizker, Fichten-Blutreizker]
   es: []

@@ -6,8 +6,8 @@ family: Russulaceae
 order: Russulales
 synonyms: [Agaricus helvus, Lactarius aquifluus, Lactarius tomentosus]
 commonNames:
-  en: [Fenugreek Milkcap, Burnt-sugar Milky]
-  fr: [Lactaire à odeur de céleri, Lactaire à odeur de chicorée]
+  en: [Fenugreek Milkcap]
+  fr: [Lactaire à odeur de céleri]
   it: []
   de: [Maggipilz, Bruchreizker]
   es: []
@@ -41,6 +41,14 @@ lookAlikes:
     reverseFeature:
       en: "A large, pale, felted cap and clear milk."
       fr: "Un grand chapeau pâle, feutré, et un lait limpide."
+  - id: russula-mustelina
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A smooth hazel-brown cap, cream gills and a hard stem with no pink or violet."
+      fr: "Un chapeau lisse brun noisette, des lames crème et un pied dur, sans rose ni violet."
+    reverseFeature:
+      en: "A felted cap, a smell of stock cubes and, when fresh, clear milk."
+      fr: "Un chapeau feutré, une odeur de bouillon et, à l’état frais, un lait limpide."
 traits:
   hymenophore: [gills]
   cap-color: [light-brown, orange, pink, yellow]

@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: [Lactarius porninae]
 commonNames:
-  en: [Larch milkcap]
+  en: [Larch Milkcap]
   fr: [Lactaire des mélèzes, Lactaire du mélèze]
   it: []
   de: [Lärchen-Milchling, Lärchen-Reizker]

@@ -6,11 +6,11 @@ family: Russulaceae
 order: Russulales
 synonyms: [Lactarius laeticolor, Lactarius subsalmoneus]
 commonNames:
-  en: [Salmon milkcap]
+  en: [Salmon Milkcap]
   fr: [Lactaire saumon, Lactaire sanguin du sapin, Lactaire couleur saumon]
   it: []
   de: [Weißtannen-Reizker, Lachsreizker]
-  es: [Enchilado de monte]
+  es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 1360
 fruitingMonths: [8, 9, 10, 11]

@@ -6,8 +6,8 @@ family: Russulaceae
 order: Russulales
 synonyms: []
 commonNames:
-  en: [Bloody milkcap]
-  fr: [Sanguin (Le), Lactaire sanguin, Safrané sanguin]
+  en: [Bloody Milkcap]
+  fr: [Lactaire sanguin, Safrané sanguin]
   it: []
   de: [Blutreizker, Weinroter Kiefern-Blutreizker, Weinroter Kiefernreizker]
   es: []

@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: [Agaricus scrobiculatus]
 commonNames:
-  en: [Scrobiculate Milk Cap, Spotted milkcap]
+  en: [Scrobiculate Milk Cap, Spotted Milkcap]
   fr: [Lactaire à fossettes, Lactaire scrobiculé]
   it: []
   de: [Grubiger Fichten-Milchling, Grubiger Milchling]

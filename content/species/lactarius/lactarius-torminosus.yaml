@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: [Agaricus torminosus]
 commonNames:
-  en: [Woolly Milkcap, Bearded Milk Cap]
+  en: [Woolly Milkcap]
   fr: [Lactaire à toison, Lactaire à coliques, Lactaire aux coliques]
   it: []
   de: [Birken-Milchling, Birken-Reizker, Zottiger Birken-Milchling]

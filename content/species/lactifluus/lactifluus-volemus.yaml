@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: [Agaricus volemus, Lactarius volemus, Lactarius lactifluus]
 commonNames:
-  en: [Bradley, Voluminous-latex Milky, Weeping Milk Cap]
+  en: [Weeping Milk Cap]
   fr: [Lactaire à lait abondant, Vachette]
   it: []
   de: [Echter Milch-Brätling, Brätling]

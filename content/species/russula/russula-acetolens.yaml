@@ -4,7 +4,7 @@ sciName: Russula acetolens
 authority: "Rauschert"
 family: Russulaceae
 order: Russulales
-synonyms: [Russula lutea, Russula vittelina]
+synonyms: [Russula lutea]
 commonNames:
   en: []
   fr: [Russule vinaigrée]

@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: []
 commonNames:
-  en: [Hotlips brittlegill]
+  en: [Hotlips Brittlegill]
   fr: [Russule à lames âcres, Russule à lames piquantes]
   it: []
   de: [Scharfblättriger Täubling, Scharfblättriger Schmutz-Täubling, Scharfblättriger Schwärz-Täubling]

@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: []
 commonNames:
-  en: [Blackening Russula, Integrated Russula, Menthol brittlegill]
+  en: [Menthol Brittlegill]
   fr: [Russule blanche et noire, Russule noire et blanche]
   it: []
   de: [Menthol-Schwarztäubling]

@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: []
 commonNames:
-  en: [Red swamp brittlegill]
+  en: [Red swamp Brittlegill]
   fr: [Russule aqueuse]
   it: []
   de: [Wässriger Moor-Täubling, Wäßriger Moortäubling]

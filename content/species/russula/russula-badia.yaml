@@ -28,6 +28,7 @@ summary:
   fr: ["Chapeau brun-rouge sombre", "Lames ocre à odeur de cèdre", "Pied lavé de rose, sous conifères"]
 lookAlikes:
   - id: russula-integra
+    isExpertOnly: true
     distinguishingFeature:
       en: "A stem that is never pink, and no cedar smell."
       fr: "Un pied jamais rose et aucune odeur de cèdre."
@@ -35,6 +36,7 @@ lookAlikes:
       en: "A cedar smell, and often pink on the stem."
       fr: "Une odeur de cèdre et un pied souvent rosé."
   - id: russula-xerampelina
+    isExpertOnly: true
     distinguishingFeature:
       en: "A shellfish smell and flesh that browns."
       fr: "Une odeur de crustacés et une chair brunissante."
@@ -42,12 +44,61 @@ lookAlikes:
       en: "A cedar smell and flesh that stays white."
       fr: "Une odeur de cèdre et une chair immuable."
   - id: russula-vinosa
+    isExpertOnly: true
     distinguishingFeature:
       en: "Flesh and stem that turn grey to black."
       fr: "Une chair et un pied qui grisonnent puis noircissent."
     reverseFeature:
       en: "Flesh that never greys."
       fr: "Une chair qui ne grisonne jamais."
+  - id: russula-aurea
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A red and gold cap, with bright yellow on the gill edges and under the skin."
+      fr: "Un chapeau rouge et or, du jaune vif sur l’arête des lames et sous la cuticule."
+    reverseFeature:
+      en: "A dark brownish-red cap, ochre gills smelling of cedar wood, and often a pink-flushed stem."
+      fr: "Un chapeau brun-rouge sombre, des lames ocre à odeur de cèdre et un pied souvent lavé de rose."
+  - id: russula-decolorans
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A coppery orange cap, and a white stem and flesh that turn grey."
+      fr: "Un chapeau orangé cuivré, un pied et une chair blancs qui grisonnent."
+    reverseFeature:
+      en: "A dark brownish-red cap, ochre gills smelling of cedar wood, and often a pink-flushed stem."
+      fr: "Un chapeau brun-rouge sombre, des lames ocre à odeur de cèdre et un pied souvent lavé de rose."
+  - id: russula-mustelina
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A smooth hazel-brown cap, cream gills and a hard stem with no pink or violet."
+      fr: "Un chapeau lisse brun noisette, des lames crème et un pied dur, sans rose ni violet."
+    reverseFeature:
+      en: "A dark brownish-red cap, ochre gills smelling of cedar wood, and often a pink-flushed stem."
+      fr: "Un chapeau brun-rouge sombre, des lames ocre à odeur de cèdre et un pied souvent lavé de rose."
+  - id: russula-paludosa
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A shiny, bright apple-red cap and pale butter-yellow gills, on peaty ground."
+      fr: "Un chapeau brillant, rouge pomme vif, et des lames beurre pâle, sur sol tourbeux."
+    reverseFeature:
+      en: "A dark brownish-red cap, ochre gills smelling of cedar wood, and often a pink-flushed stem."
+      fr: "Un chapeau brun-rouge sombre, des lames ocre à odeur de cèdre et un pied souvent lavé de rose."
+  - id: russula-turci
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A white stem smelling of iodine at the base."
+      fr: "Un pied blanc à base sentant l’iode."
+    reverseFeature:
+      en: "A dark brownish-red cap, ochre gills smelling of cedar wood, and often a pink-flushed stem."
+      fr: "Un chapeau brun-rouge sombre, des lames ocre à odeur de cèdre et un pied souvent lavé de rose."
+  - id: russula-violeipes
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A velvety cap, often partly yellow, greasy cream gills and a faint shellfish smell."
+      fr: "Un chapeau velouté, souvent en partie jaune, des lames crème un peu grasses et une légère odeur de crustacés."
+    reverseFeature:
+      en: "A dark brownish-red cap, ochre gills smelling of cedar wood, and often a pink-flushed stem."
+      fr: "Un chapeau brun-rouge sombre, des lames ocre à odeur de cèdre et un pied souvent lavé de rose."
 traits:
   hymenophore: [gills]
   cap-color: [red, purple, dark-brown]

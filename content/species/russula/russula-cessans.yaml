@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: []
 commonNames:
-  en: [Tardy brittlegill]
+  en: [Tardy Brittlegill]
   fr: [Russule tardive]
   it: []
   de: [Kiefern-Täubling, Kiefern-Weich-Täubling]

@@ -7,7 +7,7 @@ order: Russulales
 synonyms: [Russula delicula]
 commonNames:
   en: [Blue Band Brittlegill]
-  fr: [Russule à lames glauques, Russule verdâtre, Russule à cernes vert]
+  fr: [Russule à lames glauques]
   it: []
   de: [Schmalblättriger Weißtäubling]
   es: []

@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: []
 commonNames:
-  en: [Charcoal Burner, Variegated Russula]
+  en: [Charcoal Burner]
   fr: [Russule charbonnière]
   it: []
   de: [Frauentäubling, Violettgrüner Frauen-Täubling]

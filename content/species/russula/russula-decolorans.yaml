@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: []
 commonNames:
-  en: [Copper Brittlegill, Graying Russula]
+  en: [Copper Brittlegill]
   fr: [Russule orangée grisonnante, Russule décolorante]
   it: []
   de: [Orangeroter Graustieltäubling]

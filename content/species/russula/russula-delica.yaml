@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: []
 commonNames:
-  en: [Milk White Brittlegill, Common russula]
+  en: [Milk White Brittlegill]
   fr: [Russule faux-lactaire, Russule sans lait]
   it: []
   de: [Breitblättriger Weißtäubling, Gemeiner Weiß-Täubling]
@@ -26,7 +26,6 @@ description:
 summary:
   en: ["Earth-covered white funnel", "Spaced gills with no milk", "Very short, hard stem"]
   fr: ["Entonnoir blanc couvert de terre", "Lames espacées, sans lait", "Pied très court et dur"]
-hasNoKnownToxicLookAlike: true
 lookAlikes:
   - id: lactifluus-vellereus
     distinguishingFeature:

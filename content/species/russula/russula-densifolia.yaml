@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: []
 commonNames:
-  en: [Crowded Brittlegill, Dense-gilled Russula, Reddening Russula]
+  en: [Crowded Brittlegill]
   fr: [Russule à lames serrées]
   it: []
   de: [Dichtblättriger Schwärztäubling, Dichtblättriger Schwarztäubling]

@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: []
 commonNames:
-  en: [Sickener, Emetic russula, The sickener]
+  en: [Sickener, Emetic russula]
   fr: [Russule émétique]
   it: []
   de: [Kirschroter Speitäubling]
@@ -35,6 +35,7 @@ lookAlikes:
       en: "Pure white gills and a soft white stem."
       fr: "Des lames blanc pur et un pied blanc et mou."
   - id: russula-vesca
+    isExpertOnly: true
     distinguishingFeature:
       en: "A dull ham-pink cap whose skin stops short of the edge."
       fr: "Un chapeau vieux rose terne, à cuticule trop courte."
@@ -55,6 +56,14 @@ lookAlikes:
     reverseFeature:
       en: "A cherry-red cap and flesh that stays white."
       fr: "Un chapeau rouge cerise et une chair immuable."
+  - id: russula-violeipes
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A velvety cap, often partly yellow, greasy cream gills and a faint shellfish smell."
+      fr: "Un chapeau velouté, souvent en partie jaune, des lames crème un peu grasses et une légère odeur de crustacés."
+    reverseFeature:
+      en: "A glossy cherry-red cap, with snow-white gills and stem."
+      fr: "Un chapeau rouge cerise luisant, des lames et un pied blanc de neige."
 traits:
   hymenophore: [gills]
   cap-color: [red, pink]

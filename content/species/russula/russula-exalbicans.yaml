@@ -6,14 +6,14 @@ family: Russulaceae
 order: Russulales
 synonyms: [Russula pulchella]
 commonNames:
-  en: [Purple Brittlegill, Bleached brittlegill]
-  fr: [Russule pâlissante, Russule pourpre et noire]
+  en: [Bleached Brittlegill]
+  fr: [Russule pâlissante]
   it: []
-  de: [Verblassender Täubling, Purpurschwarzer Täubling]
+  de: [Verblassender Täubling]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, taxref-v18]
 franceRecordCount: 549
-fruitingMonths: [5, 6, 7, 8, 9, 10, 11]
+fruitingMonths: [6, 7, 8, 9, 10, 11]
 edibility: unknown
 edibilityNote:
   en: "Somewhat acrid, and not rated by the lists consulted."

@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: [Russula fragrans, Russula laurocerasi]
 commonNames:
-  en: [Bitter Almond Brittlegill, Almond-scented Russula]
+  en: [Bitter Almond Brittlegill]
   fr: [Russule laurier-cerise]
   it: []
   de: [Mandeltäubling, Bittermandel-Täubling]

@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: [Russula brevis, Russula cretata, Russula purpurata, Russula purpurissata]
 commonNames:
-  en: [Oldcrab brittlegill]
+  en: [Oldcrab Brittlegill]
   fr: [Russule malodorante, Russule pourpre, Russule à cicatrices]
   it: []
   de: [Violettlicher Heringstäubling, Fleischvioletter Heringstäubling]

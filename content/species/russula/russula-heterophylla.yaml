@@ -9,7 +9,7 @@ commonNames:
   en: [Greasy Green Brittlegill]
   fr: [Russule à lames fourchues, Russule à lames très fourchues, Russule à feuillets inégaux]
   it: []
-  de: [Grüner Speisetäubling, Greasy Green Brittlegill, Grünlicher Speisetäubling]
+  de: [Grüner Speisetäubling, Grünlicher Speisetäubling]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 837

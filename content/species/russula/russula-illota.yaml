@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: []
 commonNames:
-  en: [Freckled brittlegill]
+  en: [Freckled Brittlegill]
   fr: [Russule mal lavée, Russule tachée, Russule à arêtes ponctuées]
   it: []
   de: [Morsetäubling]

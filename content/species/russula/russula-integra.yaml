@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: [Russula campestris, Russula polychroma]
 commonNames:
-  en: [Nutty brittlegill]
+  en: [Nutty Brittlegill]
   fr: [Russule champêtre, Russule des épicéas, Russule intègre]
   it: []
   de: [Brauner Ledertäubling]

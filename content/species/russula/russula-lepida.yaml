@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: [Russula lactea, Russula rosacea, Russula rosea]
 commonNames:
-  en: []
+  en: [Rosy Brittlegill]
   fr: [Russule jolie]
   it: []
   de: [Harter Zinnober-Täubling]

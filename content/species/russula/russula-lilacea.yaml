@@ -6,10 +6,10 @@ family: Russulaceae
 order: Russulales
 synonyms: [Russula carnicolor, Russula cremeoflavescens, Russula pseudolilacea]
 commonNames:
-  en: [Lilac brittlegill]
+  en: [Lilac Brittlegill]
   fr: [Russule lilas, Russule violet clair]
   it: []
-  de: [Rotstieliger Reiftäubling, Violettrissiger Frauentäubling]
+  de: [Rotstieliger Reiftäubling]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 338

@@ -34,6 +34,38 @@ lookAlikes:
     reverseFeature:
       en: "White spores and vivid yellow stains."
       fr: "Une sporée blanche et des taches jaune vif."
+  - id: russula-delica
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A large, hard, earth-covered funnel with no red or pink."
+      fr: "Un grand entonnoir dur, couvert de terre, sans rouge ni rose."
+    reverseFeature:
+      en: "A red cap blotched with white, and bruises that turn chrome yellow after some hours."
+      fr: "Un chapeau rouge marbré de blanc et des blessures jaune de chrome après quelques heures."
+  - id: russula-vesca
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A firm, dull ham-pink cap whose skin stops short of the edge, and rust-spotted gills."
+      fr: "Un chapeau ferme, vieux rose terne, à cuticule trop courte, et des lames piquées de rouille."
+    reverseFeature:
+      en: "A red cap blotched with white, and bruises that turn chrome yellow after some hours."
+      fr: "Un chapeau rouge marbré de blanc et des blessures jaune de chrome après quelques heures."
+  - id: russula-violeipes
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A velvety cap, often partly yellow, greasy cream gills and a faint shellfish smell."
+      fr: "Un chapeau velouté, souvent en partie jaune, des lames crème un peu grasses et une légère odeur de crustacés."
+    reverseFeature:
+      en: "A red cap blotched with white, and bruises that turn chrome yellow after some hours."
+      fr: "Un chapeau rouge marbré de blanc et des blessures jaune de chrome après quelques heures."
+  - id: russula-virescens
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A hard cap cracked into greenish patches, with no red or pink."
+      fr: "Un chapeau dur, craquelé en plaques verdâtres, sans rouge ni rose."
+    reverseFeature:
+      en: "A red cap blotched with white, and bruises that turn chrome yellow after some hours."
+      fr: "Un chapeau rouge marbré de blanc et des blessures jaune de chrome après quelques heures."
 traits:
   hymenophore: [gills]
   cap-color: [red, pink, white]

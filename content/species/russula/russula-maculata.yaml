@@ -7,7 +7,7 @@ order: Russulales
 synonyms: []
 commonNames:
   en: []
-  fr: [Russule maculée, Russule tâchée]
+  fr: [Russule maculée]
   it: []
   de: [Gefleckter Täubling, Großsporiger Flecken-Täubling, Flecken-Täubling]
   es: []

@@ -42,12 +42,37 @@ lookAlikes:
       en: "A stem that is always white."
       fr: "Un pied toujours blanc."
   - id: russula-vesca
+    isExpertOnly: true
     distinguishingFeature:
       en: "A brownish-pink cap and rust-spotted gills."
       fr: "Un chapeau rose brunâtre et des lames tachées de rouille."
     reverseFeature:
       en: "A scarlet cap and unspotted gills."
       fr: "Un chapeau écarlate et des lames sans taches."
+  - id: russula-delica
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A large, hard, earth-covered funnel with no red or pink."
+      fr: "Un grand entonnoir dur, couvert de terre, sans rouge ni rose."
+    reverseFeature:
+      en: "A smallish, smooth cap with scarlet or pink on it, and pink flesh under the skin."
+      fr: "Un chapeau assez petit, lisse, teinté d’écarlate ou de rose, à chair rosée sous la cuticule."
+  - id: russula-violeipes
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A velvety cap, often partly yellow, greasy cream gills and a faint shellfish smell."
+      fr: "Un chapeau velouté, souvent en partie jaune, des lames crème un peu grasses et une légère odeur de crustacés."
+    reverseFeature:
+      en: "A smallish, smooth cap with scarlet or pink on it, and pink flesh under the skin."
+      fr: "Un chapeau assez petit, lisse, teinté d’écarlate ou de rose, à chair rosée sous la cuticule."
+  - id: russula-virescens
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A hard cap cracked into greenish patches, with no red or pink."
+      fr: "Un chapeau dur, craquelé en plaques verdâtres, sans rouge ni rose."
+    reverseFeature:
+      en: "A smallish, smooth cap with scarlet or pink on it, and pink flesh under the skin."
+      fr: "Un chapeau assez petit, lisse, teinté d’écarlate ou de rose, à chair rosée sous la cuticule."
 traits:
   hymenophore: [gills]
   cap-color: [red, pink, white]

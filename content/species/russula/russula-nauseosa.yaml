@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: []
 commonNames:
-  en: [Nauseous brittlegill]
+  en: [Nauseous Brittlegill]
   fr: [Russule précoce, Russule nauséeuse]
   it: []
   de: [Geriefter Weichtäubling, Bunter Fichten-Täubling]

@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: []
 commonNames:
-  en: [Pelargonium brittlegill]
+  en: [Pelargonium Brittlegill]
   fr: [Russule à odeur de géranium, Russule à odeur de Pélargonium]
   it: []
   de: [Espen-Täubling, Geranien-Täubling]

@@ -7,7 +7,7 @@ order: Russulales
 synonyms: []
 commonNames:
   en: [Yellowing Brittlegill]
-  fr: [Russule fillette, Russule délicate, Russule jaunissante]
+  fr: [Russule fillette, Russule délicate]
   it: []
   de: [Milder Wachstäubling]
   es: []

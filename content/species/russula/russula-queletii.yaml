@@ -7,7 +7,7 @@ order: Russulales
 synonyms: []
 commonNames:
   en: [Fruity Brittlegill]
-  fr: [Russule de quélet, Russule à pied rouge groseille]
+  fr: [Russule de Quélet, Russule à pied rouge groseille]
   it: []
   de: [Stachelbeer-Täubling]
   es: []

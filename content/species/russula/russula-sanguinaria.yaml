@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: [Russula sanguinea]
 commonNames:
-  en: [Bloody brittlegill]
+  en: [Bloody Brittlegill]
   fr: [Russule sanguine]
   it: [Russola di sangue, Russola insanguinata, Russola sanguigna]
   de: [Bluttäubling, Blutroter Täubling]

@@ -28,6 +28,7 @@ summary:
   fr: ["Chapeau violet sombre", "Lames jaune citron", "Pied violacé, sous les pins"]
 lookAlikes:
   - id: russula-xerampelina
+    isExpertOnly: true
     distinguishingFeature:
       en: "A shellfish smell and a red stem that bruises brown."
       fr: "Une odeur de crustacés et un pied rouge brunissant."
@@ -35,6 +36,7 @@ lookAlikes:
       en: "Lemon gills and a violet stem."
       fr: "Des lames citron et un pied violet."
   - id: russula-turci
+    isExpertOnly: true
     distinguishingFeature:
       en: "A white stem smelling of iodine at the base."
       fr: "Un pied blanc à base sentant l’iode."
@@ -42,12 +44,53 @@ lookAlikes:
       en: "A purple stem and lemon gills."
       fr: "Un pied violacé et des lames citron."
   - id: russula-violeipes
+    isExpertOnly: true
     distinguishingFeature:
       en: "A dry, velvety cap, often yellow, and a faint shellfish smell."
       fr: "Un chapeau sec et velouté, souvent jaune, une légère odeur de crustacés."
     reverseFeature:
       en: "A smooth cap and lemon gills, only under pine."
       fr: "Un chapeau lisse et des lames citron, uniquement sous pins."
+  - id: russula-decolorans
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A coppery orange cap, and a white stem and flesh that turn grey."
+      fr: "Un chapeau orangé cuivré, un pied et une chair blancs qui grisonnent."
+    reverseFeature:
+      en: "Lemon-yellow gills and a violet-flushed stem, under pine."
+      fr: "Des lames jaune citron et un pied lavé de violet, sous pins."
+  - id: russula-integra
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A shiny, mostly brown cap and a stem with no pink or violet."
+      fr: "Un chapeau luisant, surtout brun, et un pied sans rose ni violet."
+    reverseFeature:
+      en: "Lemon-yellow gills and a violet-flushed stem, under pine."
+      fr: "Des lames jaune citron et un pied lavé de violet, sous pins."
+  - id: russula-mustelina
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A smooth hazel-brown cap, cream gills and a hard stem with no pink or violet."
+      fr: "Un chapeau lisse brun noisette, des lames crème et un pied dur, sans rose ni violet."
+    reverseFeature:
+      en: "Lemon-yellow gills and a violet-flushed stem, under pine."
+      fr: "Des lames jaune citron et un pied lavé de violet, sous pins."
+  - id: russula-paludosa
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A shiny, bright apple-red cap and pale butter-yellow gills, on peaty ground."
+      fr: "Un chapeau brillant, rouge pomme vif, et des lames beurre pâle, sur sol tourbeux."
+    reverseFeature:
+      en: "Lemon-yellow gills and a violet-flushed stem, under pine."
+      fr: "Des lames jaune citron et un pied lavé de violet, sous pins."
+  - id: russula-vinosa
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A white stem and flesh that turn grey to black."
+      fr: "Un pied et une chair blancs qui grisonnent puis noircissent."
+    reverseFeature:
+      en: "Lemon-yellow gills and a violet-flushed stem, under pine."
+      fr: "Des lames jaune citron et un pied lavé de violet, sous pins."
 traits:
   hymenophore: [gills]
   cap-color: [purple, red, olive, yellow, dark-brown]

@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: []
 commonNames:
-  en: [Woodland brittlegill]
+  en: [Woodland Brittlegill]
   fr: [Russule émétique des chênes]
   it: []
   de: [Kiefern-Speitäubling]
@@ -34,6 +34,30 @@ lookAlikes:
     reverseFeature:
       en: "A small fading cap, on drier ground."
       fr: "Un petit chapeau pâlissant, en terrain plus sec."
+  - id: russula-vesca
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A firm, dull ham-pink cap whose skin stops short of the edge, and rust-spotted gills."
+      fr: "Un chapeau ferme, vieux rose terne, à cuticule trop courte, et des lames piquées de rouille."
+    reverseFeature:
+      en: "A small, fragile, cherry-red to faded pink cap that peels almost entirely."
+      fr: "Un petit chapeau fragile, rouge cerise à rose délavé, presque entièrement pelable."
+  - id: russula-violeipes
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A velvety cap, often partly yellow, greasy cream gills and a faint shellfish smell."
+      fr: "Un chapeau velouté, souvent en partie jaune, des lames crème un peu grasses et une légère odeur de crustacés."
+    reverseFeature:
+      en: "A small, fragile, cherry-red to faded pink cap that peels almost entirely."
+      fr: "Un petit chapeau fragile, rouge cerise à rose délavé, presque entièrement pelable."
+  - id: russula-virescens
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A hard cap cracked into greenish patches, with no red or pink."
+      fr: "Un chapeau dur, craquelé en plaques verdâtres, sans rouge ni rose."
+    reverseFeature:
+      en: "A small, fragile, cherry-red to faded pink cap that peels almost entirely."
+      fr: "Un petit chapeau fragile, rouge cerise à rose délavé, presque entièrement pelable."
 traits:
   hymenophore: [gills]
   cap-color: [red, pink, white]

@@ -7,7 +7,7 @@ order: Russulales
 synonyms: [Russula murrillii]
 commonNames:
   en: []
-  fr: [Russule cocardée, Russule à odeur de iodoforme, Russule à odeur iodée]
+  fr: [Russule cocardée, Russule à odeur iodée]
   it: []
   de: [Jodoform-Täubling]
   es: []

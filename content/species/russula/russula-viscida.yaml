@@ -7,7 +7,7 @@ order: Russulales
 synonyms: [Russula artesiana, Russula chlorantha]
 commonNames:
   en: []
-  fr: [Russule de l'artois, Russule à pied brunissant, Russule viscide]
+  fr: [Russule de l’Artois, Russule à pied brunissant, Russule viscide]
   it: []
   de: [Lederstieltäubling]
   es: []

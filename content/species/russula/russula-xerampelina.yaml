@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: [Russula atrosanguinea, Russula erythropus]
 commonNames:
-  en: [Crab Brittlegill, Shellfish-scented Russula]
+  en: [Crab Brittlegill]
   fr: [Russule écrevisse, Russule xérampéline, Russule feuille morte]
   it: []
   de: [Roter Heringstäubling]
