@@ -23,6 +23,13 @@ export function getNameSourceIds(
     .map((row) => row.source_id);
 }
 
+/** Maps a misspelled author of the reference tables to the correct spelling. */
+const AUTHOR_CORRECTIONS: Record<string, string> = { Morettii: 'Moretti' };
+
+function correctAuthors(authority: string): string {
+  return authority.replace(/\p{L}+/gu, (word) => AUTHOR_CORRECTIONS[word] ?? word);
+}
+
 /** Empty when the tables give no authority for `sciName`. */
 export function getAuthorities({ taxonomy, synonyms }: ReferenceRows, sciName: string): string[] {
   const authorities =
@@ -32,7 +39,9 @@ export function getAuthorities({ taxonomy, synonyms }: ReferenceRows, sciName: s
           .filter(({ synonym, relation }) => synonym === sciName && relation !== 'misapplied')
           .map(({ authority }) => authority);
   // "ss." (sensu), like a misapplied row, cites an interpretation of the name, not its author.
-  return authorities.filter((authority) => authority !== '' && !authority.startsWith('ss.'));
+  return authorities
+    .filter((authority) => authority !== '' && !authority.startsWith('ss.'))
+    .map(correctAuthors);
 }
 
 function findClassificationErrors(record: SpeciesRecord, rows: ReferenceRows): ContentError[] {
