@@ -18,8 +18,8 @@ test('the map, its legend and the forest guide', async ({ page }) => {
   await loadDataSet(page, 'sample');
   await tapOnTop(page, 'tab-Navigate');
   await page
-    .getByTestId(/^tile-1/)
-    .first()
+    .getByTestId(/^tile-12-/)
+    .nth(14)
     .waitFor();
   await captureScreen(page, 'map-01-forest');
   await grantLocation(page);
@@ -44,13 +44,11 @@ test('GPX and map files', async ({ page }) => {
   await captureScreen(page, 'map-07-gpx');
   await tapOnTop(page, 'close-sheet');
   await tapOnTop(page, 'back-button');
-  for (let pressCount = 0; pressCount < 3; pressCount++) {
-    await page.waitForTimeout(500);
-    await page
-      .getByTestId('map-zoom-out')
-      .click({ timeout: 2000 })
-      .catch(() => undefined);
-  }
+  await tapOnTop(page, 'map-zoom-out');
+  await page
+    .getByTestId(/^tile-14-/)
+    .nth(14)
+    .waitFor();
   await captureScreen(page, 'map-08-clusters');
   await tapOnTop(page, 'map-legend');
   await tapOnTop(page, 'legend-maps');

@@ -7,6 +7,8 @@ import type { TileAddress } from '../model/viewport';
 import { readTileUri } from './mbtiles';
 
 const MAX_CACHED_TILE_COUNT = 150;
+/** A read is four asynchronous native calls; concurrent reads overlap their latency. */
+const CONCURRENT_READ_COUNT = 6;
 
 export interface TileReader {
   /** Undefined when the tile is not in the cache; null when the file does not have it. */
@@ -18,36 +20,40 @@ export interface TileReader {
 
 const getCacheKey = ({ level, column, row }: TileAddress) => `${level}/${column}/${row}`;
 
-/** Opens the database at the first read. Reads run one at a time, so a fast pan skips stale ones. */
+/** Opens the database at the first read. Reads wait in queues, so a fast pan skips stale ones. */
 function createTileReader(openConnection: () => Promise<SqlConnection>): TileReader {
   const cache = new Map<string, string | null>();
-  let connection: SqlConnection | undefined;
-  let queueTail: Promise<unknown> = Promise.resolve();
+  const queueTails: Promise<unknown>[] = Array(CONCURRENT_READ_COUNT).fill(Promise.resolve());
+  let connection: Promise<SqlConnection> | undefined;
 
-  function enqueueTask<Result>(runTask: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(runTask);
-    queueTail = result.catch(() => undefined);
-    return result;
+  async function readAndCacheUri(address: TileAddress) {
+    connection ??= openConnection().catch((error) => {
+      connection = undefined;
+      throw error;
+    });
+    const uri = await readTileUri(await connection, address);
+    cache.set(getCacheKey(address), uri);
+    const [oldestKey = ''] = cache.keys();
+    if (cache.size > MAX_CACHED_TILE_COUNT) cache.delete(oldestKey);
+    return uri;
   }
 
   return {
     getCachedUri: (address) => cache.get(getCacheKey(address)),
-    readUri: (address, signal) =>
-      enqueueTask(async () => {
-        if (signal.aborted) return null;
-        connection ??= await openConnection();
-        const uri = await readTileUri(connection, address);
-        cache.set(getCacheKey(address), uri);
-        const [oldestKey = ''] = cache.keys();
-        if (cache.size > MAX_CACHED_TILE_COUNT) cache.delete(oldestKey);
-        return uri;
-      }),
-    close: () =>
-      enqueueTask(async () => {
-        await connection?.close();
-        connection = undefined;
-        cache.clear();
-      })
+    readUri(address, signal) {
+      const uri = Promise.resolve(queueTails.shift()).then(() =>
+        signal.aborted ? null : readAndCacheUri(address)
+      );
+      queueTails.push(uri.catch(() => undefined));
+      return uri;
+    },
+    async close() {
+      await Promise.all(queueTails);
+      const closingConnection = connection;
+      connection = undefined;
+      cache.clear();
+      await (await closingConnection)?.close();
+    }
   };
 }
 

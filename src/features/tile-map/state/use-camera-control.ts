@@ -51,7 +51,7 @@ function fitSource(source: TileCoverage, frame: MapFrame): CameraPose {
   const { minX, minY, maxX, maxY } = getBoundsExtent(source.bounds);
   const worldSize = Math.max(frame.width / (maxX - minX), frame.height / (maxY - minY));
   const zoom = clampValue(Math.log2(worldSize / TILE_SIZE), Math.min(...source.levels), MAX_ZOOM);
-  return { x: (minX + maxX) / 2, y: (minY + maxY) / 2, zoom };
+  return centerOnPoint({ x: (minX + maxX) / 2, y: (minY + maxY) / 2 }, zoom, frame);
 }
 
 /** Undefined when no map covers `coordinates`. */
