@@ -160,3 +160,6 @@
 - rating: toxic
   reason: Gastrointestinal poisoning when raw or undercooked, and in some people when cooked.
   genera: [Armillaria, Desarmillaria]
+- rating: toxic
+  reason: Reported gastrointestinal poisoning; rated only suspect by the tables.
+  species: [Hygrocybe punicea]

@@ -25,6 +25,13 @@ summary:
   en: ["Fleshy cream cap, in spring", "Very crowded whitish gills", "Powerful floury smell"]
   fr: ["Chapeau crème charnu, au printemps", "Lames blanchâtres très serrées", "Puissante odeur de farine"]
 lookAlikes:
+  - id: clitocybe-rivulosa
+    distinguishingFeature:
+      en: "A small, thin, frosted cap, gills running slightly down a slim stem, mostly in autumn."
+      fr: "Un petit chapeau mince et givré, des lames un peu décurrentes sur un pied grêle, surtout en automne."
+    reverseFeature:
+      en: "A thick cap, a stocky stem, notched gills and a powerful floury smell."
+      fr: "Un chapeau épais, un pied trapu, des lames échancrées et une puissante odeur de farine."
   - id: clitocybe-nebularis
     distinguishingFeature:
       en: "A grey cap, gills running slightly down and a heavy smell, in autumn."

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 296
-fruitingMonths: [4, 5, 6, 8, 9, 10, 11, 12]
+fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11, 12]
 edibility: unknown
 edibilityNote:
   en: "Far too small to eat, and unrated. Do not eat."

@@ -9,7 +9,7 @@ commonNames:
   en: [The Miller, Sweetbread Mushroom]
   fr: [Meunier, Clitopile petite prune, Clitopile pruineux]
   it: []
-  de: [Mehlräsling, Grosser Mehlräsling, Großer Mehl-Räsling]
+  de: [Mehlräsling, Großer Mehl-Räsling]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 3394

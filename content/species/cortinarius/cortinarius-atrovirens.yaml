@@ -7,9 +7,9 @@ order: Agaricales
 synonyms: [Calonarius atrovirens]
 commonNames:
   en: [Olive Webcap]
-  fr: [Cortinaire vert foncé, Calonarius ionochlorus]
+  fr: [Cortinaire vert foncé]
   it: []
-  de: [Schwarzgrüner Klumpfuß, Violettgrüner Klumpuß]
+  de: [Schwarzgrüner Klumpfuß]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, svampeatlas, uib-bolets, wikidata]
 franceRecordCount: 309

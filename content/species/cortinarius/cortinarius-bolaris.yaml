@@ -9,7 +9,7 @@ commonNames:
   en: [Dappled Webcap]
   fr: [Cortinaire teint en rouge]
   it: []
-  de: [Rotschuppiger Raukopf, Rotschuppiger Rauhkopf]
+  de: [Rotschuppiger Raukopf]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 829

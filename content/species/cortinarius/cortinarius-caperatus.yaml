@@ -6,7 +6,7 @@ family: Cortinariaceae
 order: Agaricales
 synonyms: [Rozites caperatus, Dryophila caperata, Togaria caperata]
 commonNames:
-  en: [The Gypsy, Wrinkled Cortinarius]
+  en: [The Gypsy]
   fr: [Pholiote ridée]
   it: []
   de: [Reifpilz, Hühnerkoppe]
@@ -46,7 +46,6 @@ lookAlikes:
     reverseFeature:
       en: "A ring, and flesh that never reddens."
       fr: "Un anneau et une chair qui ne rougit pas."
-    isExpertOnly: true
   - id: amanita-phalloides
     distinguishingFeature:
       en: "Free white gills and a sac at the stem base."
@@ -54,14 +53,6 @@ lookAlikes:
     reverseFeature:
       en: "Attached clay-brown gills and no sac."
       fr: "Des lames argile adnées, sans volve en sac."
-  - id: cortinarius-purpureus
-    distinguishingFeature:
-      en: "Carmine gills and red belts on the stem."
-      fr: "Des lames carmin et un pied chiné de rouge."
-    reverseFeature:
-      en: "Clay gills and a whitish, ringed stem."
-      fr: "Des lames argile et un pied blanchâtre à anneau."
-    isExpertOnly: true
   - id: pseudosperma-rimosum
     distinguishingFeature:
       en: "A pointed, fibrous, splitting cap, no ring and a spermatic smell."
@@ -69,12 +60,11 @@ lookAlikes:
     reverseFeature:
       en: "A wrinkled, frosted cap and a membranous ring."
       fr: "Un chapeau ridé et givré, et un anneau membraneux."
-    isExpertOnly: true
 traits:
   hymenophore: [gills]
   flesh-color-change: [none]
   stipe-position: [central]
-  stipe-ring: [present, absent]
+  stipe-ring: [present]
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]

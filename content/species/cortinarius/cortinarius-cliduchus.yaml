@@ -48,7 +48,7 @@ traits:
   cap-color: [yellow, light-brown, olive]
   host-tree: [beech, oak, hornbeam]
   flesh-color: [white]
-  cap-surface: [viscid, scaly]
+  cap-surface: [viscid, scaly, dry]
   cap-diameter: [6-to-12, under-6]
   stipe-color: [white, yellow]
   stipe-shape: [swollen, cylindrical]
@@ -57,7 +57,7 @@ traits:
   gill-spacing: [crowded]
   cap-shape: [convex, umbonate]
   stipe-width: [over-10]
-  stipe-surface: [banded]
+  stipe-surface: [banded, scaly]
   smell: [mild, foul]
 morphology:
   form: gilled

@@ -6,7 +6,7 @@ family: Cortinariaceae
 order: Agaricales
 synonyms: []
 commonNames:
-  en: [Tall webcap]
+  en: [Wrinkled Webcap, Tall webcap]
   fr: [Cortinaire élevé]
   it: []
   de: [Langstieliger Schleimfuß]

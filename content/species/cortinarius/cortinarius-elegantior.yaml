@@ -41,7 +41,7 @@ traits:
   cap-color: [yellow, light-brown, orange, olive]
   host-tree: [spruce]
   flesh-color: [white, yellow]
-  cap-surface: [viscid, fibrous]
+  cap-surface: [viscid, fibrous, dry]
   cap-diameter: [6-to-12, over-12]
   stipe-color: [yellow, white]
   stipe-shape: [swollen]

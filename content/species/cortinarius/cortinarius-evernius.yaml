@@ -7,7 +7,7 @@ order: Agaricales
 synonyms: []
 commonNames:
   en: [Silky webcap]
-  fr: [Cortinaire abondant, Cortinaire châtain]
+  fr: [Cortinaire abondant]
   it: []
   de: [Violettstieliger Rettich-Gürtelfuß, Rettich-Gürtelfuß]
   es: []

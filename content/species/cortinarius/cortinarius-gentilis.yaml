@@ -9,7 +9,7 @@ commonNames:
   en: [Conifer webcap]
   fr: [Cortinaire parent]
   it: []
-  de: [Goldgelber Raukopf, Durchstochener Gürtelfuß, Goldgelber Rauhkopf]
+  de: [Goldgelber Raukopf]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, wikipedia-mycomorphbox]
 franceRecordCount: 82

@@ -48,7 +48,7 @@ traits:
   cap-color: [light-brown, orange, olive, yellow, dark-brown]
   host-tree: [spruce, pine, beech, oak]
   flesh-color: [white, yellow, purple]
-  cap-surface: [viscid, fibrous]
+  cap-surface: [viscid, fibrous, dry]
   cap-diameter: [6-to-12, under-6]
   stipe-color: [purple, white, yellow]
   stipe-shape: [swollen, cylindrical]

@@ -4,7 +4,7 @@ sciName: Cortinarius hemitrichus
 authority: "(Pers.) Fr."
 family: Cortinariaceae
 order: Agaricales
-synonyms: [Cortinarius paleaceus, Cortinarius fusisemen]
+synonyms: [Cortinarius fusisemen]
 commonNames:
   en: [Frosty Webcap]
   fr: [Cortinaire à flocons blancs]

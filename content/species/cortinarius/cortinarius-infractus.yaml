@@ -6,7 +6,7 @@ family: Cortinariaceae
 order: Agaricales
 synonyms: [Cortinarius obscurocyaneus]
 commonNames:
-  en: [Bitter Olive Cort, Bitter webcap]
+  en: [Bitter webcap]
   fr: [Cortinaire à marge brisée]
   it: []
   de: [Bitterer Schleimkopf]
@@ -48,7 +48,7 @@ traits:
   cap-color: [olive, gray, dark-brown, light-brown]
   host-tree: [oak, beech, chestnut, hornbeam, spruce]
   flesh-color: [white, gray]
-  cap-surface: [viscid, fibrous]
+  cap-surface: [viscid, fibrous, dry]
   cap-diameter: [6-to-12, under-6]
   stipe-color: [gray, white, brown, green, purple]
   stipe-shape: [swollen, cylindrical]

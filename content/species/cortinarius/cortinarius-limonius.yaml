@@ -9,7 +9,7 @@ commonNames:
   en: [Sunset Webcap]
   fr: [Cortinaire citron]
   it: []
-  de: [Löwengelber Raukopf, Zitronengelber Rauhkopf, Zitronengelber Raukopf]
+  de: [Löwengelber Raukopf, Zitronengelber Raukopf]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 133

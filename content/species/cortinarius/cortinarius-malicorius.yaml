@@ -6,7 +6,7 @@ family: Cortinariaceae
 order: Agaricales
 synonyms: [Dermocybe malicoria, Cortinarius croceofolius, Dermocybe croceifolia]
 commonNames:
-  en: [Saffron-colored cort, Saffron-colored webcap, Gilded webcap]
+  en: [Gilded webcap]
   fr: [Dermocybe à chair olive, Cortinaire à chair olive]
   it: []
   de: [Orangerandiger Hautkopf, Orangegrüner Hautkopf]

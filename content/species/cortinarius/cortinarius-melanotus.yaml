@@ -9,7 +9,7 @@ commonNames:
   en: []
   fr: [Cortinaire à squames brunes]
   it: []
-  de: [Braunnetziger Raukopf, Braunnetziger Rauhkopf]
+  de: [Braunnetziger Raukopf]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 255

@@ -19,7 +19,7 @@ edibilityNote:
   en: "Not rated under this name, and its close relatives are of disputed worth. Do not eat."
   fr: "Non classé sous ce nom, et ses proches parents sont de valeur discutée. Ne pas consommer."
 description:
-  en: "Thick slime covers the conical to bossed, honey-brown or grey-brown cap, 3 to 8 cm wide, whose edge is smooth or only slightly wrinkled. The clay gills have paler edges. A lilac, glutinous sheath coats the stem, and the scratched base smells of honey. It occurs with beech and oak on acid ground; authors disagree on its separation from the tall webcap."
+  en: "Thick slime covers the conical to bossed, honey-brown or grey-brown cap, 3 to 8 cm wide, whose edge is smooth or only slightly wrinkled. The clay gills have paler edges. A lilac, glutinous sheath coats the stem, and the scratched base smells of honey. It occurs with beech and oak on acid ground; authors disagree on its separation from the wrinkled webcap."
   fr: "Un épais mucus couvre le chapeau conique à mamelonné, brun miel ou gris-brun, de 3 à 8 cm, à marge lisse ou peu ridée. Les lames argile ont l’arête plus pâle. Une gaine glutineuse lilas revêt le pied, dont la base grattée sent le miel. Sous hêtres et chênes, en sol acide ; sa séparation du cortinaire élevé est discutée."
 summary:
   en: ["Slimy brown cap, barely wrinkled", "Slimy lilac stem", "Honey smell at the base"]

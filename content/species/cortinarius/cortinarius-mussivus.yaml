@@ -48,7 +48,7 @@ traits:
   cap-color: [light-brown, yellow, olive, orange]
   host-tree: [spruce, pine]
   flesh-color: [yellow]
-  cap-surface: [viscid]
+  cap-surface: [viscid, dry]
   cap-diameter: [6-to-12, under-6]
   stipe-color: [yellow, green]
   stipe-shape: [swollen, cylindrical]

@@ -7,9 +7,9 @@ order: Agaricales
 synonyms: []
 commonNames:
   en: [Fool’s Webcap]
-  fr: [Cortinaire à couleur de rocou, Cortinaire couleur de rocou, Cortinaire des montagnes]
+  fr: [Cortinaire couleur de rocou, Cortinaire à couleur de rocou, Cortinaire des montagnes]
   it: []
-  de: [Orangefuchsiger Raukopf, Orangefuchsiger Rauhkopf, Orangefuchsiger Schleierling]
+  de: [Orangefuchsiger Raukopf, Orangefuchsiger Schleierling]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 412

@@ -48,7 +48,7 @@ traits:
   cap-color: [yellow, orange, light-brown]
   host-tree: [spruce, pine]
   flesh-color: [yellow]
-  cap-surface: [viscid]
+  cap-surface: [viscid, dry]
   cap-diameter: [under-6, 6-to-12]
   stipe-color: [yellow]
   stipe-shape: [swollen, cylindrical]

@@ -55,7 +55,7 @@ traits:
   cap-color: [dark-brown, light-brown, purple, gray]
   host-tree: [spruce, pine, oak, beech, chestnut, hornbeam]
   flesh-color: [purple, white]
-  cap-surface: [viscid, fibrous]
+  cap-surface: [viscid, fibrous, dry]
   cap-diameter: [6-to-12, under-6]
   stipe-color: [purple]
   stipe-shape: [swollen]

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 284
-fruitingMonths: [7, 9, 10, 11]
+fruitingMonths: [7, 8, 9, 10, 11]
 edibility: toxic
 edibilityNote:
   en: "Contains the same anthraquinone pigments as the other red-gilled webcaps, which are rated poisonous to the gut."

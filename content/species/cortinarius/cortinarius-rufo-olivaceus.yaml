@@ -41,7 +41,7 @@ traits:
   cap-color: [red, purple, dark-brown, pink]
   host-tree: [oak, beech, hornbeam]
   flesh-color: [white, purple]
-  cap-surface: [viscid]
+  cap-surface: [viscid, dry]
   cap-diameter: [6-to-12, under-6]
   stipe-color: [purple, red, yellow]
   stipe-shape: [swollen]

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, fungid, svampeatlas]
 franceRecordCount: 260
-fruitingMonths: [6, 8, 9, 10, 11]
+fruitingMonths: [6, 7, 8, 9, 10, 11]
 edibility: unknown
 edibilityNote:
   en: "Tiny, unrated and coloured like poisonous webcaps; it can appear on lawns where children play. Do not eat."

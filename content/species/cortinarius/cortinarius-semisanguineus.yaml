@@ -6,7 +6,7 @@ family: Cortinariaceae
 order: Agaricales
 synonyms: [Dermocybe semisanguinea]
 commonNames:
-  en: [Surprise Webcap, Red-gilled Cort]
+  en: [Surprise Webcap]
   fr: [Cortinaire à demi sanguin, Dermocybe semi-sanguin, Cortinaire semi-sanguin]
   it: []
   de: [Blutblättriger Hautkopf]

@@ -7,7 +7,7 @@ order: Agaricales
 synonyms: [Calonarius splendens]
 commonNames:
   en: [Splendid Webcap]
-  fr: [Cortinaire resplendissant, Cortinaire splendide, Cortinaire jaune d’oeuf]
+  fr: [Cortinaire resplendissant, Cortinaire splendide, Cortinaire jaune d’œuf]
   it: []
   de: [Schöngelber Klumpfuß, Leuchtendgelber Klumpfuß]
   es: []

@@ -9,7 +9,7 @@ commonNames:
   en: [Incense webcap]
   fr: [Cortinaire à odeur de cèdre, Cortinaire jaune olivacé, Cortinaire à odeur de cuir de Russie]
   it: []
-  de: [Olivgelber Schleimkopf, Weihrauch Schleimkopf]
+  de: [Olivgelber Schleimkopf, Weihrauch-Schleimkopf]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 297

@@ -4,10 +4,10 @@ sciName: Cortinarius trivialis
 authority: "J.E. Lange"
 family: Cortinariaceae
 order: Agaricales
-synonyms: [Cortinarius collinitus]
+synonyms: []
 commonNames:
   en: [Girdled Webcap]
-  fr: [Cortinaire trivial, Cortinaire visqueux, Cortinaire enduit]
+  fr: [Cortinaire trivial]
   it: []
   de: [Natternstieliger Schleimfuß]
   es: []

@@ -9,7 +9,7 @@ commonNames:
   en: [Fluorescent webcap]
   fr: [Cortinaire verdâtre]
   it: []
-  de: [Grüner Raukopf, Grüner Rauhkopf]
+  de: [Grüner Raukopf]
   es: []
 references: [dgfm-taxref, fongibase, fungid, svampeatlas]
 franceRecordCount: 386

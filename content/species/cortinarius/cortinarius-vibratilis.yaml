@@ -41,7 +41,7 @@ traits:
   cap-color: [orange, yellow, light-brown]
   host-tree: [spruce, pine, beech, oak, birch]
   flesh-color: [white]
-  cap-surface: [viscid]
+  cap-surface: [viscid, dry]
   cap-diameter: [under-6]
   stipe-color: [white]
   stipe-shape: [swollen, cylindrical]

@@ -14,11 +14,10 @@ commonNames:
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 247
 fruitingMonths: [4, 5, 6]
-edibility: edible
-isToxicRaw: true
+edibility: unknown
 edibilityNote:
-  en: "Traditionally eaten well cooked, and upsetting when raw or undercooked. Only an expert can separate it from poisonous pinkgills."
-  fr: "Traditionnellement consommé bien cuit, il est mal toléré cru ou peu cuit. Seul un expert le sépare des entolomes toxiques."
+  en: "Traditionally eaten well cooked, but only one list consulted allows it. It is harmful raw or undercooked, and only an expert can separate it from poisonous pinkgills. Do not eat."
+  fr: "Traditionnellement consommé bien cuit, il n’est admis que par une des listes consultées. Il est toxique cru ou peu cuit, et seul un expert le sépare des entolomes toxiques. Ne pas consommer."
 description:
   en: "In spring, groups of this fleshy pinkgill push up under hawthorn, blackthorn, plum and apple trees. The grey-brown cap, 4 to 10 cm across, has a boss like that of a shield and dries paler and streaky. The notched gills go from greyish white to pink. Its solid, fibrous stem is dirty white, and the firm flesh smells of fresh flour."
   fr: "Au printemps, cet entolome charnu sort en groupes sous les aubépines, prunelliers, pruniers et pommiers. Le chapeau gris-brun, de 4 à 10 cm, bossu comme un bouclier, pâlit et se raye en séchant. Les lames échancrées passent du blanc grisâtre au rose. Pied plein, fibreux, blanc sale ; chair ferme, à odeur de farine fraîche."
@@ -33,14 +32,6 @@ lookAlikes:
     reverseFeature:
       en: "Pink gills, a floury smell and no reddening."
       fr: "Des lames roses, une odeur de farine, sans rougissement."
-  - id: clitocybe-phyllophila
-    distinguishingFeature:
-      en: "A frosted, whitish cap and crowded cream gills, in autumn."
-      fr: "Un chapeau blanchâtre givré et des lames crème serrées, en automne."
-    reverseFeature:
-      en: "A grey-brown cap and broad, notched pink gills, in spring."
-      fr: "Un chapeau gris-brun et de larges lames roses échancrées, au printemps."
-    isExpertOnly: true
 traits:
   hymenophore: [gills]
   flesh-color-change: [none]

@@ -32,7 +32,6 @@ lookAlikes:
     reverseFeature:
       en: "Autumn fruiting with oak and other forest trees."
       fr: "Une pousse automnale sous chênes et autres arbres forestiers."
-    isExpertOnly: true
   - id: lepista-panaeolus
     distinguishingFeature:
       en: "Crowded greyish gills and a short greyish stem, in pasture."

@@ -9,7 +9,7 @@ commonNames:
   en: [Wood Pinkgill]
   fr: [Entolome rose-gris, Entolome du hêtre]
   it: []
-  de: [Niedergedrückter Rötling, Alkalischer Rötling]
+  de: [Niedergedrückter Rötling]
   es: []
 references: [dgfm-taxref, fongibase, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 997
@@ -32,7 +32,6 @@ lookAlikes:
     reverseFeature:
       en: "A fragile build, in autumn woods."
       fr: "Un port fragile, en forêt à l’automne."
-    isExpertOnly: true
   - id: lyophyllum-decastes
     distinguishingFeature:
       en: "Dense tufts, elastic flesh and white spores."

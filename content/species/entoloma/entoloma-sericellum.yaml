@@ -7,7 +7,7 @@ order: Agaricales
 synonyms: [Alboleptonia sericella, Rhodophyllus sericellus, Rhodophyllus carneoalbus]
 commonNames:
   en: [Cream Pinkgill]
-  fr: [Entolome blanc soyeux, Entolome soyeux]
+  fr: [Entolome blanc soyeux]
   it: []
   de: [Weißer Glöckling, Mattweißer Rötling]
   es: []

@@ -60,7 +60,6 @@ lookAlikes:
     reverseFeature:
       en: "A pale cap and yellow young gills, under oak or beech."
       fr: "Un chapeau pâle et de jeunes lames jaunes, sous chênes ou hêtres."
-    isExpertOnly: true
   - id: hygrophorus-penarius
     distinguishingFeature:
       en: "Waxy cream gills running down a tapering stem."

@@ -6,7 +6,7 @@ family: Hygrophoraceae
 order: Agaricales
 synonyms: [Hygrocybe laeta, Hygrophorus laetus, Hygrocybe houghtonii]
 commonNames:
-  en: [Heath Waxcap, Chameleon waxcap]
+  en: [Heath Waxcap]
   fr: [Hygrophore couleur gaie, Hygrophore de couleur gaie, Hygrophore poisseux]
   it: []
   de: [Zäher Saftling]

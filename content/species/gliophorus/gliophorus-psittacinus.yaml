@@ -6,7 +6,7 @@ family: Hygrophoraceae
 order: Agaricales
 synonyms: [Hygrocybe psittacina, Hygrophorus psittacinus]
 commonNames:
-  en: [Parrot Waxcap, Parrot Mushroom]
+  en: [Parrot Waxcap]
   fr: [Hygrophore perroquet]
   it: []
   de: [Papageien-Saftling, Papageigrüner Saftling, Papageiengrüner Saftling]

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist]
 franceRecordCount: 496
-fruitingMonths: [6, 8, 9, 10, 11, 12]
+fruitingMonths: [6, 7, 8, 9, 10, 11, 12]
 edibility: unknown
 edibilityNote:
   en: "Unrated, and very like the blackening waxcap, which is poisonous. Do not eat."
@@ -48,7 +48,7 @@ traits:
   cap-color: [yellow, orange]
   host-tree: [grassland]
   flesh-color: [yellow]
-  cap-surface: [viscid, fibrous]
+  cap-surface: [viscid, fibrous, dry]
   cap-diameter: [under-6, 6-to-12]
   stipe-color: [yellow, orange]
   stipe-shape: [cylindrical]

@@ -6,14 +6,14 @@ family: Hygrophoraceae
 order: Agaricales
 synonyms: [Hygrophorus conicus]
 commonNames:
-  en: [Blackening Waxcap, Conical Wax Cap, Witch’s Hat]
+  en: [Blackening Waxcap, Witch’s Hat]
   fr: [Hygrophore conique]
   it: []
   de: [Kegeliger Saftling, Schwärzender Saftling]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 1840
-fruitingMonths: [6, 8, 9, 10, 11, 12]
+fruitingMonths: [6, 7, 8, 9, 10, 11, 12]
 edibility: toxic
 edibilityNote:
   en: "Listed as poisonous: it can cause vomiting and diarrhoea within a few hours."

@@ -9,7 +9,7 @@ commonNames:
   en: [Earthy Waxcap]
   fr: []
   it: []
-  de: [Blassrandiger Saftling, Blaßrandiger Saftling]
+  de: [Blassrandiger Saftling]
   es: []
 references: [dgfm-taxref, fongibase, svampeatlas]
 franceRecordCount: 244

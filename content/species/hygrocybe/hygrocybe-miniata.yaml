@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, wikipedia-mycomorphbox]
 franceRecordCount: 158
-fruitingMonths: [6, 9, 10, 11, 12]
+fruitingMonths: [6, 7, 8, 9, 10, 11, 12]
 edibility: unknown
 edibilityNote:
   en: "Its edibility is given as unknown, and it is too small to matter. Do not eat."

@@ -14,10 +14,10 @@ commonNames:
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 349
 fruitingMonths: [9, 10, 11, 12]
-edibility: unknown
+edibility: toxic
 edibilityNote:
-  en: "Rated suspect: it concentrates cadmium and has upset some who ate it. It is also rare."
-  fr: "Jugé suspect : il concentre le cadmium et a causé des troubles digestifs. Il est en outre rare."
+  en: "Once eaten, but it has caused digestive upset and it concentrates cadmium. It is also rare."
+  fr: "Autrefois consommé, il a causé des troubles digestifs et concentre le cadmium. Il est en outre rare."
 description:
   en: "The largest red waxcap has a greasy, broadly bell-shaped cap of 5 to 12 cm, dark blood red and fading in patches. Its thick, narrowly attached gills are purplish red to yellowish. The stout stem is coarsely fibrous, yellow streaked with red, and white at the base and inside. Fruiting late, it indicates ancient grassland that has never been fertilised."
   fr: "Le plus grand des hygrophores rouges a un chapeau gras, largement campanulé, de 5 à 12 cm, rouge sang sombre, pâlissant par plages. Les lames épaisses, étroitement adnées, sont rouge pourpré à jaunâtres. Le pied robuste, très fibreux, jaune rayé de rouge, est blanc à la base et à l’intérieur. Tardif, il signale les prairies anciennes jamais amendées."

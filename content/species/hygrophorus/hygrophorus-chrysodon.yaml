@@ -6,7 +6,7 @@ family: Hygrophoraceae
 order: Agaricales
 synonyms: []
 commonNames:
-  en: [Gold Flecked Woodwax, Gold Dust Waxy Cap]
+  en: [Gold Flecked Woodwax]
   fr: [Hygrophore à dents jaunes, Hygrophore à dents d’or]
   it: []
   de: [Goldzahn-Schneckling]
@@ -48,7 +48,7 @@ traits:
   cap-color: [white, yellow]
   host-tree: [oak, beech, chestnut, hornbeam, spruce, pine]
   flesh-color: [white]
-  cap-surface: [viscid, scaly]
+  cap-surface: [viscid, scaly, dry]
   cap-diameter: [under-6, 6-to-12]
   stipe-color: [white, yellow]
   stipe-shape: [cylindrical]

@@ -52,13 +52,13 @@ traits:
   cap-diameter: [under-6, 6-to-12]
   stipe-color: [white, brown]
   stipe-shape: [cylindrical]
-  stipe-interior: [solid]
-  gill-color: [white, yellow]
+  stipe-interior: [solid, hollow]
+  gill-color: [white, yellow, pink]
   gill-spacing: [distant]
   cap-shape: [convex, umbonate]
   stipe-width: [3-to-10, over-10]
   stipe-surface: [smooth, scaly]
-  smell: [mild]
+  smell: [mild, fruity]
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 5, colors: ['#bc8850', '#dcbc90', '#eee4d0'], features: [viscid] }

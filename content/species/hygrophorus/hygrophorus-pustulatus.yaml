@@ -7,7 +7,7 @@ order: Agaricales
 synonyms: [Limacium pustulatum, Hygrophorus odoratus, Hygrophorus tephroleucus]
 commonNames:
   en: [Blistered woodwax]
-  fr: [Hycrophore pustuleux, Hygrophore à pied pustuleux, Hygrophore pustuleux]
+  fr: [Hygrophore pustuleux, Hygrophore à pied pustuleux]
   it: []
   de: [Schwarzpunktierter Schneckling, Pustel-Schneckling]
   es: []

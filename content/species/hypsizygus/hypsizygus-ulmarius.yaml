@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 54
-fruitingMonths: [6, 9, 10, 11, 12]
+fruitingMonths: [9, 10, 11, 12]
 edibility: edible
 edibilityNote:
   en: "Edible when young and well cooked, but soon tough. It has become scarce with the loss of elms."

@@ -7,7 +7,7 @@ order: Agaricales
 synonyms: [Laccaria amethystea, Laccaria hudsonii]
 commonNames:
   en: [Amethyst Deceiver]
-  fr: [Laque améthyste, Laccaire améthyste]
+  fr: [Laccaire améthyste, Laque améthyste]
   it: [Agarico ametistino]
   de: [Violetter Lacktrichterling, Amethystblauer Lacktrichterling]
   es: []

@@ -25,6 +25,13 @@ summary:
   en: ["Thick, widely spaced pinkish gills", "Brick-pink cap drying pale", "Tough, fibrous stem"]
   fr: ["Lames rosées, épaisses et espacées", "Chapeau roux rosé pâlissant", "Pied tenace et fibreux"]
 lookAlikes:
+  - id: mycena-pura
+    distinguishingFeature:
+      en: "A radish smell, whitish to lilac gills and a smooth, fragile stem."
+      fr: "Une odeur de radis, des lames blanchâtres à lilas et un pied lisse, fragile."
+    reverseFeature:
+      en: "Thick flesh-pink gills, a tough stem and no radish smell."
+      fr: "D’épaisses lames rose chair et un pied tenace, sans odeur de radis."
   - id: laccaria-proxima
     distinguishingFeature:
       en: "A larger, scurfy cap and a coarsely fibrous stem."

@@ -7,7 +7,7 @@ order: Agaricales
 synonyms: [Clitocybe proxima]
 commonNames:
   en: [Scurfy Deceiver]
-  fr: [Laccaire confondue, Laccaire de Moeller]
+  fr: [Laccaire de Moeller]
   it: []
   de: [Braunroter Lacktrichterling, Fuchsiger Lacktrichterling]
   es: []

@@ -25,6 +25,13 @@ summary:
   en: ["Chalk-white tufts", "Crowded pale gills", "Along tracks and verges"]
   fr: ["Touffes d’un blanc de craie", "Lames pâles serrées", "Le long des chemins et talus"]
 lookAlikes:
+  - id: clitocybe-phyllophila
+    distinguishingFeature:
+      en: "A frosted cap and cream to pinkish gills, in rings or small clumps in leaf litter."
+      fr: "Un chapeau givré et des lames crème à rosâtres, en cercles ou petits bouquets dans la litière."
+    reverseFeature:
+      en: "Dense chalk-white tufts on disturbed ground."
+      fr: "Des touffes denses blanc de craie, sur sol remué."
   - id: lyophyllum-decastes
     distinguishingFeature:
       en: "Brown or grey-brown caps."

@@ -6,7 +6,7 @@ family: Hygrophoraceae
 order: Agaricales
 synonyms: [Clitocybe umbellifera, Omphalia umbellifera, Omphalina umbellifera, Owingsia umbellifera, Botrydina botryoides, Clitocybe ericetorum]
 commonNames:
-  en: [Heath Navel, Lichen Agaric]
+  en: [Heath Navel]
   fr: []
   it: []
   de: [Gefalteter Flechtennabeling, Heide-Trichterling, Heide-Flechtennabeling]

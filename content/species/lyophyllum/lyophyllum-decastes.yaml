@@ -6,7 +6,7 @@ family: Lyophyllaceae
 order: Agaricales
 synonyms: [Clitocybe coffeata, Clitocybe hortensis, Lyophyllum aggregatum, Lyophyllum conglobatum]
 commonNames:
-  en: [Clustered Domecap, Fried Chicken Mushroom]
+  en: [Clustered Domecap]
   fr: [Tricholome agrégé, Lyophylle en touffes]
   it: []
   de: [Büschel-Rasling, Gepanzerter Rasling, Ockerbrauner Büschel-Rasling]

@@ -17,7 +17,7 @@ fruitingMonths: [8, 9, 10, 11]
 edibility: inedible
 edibilityNote:
   en: "Rated inedible: it is musty, often bitter, and upsets some stomachs."
-  fr: "Classé non comestible : sa saveur est moisie, souvent amère, et il est parfois mal toléré."
+  fr: "Classé non comestible : il a un goût de moisi, souvent amer, et il est parfois mal toléré."
 description:
   en: "A dense, plum-red felt of tiny scales covers the yellow ground of the cap, 5 to 15 cm wide, and flecks the stem. The crowded gills are a rich custard yellow and the flesh paler yellow, with a musty smell. There is no ring. It grows singly or in small tufts on and beside rotting conifer stumps, especially pine, from late summer."
   fr: "Un feutrage dense de fines mèches pourpres couvre le fond jaune du chapeau, de 5 à 15 cm, et mouchette le pied. Les lames serrées sont d’un beau jaune d’œuf ; la chair, jaune plus pâle, sent le moisi. Pas d’anneau. Il pousse isolé ou en petites touffes sur les souches pourries de conifères, surtout de pins, dès la fin de l’été."
