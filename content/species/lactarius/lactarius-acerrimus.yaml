@@ -9,7 +9,7 @@ commonNames:
   en: [Two spored Milkcap]
   fr: [Lactaire à lames interveinées]
   it: []
-  de: [Queradriger Milchling, Queraderiger Milchling]
+  de: [Queradriger Milchling]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 365

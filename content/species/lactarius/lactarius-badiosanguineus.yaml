@@ -7,7 +7,7 @@ order: Russulales
 synonyms: []
 commonNames:
   en: []
-  fr: [Lactaire rouge sombre, Lactaire couleur de foie]
+  fr: [Lactaire rouge sombre]
   it: []
   de: [Orangeblättriger Milchling, Braunroter Milchling]
   es: []

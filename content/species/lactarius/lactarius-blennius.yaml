@@ -38,7 +38,7 @@ traits:
   hymenophore: [gills]
   cap-color: [olive, gray, light-brown]
   host-tree: [beech]
-  cap-surface: [viscid, zoned]
+  cap-surface: [viscid, zoned, dry]
   cap-diameter: [6-to-12, under-6]
   stipe-color: [gray, white, green]
   stipe-width: [over-10]

@@ -4,7 +4,7 @@ sciName: Lactarius camphoratus
 authority: "(Bull.) Fr."
 family: Russulaceae
 order: Russulales
-synonyms: [Agaricus camphoratus, Agaricus flexuosus, Lactarius rutaceus]
+synonyms: [Agaricus camphoratus, Lactarius rutaceus]
 commonNames:
   en: [Curry Milkcap]
   fr: [Lactaire à odeur de chicorée, Lactaire camphré]

@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: [Lactarius polyzonus]
 commonNames:
-  en: [Circled Milkcap, Ringed Milkcap]
+  en: [Circled Milkcap]
   fr: [Lactaire cerclé]
   it: []
   de: [Gebänderter Hainbuchen-Milchling, Gebänderter Milchling]

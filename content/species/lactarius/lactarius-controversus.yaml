@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: [Lactarius albidoroseus, Lactarius lateripes, Lactarius populinus]
 commonNames:
-  en: [Blushing Milkcap, Poplar Milk Cap]
+  en: [Blushing Milkcap]
   fr: [Lactaire des peupliers, Lactaire à plages roses, Lactaire renversé]
   it: []
   de: [Rosascheckiger Milchling]

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, taxref-v18]
 franceRecordCount: 521
-fruitingMonths: [7, 9, 10, 11]
+fruitingMonths: [7, 8, 9, 10, 11]
 edibility: unknown
 edibilityNote:
   en: "Acrid and bitter, and not rated by the lists consulted."

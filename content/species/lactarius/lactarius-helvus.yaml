@@ -27,6 +27,13 @@ summary:
   en: ["Felted cinnamon-buff cap", "Milk as clear as water", "Strong smell of stock cubes"]
   fr: ["Chapeau feutré beige cannelle", "Lait clair comme de l’eau", "Forte odeur de bouillon"]
 lookAlikes:
+  - id: lactarius-deliciosus
+    distinguishingFeature:
+      en: "Carrot-orange milk, a zoned cap and green stains."
+      fr: "Un lait orange carotte, un chapeau zoné et des taches vertes."
+    reverseFeature:
+      en: "Scanty clear milk, a felted cap and a smell of stock cubes."
+      fr: "Un lait rare et limpide, un chapeau feutré et une odeur de bouillon."
   - id: lactifluus-volemus
     distinguishingFeature:
       en: "Abundant white milk that browns, and a fishy smell."

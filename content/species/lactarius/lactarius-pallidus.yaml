@@ -31,7 +31,7 @@ traits:
   hymenophore: [gills]
   cap-color: [light-brown, pink, white]
   host-tree: [beech]
-  cap-surface: [viscid]
+  cap-surface: [viscid, dry]
   cap-diameter: [6-to-12, under-6]
   stipe-color: [white, brown]
   stipe-width: [over-10]

@@ -6,14 +6,14 @@ family: Russulaceae
 order: Russulales
 synonyms: [Agaricus pubescens, Lactarius blumii, Lactarius groenlandicus]
 commonNames:
-  en: [Bearded Milkcap, Downy milk cap]
+  en: [Bearded Milkcap]
   fr: [Lactaire pubescent]
   it: []
   de: [Flaumiger Milchling, Blasser Birkenreizker]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 767
-fruitingMonths: [9, 10, 11]
+fruitingMonths: [8, 9, 10, 11]
 edibility: toxic
 edibilityNote:
   en: "Like the Woolly Milkcap, it causes colic, vomiting and diarrhoea within a few hours."

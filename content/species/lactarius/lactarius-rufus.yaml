@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: [Agaricus rufus, Lactarius mollis]
 commonNames:
-  en: [Rufous Milkcap, Red Hot Milk Cap]
+  en: [Rufous Milkcap]
   fr: [Lactaire roux]
   it: []
   de: [Rotbrauner Milchling]

@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: [Agaricus scrobiculatus]
 commonNames:
-  en: [Scrobiculate Milk Cap, Spotted Milkcap]
+  en: [Spotted Milkcap]
   fr: [Lactaire à fossettes, Lactaire scrobiculé]
   it: []
   de: [Grubiger Fichten-Milchling, Grubiger Milchling]
@@ -45,7 +45,7 @@ traits:
   hymenophore: [gills]
   cap-color: [yellow, orange]
   host-tree: [spruce]
-  cap-surface: [viscid, hairy, zoned, scaly]
+  cap-surface: [viscid, hairy, zoned, scaly, dry]
   cap-diameter: [over-12, 6-to-12]
   stipe-color: [white, yellow]
   stipe-width: [over-10]

@@ -9,7 +9,7 @@ commonNames:
   en: [Watery Milkcap]
   fr: [Lactaire chagriné, Lactaire petit-lait, Lactaire à odeur de punaise]
   it: []
-  de: [Wässriger Milchling, Wäßriger Milchling, Glatter Zwerg-Milchling]
+  de: [Wässriger Milchling, Glatter Zwerg-Milchling]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 735

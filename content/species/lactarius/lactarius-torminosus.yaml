@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 956
-fruitingMonths: [9, 10, 11]
+fruitingMonths: [8, 9, 10, 11]
 edibility: toxic
 edibilityNote:
   en: "Causes colic, vomiting and diarrhoea within about three hours. It is eaten in Finland and Russia only after lengthy boiling and salting."
@@ -59,7 +59,7 @@ traits:
   hymenophore: [gills]
   cap-color: [pink, orange, red, light-brown]
   host-tree: [birch]
-  cap-surface: [hairy, zoned, viscid]
+  cap-surface: [hairy, zoned, viscid, dry]
   cap-diameter: [6-to-12, under-6, over-12]
   stipe-color: [white, red]
   stipe-width: [over-10]

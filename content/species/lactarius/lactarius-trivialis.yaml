@@ -14,7 +14,7 @@ commonNames:
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 508
 fruitingMonths: [7, 8, 9, 10]
-edibility: unknown
+edibility: inedible
 edibilityNote:
   en: "Acrid and irritant unless specially prepared. It is eaten in Finland after parboiling, but no list consulted rates it plainly edible."
   fr: "Âcre et irritant sans préparation spéciale. Consommé en Finlande après blanchiment, il n’est donné comestible sans réserve par aucune liste consultée."

@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: [Agaricus uvidus, Lactarius azonus, Lactarius livescens, Lactarius lividorubescens]
 commonNames:
-  en: [Purple-Staining Milk Cap, Shiner]
+  en: [Shiner]
   fr: [Lactaire humide]
   it: []
   de: [Klebriger Violett-Milchling, Ungezonter Violett-Milchling]

@@ -7,7 +7,7 @@ order: Russulales
 synonyms: [Agaricus vietus, Lactarius paludestris]
 commonNames:
   en: [Grey Milkcap]
-  fr: [Lactaire fané, Lactaire lilas, Lactaire à lait gris]
+  fr: [Lactaire fané, Lactaire à lait gris]
   it: []
   de: [Graufleckender Milchling]
   es: []

@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: [Agaricus piperatus, Lactarius piperatus]
 commonNames:
-  en: [Peppery Milkcap, Peppery White Milk Cap]
+  en: [Peppery Milkcap]
   fr: [Lactaire poivré]
   it: []
   de: [Langstieliger Pfeffer-Milchling, Pfeffermilchling]
@@ -14,7 +14,7 @@ commonNames:
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 977
 fruitingMonths: [6, 7, 8, 9, 10]
-edibility: unknown
+edibility: inedible
 edibilityNote:
   en: "Fiercely peppery and hard on the stomach. It is eaten in parts of eastern Europe after special preparation, but no list consulted rates it plainly edible."
   fr: "Très poivré et indigeste. Consommé en Europe de l’Est après préparation spéciale, il n’est donné comestible sans réserve par aucune liste consultée."

@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: [Agaricus volemus, Lactarius volemus, Lactarius lactifluus]
 commonNames:
-  en: [Weeping Milk Cap]
+  en: [Fishy Milkcap, Weeping Milkcap]
   fr: [Lactaire à lait abondant, Vachette]
   it: []
   de: [Echter Milch-Brätling, Brätling]

@@ -9,7 +9,7 @@ commonNames:
   en: [Red swamp Brittlegill]
   fr: [Russule aqueuse]
   it: []
-  de: [Wässriger Moor-Täubling, Wäßriger Moortäubling]
+  de: [Wässriger Moor-Täubling]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 364

@@ -9,7 +9,7 @@ commonNames:
   en: [Dawn Brittlegill]
   fr: [Russule aurore]
   it: []
-  de: [Großer Rosa Täubling, Morgenrottäubling, Netzflockiger Rosa-Täubling]
+  de: [Großer Rosa-Täubling, Morgenrottäubling, Netzflockiger Rosa-Täubling]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, taxref-v18]
 franceRecordCount: 1041

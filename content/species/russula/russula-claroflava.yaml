@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: [Russula flava]
 commonNames:
-  en: [Yellow Swamp Brittlegill, Yellow Russula]
+  en: [Yellow Swamp Brittlegill]
   fr: [Russule jaune noircissante, Russule jaune grisonnante, Russule jaune clair]
   it: []
   de: [Gelber Graustieltäubling, Chromgelber Graustieltäubling]
@@ -27,6 +27,13 @@ summary:
   en: ["Clear yellow cap", "Stem and flesh slowly greying", "Wet ground under birch"]
   fr: ["Chapeau jaune franc", "Pied et chair lentement grisonnants", "Sol mouillé sous bouleaux"]
 lookAlikes:
+  - id: amanita-phalloides
+    distinguishingFeature:
+      en: "Free white gills, a fibrous stem, a sac at the base and usually a ring."
+      fr: "Des lames blanches libres, un pied fibreux, une volve et en général un anneau."
+    reverseFeature:
+      en: "Cream to ochre gills and a brittle, greying stem with no ring or sac."
+      fr: "Des lames crème à ocre et un pied cassant, grisonnant, sans anneau ni volve."
   - id: russula-ochroleuca
     distinguishingFeature:
       en: "A duller ochre cap and white gills, on drier ground."

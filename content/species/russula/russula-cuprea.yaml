@@ -7,7 +7,7 @@ order: Russulales
 synonyms: [Russula gigasperma, Russula urens, Russula vinosopurpurea]
 commonNames:
   en: []
-  fr: [Russule brûlante, Russule cuivrée, Russule lie-de-vin]
+  fr: [Russule cuivrée, Russule brûlante, Russule lie-de-vin]
   it: []
   de: [Großsporiger Kupfer-Täubling, Purpurfleckiger Täubling, Scharfer Kupfer-Täubling]
   es: []

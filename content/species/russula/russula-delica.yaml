@@ -27,6 +27,13 @@ summary:
   en: ["Earth-covered white funnel", "Spaced gills with no milk", "Very short, hard stem"]
   fr: ["Entonnoir blanc couvert de terre", "Lames espacées, sans lait", "Pied très court et dur"]
 lookAlikes:
+  - id: amanita-virosa
+    distinguishingFeature:
+      en: "Free gills, a long, shaggy stem and a sac at the base."
+      fr: "Des lames libres, un long pied pelucheux et une volve en sac."
+    reverseFeature:
+      en: "A hard funnel on a very short, brittle stem with no ring or sac."
+      fr: "Un entonnoir dur sur un pied très court et cassant, sans anneau ni volve."
   - id: lactifluus-vellereus
     distinguishingFeature:
       en: "White milk and a fleecy cap."
@@ -70,7 +77,7 @@ traits:
   clustering: [single]
   flesh-texture: [brittle]
   gill-attachment: [decurrent, attached]
-  gill-spacing: [distant]
+  gill-spacing: [distant, crowded]
   latex: [none]
   volva: [none]
   cap-shape: [funnel, convex]

@@ -6,7 +6,7 @@ family: Russulaceae
 order: Russulales
 synonyms: []
 commonNames:
-  en: [Sickener, Emetic russula]
+  en: [Sickener]
   fr: [Russule émétique]
   it: []
   de: [Kirschroter Speitäubling]

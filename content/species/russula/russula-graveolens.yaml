@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, fungid, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 552
-fruitingMonths: [6, 8, 9, 10, 11]
+fruitingMonths: [6, 7, 8, 9, 10, 11]
 edibility: unknown
 edibilityNote:
   en: "Mild and eaten locally like the Crab Brittlegill, but unrated in the lists consulted."

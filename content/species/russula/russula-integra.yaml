@@ -7,7 +7,7 @@ order: Russulales
 synonyms: [Russula campestris, Russula polychroma]
 commonNames:
   en: [Nutty Brittlegill]
-  fr: [Russule champêtre, Russule des épicéas, Russule intègre]
+  fr: [Russule intègre, Russule champêtre, Russule des épicéas]
   it: []
   de: [Brauner Ledertäubling]
   es: []

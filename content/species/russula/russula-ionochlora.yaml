@@ -27,6 +27,13 @@ summary:
   en: ["Green centre and lilac rim", "Brittle pale cream gills", "Under beech and oak"]
   fr: ["Centre vert et marge lilas", "Lames crème pâle cassantes", "Sous hêtres et chênes"]
 lookAlikes:
+  - id: amanita-phalloides
+    distinguishingFeature:
+      en: "Free white gills, a fibrous stem, a sac at the base and usually a ring."
+      fr: "Des lames blanches libres, un pied fibreux, une volve et en général un anneau."
+    reverseFeature:
+      en: "Brittle cream gills and a stem that snaps like chalk, with no ring or sac."
+      fr: "Des lames crème cassantes et un pied cassant comme la craie, sans anneau ni volve."
   - id: russula-cyanoxantha
     distinguishingFeature:
       en: "Supple, greasy white gills."

@@ -76,7 +76,7 @@ lookAlikes:
 traits:
   hymenophore: [gills]
   cap-color: [red, pink, white]
-  host-tree: [beech]
+  host-tree: [beech, oak]
   cap-surface: [dry, viscid]
   cap-diameter: [under-6, 6-to-12]
   stipe-color: [white]

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 506
-fruitingMonths: [6, 7, 8, 9, 10, 11, 12]
+fruitingMonths: [6, 7, 8, 9, 10, 11]
 edibility: unknown
 edibilityNote:
   en: "Mild but insubstantial, and not rated by the lists consulted."

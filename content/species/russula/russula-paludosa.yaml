@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 142
-fruitingMonths: [6, 8, 9, 10, 12]
+fruitingMonths: [6, 7, 8, 9, 10]
 edibility: edible
 edibilityNote:
   en: "Good when cooked, but it shares its bogs and its colour with the toxic Sickener."
@@ -26,7 +26,14 @@ description:
 summary:
   en: ["Large, shiny apple-red cap", "Butter-yellow gills", "Tall pink-flushed stem"]
   fr: ["Grand chapeau rouge pomme brillant", "Lames jaune beurre", "Long pied lavé de rose"]
-lookAlikes: []
+lookAlikes:
+  - id: amanita-muscaria
+    distinguishingFeature:
+      en: "Free white gills, a bulb ringed with warts and usually a ring; rain can wash the cap bare."
+      fr: "Des lames blanches libres, un bulbe à bourrelets et en général un anneau ; la pluie peut dénuder le chapeau."
+    reverseFeature:
+      en: "Butter-yellow gills and a brittle stem with no ring or bulb."
+      fr: "Des lames jaune beurre et un pied cassant, sans anneau ni bulbe."
 traits:
   hymenophore: [gills]
   cap-color: [red, orange]

@@ -27,6 +27,13 @@ summary:
   en: ["Frosted blue-green cap", "Brittle pale cream gills", "Often in parks"]
   fr: ["Chapeau bleu-vert givré", "Lames crème pâle cassantes", "Souvent dans les parcs"]
 lookAlikes:
+  - id: amanita-phalloides
+    distinguishingFeature:
+      en: "Free white gills, a fibrous stem, a sac at the base and usually a ring."
+      fr: "Des lames blanches libres, un pied fibreux, une volve et en général un anneau."
+    reverseFeature:
+      en: "Brittle cream gills and a stem that snaps like chalk, with no ring or sac."
+      fr: "Des lames crème cassantes et un pied cassant comme la craie, sans anneau ni volve."
   - id: russula-cyanoxantha
     distinguishingFeature:
       en: "A greasy cap and supple white gills."
@@ -43,7 +50,7 @@ traits:
   stipe-color: [white]
   stipe-width: [over-10]
   gill-color: [white]
-  spore-print: [white]
+  spore-print: [white, yellow]
   smell: [mild]
   cap-margin: [plain]
   flesh-color-change: [none]

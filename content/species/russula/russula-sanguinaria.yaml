@@ -10,7 +10,7 @@ commonNames:
   fr: [Russule sanguine]
   it: [Russola di sangue, Russola insanguinata, Russola sanguigna]
   de: [Bluttäubling, Blutroter Täubling]
-  es: [Rúsula Sanguínea]
+  es: [Rúsula sanguínea]
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 605
 fruitingMonths: [8, 9, 10, 11]

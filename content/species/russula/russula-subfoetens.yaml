@@ -10,7 +10,7 @@ commonNames:
   fr: [Russule fausse-fétide]
   it: []
   de: [Gilbender Stink-Täubling]
-  es: [Rúsula fétida]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, taxref-v18]
 franceRecordCount: 580
 fruitingMonths: [6, 7, 8, 9, 10, 11]

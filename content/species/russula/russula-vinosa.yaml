@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 113
-fruitingMonths: [7, 8, 9, 10, 11, 12]
+fruitingMonths: [7, 8, 9, 10]
 edibility: edible
 edibilityNote:
   en: "A good edible once cooked, although its flesh turns an unattractive grey."

@@ -7,7 +7,7 @@ order: Russulales
 synonyms: []
 commonNames:
   en: [Greencracked Brittlegill]
-  fr: [Palomet, Russule verdoyante]
+  fr: [Russule verdoyante, Palomet]
   it: []
   de: [Grüngefelderter Täubling, Grünfelderiger Täubling]
   es: []

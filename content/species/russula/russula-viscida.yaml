@@ -7,7 +7,7 @@ order: Russulales
 synonyms: [Russula artesiana, Russula chlorantha]
 commonNames:
   en: []
-  fr: [Russule de l’Artois, Russule à pied brunissant, Russule viscide]
+  fr: [Russule viscide, Russule de l’Artois, Russule à pied brunissant]
   it: []
   de: [Lederstieltäubling]
   es: []

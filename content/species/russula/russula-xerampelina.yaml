@@ -10,7 +10,7 @@ commonNames:
   fr: [Russule écrevisse, Russule xérampéline, Russule feuille morte]
   it: []
   de: [Roter Heringstäubling]
-  es: [Rúsula Vinosa]
+  es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 1025
 fruitingMonths: [8, 9, 10, 11]
