@@ -13,7 +13,7 @@ commonNames:
   es: ["Champiñón cultivado", "Seta de París"]
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 225
-fruitingMonths: [3, 4, 5, 6, 7, 9, 10, 11]
+fruitingMonths: [3, 4, 5, 6, 7, 8, 9, 10, 11]
 edibility: edible
 edibilityNote:
   en: "The familiar shop mushroom, best cooked. Wild ones must be dug up whole and checked against deadly white Amanitas and the Yellow Stainer."

@@ -6,14 +6,14 @@ family: Physalacriaceae
 order: Agaricales
 synonyms: []
 commonNames:
-  en: [Mullet honey fungus]
+  en: [Mullet Honey Fungus]
   fr: [Armillaire pied-bot, Armillaire à pied bulbeux, Armillaire à pied clavé]
   it: []
   de: [Zwiebelfüßiger Hallimasch]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 645
-fruitingMonths: [4, 9, 10, 11]
+fruitingMonths: [9, 10, 11]
 edibility: toxic
 edibilityNote:
   en: "Like the other honey fungi it is poisonous raw or undercooked, and can upset the stomach even after long cooking."

@@ -27,6 +27,13 @@ summary:
   en: ["Dense tufts of honey-yellow caps", "Thick, yellow-edged ring", "Pale gills and white spores"]
   fr: ["Touffes denses de chapeaux jaune miel", "Anneau épais bordé de jaune", "Lames pâles et sporée blanche"]
 lookAlikes:
+  - id: cyclocybe-cylindracea
+    distinguishingFeature:
+      en: "A bald, often wrinkled cap, and gills and spores that turn tobacco brown."
+      fr: "Un chapeau nu, souvent ridé, des lames et une sporée tabac."
+    reverseFeature:
+      en: "Tiny scales at the cap centre, a yellow-edged ring and white spores."
+      fr: "De fines mèches au centre du chapeau, un anneau bordé de jaune et une sporée blanche."
   - id: armillaria-ostoyae
     distinguishingFeature:
       en: "A red-brown, distinctly scaly cap and dark scales under the ring."
@@ -51,7 +58,7 @@ lookAlikes:
 traits:
   hymenophore: [gills]
   cap-color: [yellow, light-brown, olive, dark-brown]
-  host-tree: [oak, beech, hornbeam, chestnut, birch, other-broadleaf, alder, poplar, pine]
+  host-tree: [oak, beech, hornbeam, chestnut, birch, other-broadleaf, alder, poplar, pine, spruce]
   flesh-color-change: [none]
   flesh-color: [white]
   cap-surface: [dry, scaly]

@@ -10,7 +10,7 @@ commonNames:
   fr: [Collybie queue de souris, Collybie queue de rat]
   it: []
   de: [Mäuseschwanz, Mäuseschwanz-Rübling]
-  es: [Seta de los conos de pino]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 708
 fruitingMonths: [9, 10, 11, 12]

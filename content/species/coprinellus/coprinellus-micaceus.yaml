@@ -6,7 +6,7 @@ family: Psathyrellaceae
 order: Agaricales
 synonyms: [Coprinus micaceus]
 commonNames:
-  en: [Glistening inkcap, Mica cap]
+  en: [Glistening Inkcap]
   fr: [Coprin micacé]
   it: []
   de: [Glimmertintling]

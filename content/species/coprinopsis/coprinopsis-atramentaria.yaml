@@ -7,7 +7,7 @@ order: Agaricales
 synonyms: [Coprinus atramentarius]
 commonNames:
   en: ["Common Inkcap"]
-  fr: [Coprin noir d'encre]
+  fr: [Coprin noir d’encre]
   it: []
   de: [Faltentintling, Gemeiner Falten-Tintling, Knotentintling]
   es: []

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, wikipedia-mycomorphbox]
 franceRecordCount: 616
-fruitingMonths: [4, 8, 9, 10, 11]
+fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11]
 edibility: toxic
 edibilityNote:
   en: "Too flimsy to eat; the German list rates its whole genus poisonous with alcohol."

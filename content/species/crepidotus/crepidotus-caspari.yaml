@@ -6,7 +6,7 @@ family: Inocybaceae
 order: Agaricales
 synonyms: [Crepidotus lundellii, Crepidotus amygdalosporus, Crepidotus inhonestus, Crepidotus sambuci, Crepidotus subtilis]
 commonNames:
-  en: [Pale oysterling]
+  en: [Pale Oysterling]
   fr: []
   it: []
   de: ["Glatthütiges Stummelfüßchen", "Mandelsporiges Stummelfüßchen"]

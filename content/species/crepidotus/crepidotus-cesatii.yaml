@@ -6,7 +6,7 @@ family: Inocybaceae
 order: Agaricales
 synonyms: [Crepidotus sphaerosporus]
 commonNames:
-  en: [Roundspored oysterling]
+  en: [Roundspored Oysterling]
   fr: [Crépidote à spores sphériques]
   it: []
   de: [Entferntblättriges Stummelfüßchen, Kugelsporiger Krüppelfuß, Kugelsporiges Stummelfüßchen]

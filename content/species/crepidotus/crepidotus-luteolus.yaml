@@ -6,7 +6,7 @@ family: Inocybaceae
 order: Agaricales
 synonyms: []
 commonNames:
-  en: [Yellowing Oysterling, Yellowish oysterling]
+  en: [Yellowing Oysterling, Yellowish Oysterling]
   fr: [Crépidote jaune pâle, Crépidote jaunâtre]
   it: []
   de: [Flaumiges Stummelfüßchen, Blaßgelbes Krüppelfüßchen]

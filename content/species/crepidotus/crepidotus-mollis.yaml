@@ -9,7 +9,7 @@ commonNames:
   en: ["Peeling Oysterling"]
   fr: ["Crépidote mou"]
   it: []
-  de: [Gallertfleischiges Stummelfüßchen, Faserschuppiger Krüppelfuß, Gallertfleischiges Krüppelfuß]
+  de: [Gallertfleischiges Stummelfüßchen]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets]
 franceRecordCount: 1425

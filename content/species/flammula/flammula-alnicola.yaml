@@ -6,7 +6,7 @@ family: Hymenogastraceae
 order: Agaricales
 synonyms: [Dryophila alnicola, Pholiota alnicola, Pholiota malicola, Pholiota pseudohypholoma]
 commonNames:
-  en: [Alder scalycap]
+  en: [Alder Scalycap]
   fr: [Pholiote des aulnes, Flammule des aulnes]
   it: []
   de: [Erlen-Schüppling]

@@ -6,14 +6,14 @@ family: Inocybaceae
 order: Agaricales
 synonyms: [Flocculina carpophila, Naucoria carpophila, Phaeomarasmius carpophilus, Tubaria carpophila]
 commonNames:
-  en: [Leaf spark]
+  en: [Leaf Spark]
   fr: [Naucorie des faînes]
   it: []
   de: [Buchenwald-Schnitzling, Bucheckern-Flockenschüppling, Buchenwald-Flockenschnitzling]
   es: []
 references: [dgfm-taxref, fongibase, fungid, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 234
-fruitingMonths: [1, 5, 6, 9, 10, 11, 12]
+fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11]
 edibility: unknown
 edibilityNote:
   en: "Minute, and never assessed as food."

@@ -6,11 +6,11 @@ family: Physalacriaceae
 order: Agaricales
 synonyms: [Collybia velutipes, Myxocollybia velutipes, Pleurotus velutipes]
 commonNames:
-  en: ["Velvet Shank", "Velvet Foot"]
+  en: [Velvet Shank]
   fr: [Collybie à pied velouté]
   it: []
   de: [Gewöhnlicher Samtfußrübling, Gemeiner Samtfußrübling, Winterrübling]
-  es: [Hongo de Invierno]
+  es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, taxref-v18]
 franceRecordCount: 703
 fruitingMonths: [1,2,3,10,11,12]

@@ -6,7 +6,7 @@ family: Hymenogastraceae
 order: Agaricales
 synonyms: [Galerina heterocystis]
 commonNames:
-  en: [Ribbed bell]
+  en: [Ribbed Bell]
   fr: []
   it: []
   de: [Großsporiger Häubling]

@@ -6,7 +6,7 @@ family: Hymenogastraceae
 order: Agaricales
 synonyms: [Galerina laevis]
 commonNames:
-  en: [Turf bell]
+  en: [Turf Bell]
   fr: [Galère lisse]
   it: []
   de: [Rasen-Häubling]

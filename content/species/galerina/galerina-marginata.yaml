@@ -104,7 +104,7 @@ traits:
   cap-surface: [viscid, dry]
   cap-diameter: [under-6, 6-to-12]
   stipe-ring: [present, absent, cobweb]
-  stipe-color: [brown, gray, yellow, white]
+  stipe-color: [brown, gray, yellow, white, black]
   stipe-shape: [cylindrical, swollen]
   stipe-interior: [hollow, solid]
   substrate: [wood, soil]

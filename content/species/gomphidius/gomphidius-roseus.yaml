@@ -46,7 +46,7 @@ traits:
   cap-surface: [viscid]
   cap-diameter: [under-6]
   stipe-ring: [absent, cobweb, present]
-  stipe-color: [white, red]
+  stipe-color: [white, red, yellow]
   stipe-shape: [cylindrical]
   stipe-interior: [solid]
   substrate: [soil]

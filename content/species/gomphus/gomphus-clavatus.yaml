@@ -10,7 +10,7 @@ commonNames:
   fr: ["Chanterelle violette"]
   it: []
   de: [Schweinsohr]
-  es: [Orejas de cerdo]
+  es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 198
 fruitingMonths: [7, 8, 9, 10]

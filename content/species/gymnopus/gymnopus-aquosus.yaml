@@ -6,11 +6,11 @@ family: Omphalotaceae
 order: Agaricales
 synonyms: [Collybia aquosa, Agaricus aquosus]
 commonNames:
-  en: [Watery toughshank]
+  en: [Watery Toughshank]
   fr: [Collybie aqueuse]
   it: []
   de: [Früher Waldfreund-Rübling, Hellhütiger Waldfreundrübling]
-  es: [Marasmio acuoso blanquecino]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist]
 franceRecordCount: 669
 fruitingMonths: [5, 6, 7, 8, 9, 10, 11]

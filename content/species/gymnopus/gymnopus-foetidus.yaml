@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, taxref-v18]
 franceRecordCount: 521
-fruitingMonths: [4, 7, 8, 9, 10, 11, 12]
+fruitingMonths: [7, 8, 9, 10, 11, 12]
 edibility: unknown
 edibilityNote:
   en: "Its stench rules it out as food, and its edibility is unrecorded."

@@ -6,7 +6,7 @@ family: Omphalotaceae
 order: Agaricales
 synonyms: [Collybia ocior, Agaricus ocior, Collybia extuberans, Collybia luteifolia, Collybia succinea]
 commonNames:
-  en: [Spring toughshank]
+  en: [Spring Toughshank]
   fr: [Collybie ambrée]
   it: []
   de: [Gelbblättriger Waldfreund-Rübling]

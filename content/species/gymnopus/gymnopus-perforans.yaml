@@ -6,7 +6,7 @@ family: Omphalotaceae
 order: Agaricales
 synonyms: [Marasmiellus perforans, Androsaceus perforans, Marasmius perforans, Micromphale perforans, Paragymnopus perforans]
 commonNames:
-  en: [Stinking parachute]
+  en: [Stinking Parachute]
   fr: [Marasme perforant, Collybie perforante]
   it: []
   de: [Nadel-Schwindling, Nadel-Blasssporrübling, Nadel-Stinkschwindling]

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 1462
-fruitingMonths: [9, 10, 11]
+fruitingMonths: [8, 9, 10, 11]
 edibility: toxic
 edibilityNote:
   en: "Causes vomiting, cramps and diarrhoea within a few hours."

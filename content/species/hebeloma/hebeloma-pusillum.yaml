@@ -6,7 +6,7 @@ family: Hymenogastraceae
 order: Agaricales
 synonyms: []
 commonNames:
-  en: [Dwarf poisonpie]
+  en: [Dwarf Poisonpie]
   fr: [Hébélome nain]
   it: []
   de: [Winziger Fälbling, Moor-Fälbling]
@@ -31,7 +31,7 @@ traits:
   hymenophore: [gills]
   flesh-color-change: [none]
   stipe-position: [central]
-  latex: [none]
+  latex: [none, clear]
   volva: [none]
   cap-color: [light-brown, dark-brown, white]
   host-tree: [other-broadleaf, poplar]

@@ -6,7 +6,7 @@ family: Strophariaceae
 order: Agaricales
 synonyms: [Pholiota populnea, Dryophila destruens, Hemipholiota comosa, Myxocybe destruens, Pholiota comosa, Pholiota destruens]
 commonNames:
-  en: [Destructive Pholiota]
+  en: []
   fr: ["Pholiote destructrice"]
   it: []
   de: [Pappel-Schüppling]

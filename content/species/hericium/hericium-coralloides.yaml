@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 231
-fruitingMonths: [3, 4, 6, 9, 10, 11, 12]
+fruitingMonths: [8, 9, 10, 11, 12]
 edibility: edible
 edibilityNote:
   en: "Edible young and cooked, but rare and dependent on old forests: leave it in place."

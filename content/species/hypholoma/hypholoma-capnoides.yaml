@@ -13,16 +13,16 @@ commonNames:
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, wikipedia-mycomorphbox]
 franceRecordCount: 959
-fruitingMonths: [5, 9, 10, 11]
+fruitingMonths: [3, 4, 5, 9, 10, 11, 12]
 edibility: edible
 edibilityNote:
   en: "The cooked caps are eaten in central and northern Europe. Toxic Sulphur Tuft and the deadly Funeral Bell grow on the same stumps."
   fr: "Les chapeaux cuits sont consommés en Europe centrale et du Nord. L’hypholome en touffes, toxique, et la galère marginée, mortelle, fréquentent les mêmes souches."
 description:
   en: >-
-    Tufts of this species grow on conifer stumps, mostly in the cool months. The smooth cap, 2 to 6 cm wide, is ochre-yellow with a tawny centre. The gills start whitish and become smoke grey, then purplish grey, with no hint of green. The ringless stem is silky and pale at the top, rusty below. Its flesh is whitish and not bitter.
+    Tufts of this species grow on conifer stumps, mostly in the cool months. The smooth cap, 2 to 6 cm wide, is ochre-yellow with a tawny centre. The gills start whitish and become smoke grey, then purplish grey, with no hint of green. The ringless stem is silky and pale at the top, rusty below. Its flesh is whitish to pale yellow.
   fr: >-
-    Il forme des touffes sur les souches de conifères, surtout en saison fraîche. Chapeau lisse de 2 à 6 cm, jaune ocre à centre fauve. Les lames, blanchâtres, deviennent gris fumée puis gris violacé, sans trace de vert. Pied dépourvu d’anneau, pâle et soyeux au sommet, brun rouille vers le bas. Chair blanchâtre, sans amertume.
+    Il forme des touffes sur les souches de conifères, surtout en saison fraîche. Chapeau lisse de 2 à 6 cm, jaune ocre à centre fauve. Les lames, blanchâtres, deviennent gris fumée puis gris violacé, sans trace de vert. Pied dépourvu d’anneau, pâle et soyeux au sommet, brun rouille vers le bas. Chair blanchâtre à jaune pâle.
 summary:
   en: ["Smoke-grey gills without green", "Pale stem, rusty below", "Tufts on conifer stumps"]
   fr: ["Lames gris fumée sans vert", "Pied pâle à base rouille", "Touffes sur souches de conifères"]

@@ -27,6 +27,13 @@ summary:
   en: ["Sulphur-yellow cap with a tawny centre", "Greenish-yellow gills", "Crowded tufts on dead wood"]
   fr: ["Chapeau jaune soufre à centre fauve", "Lames jaune verdâtre", "Touffes serrées sur bois mort"]
 lookAlikes:
+  - id: cyclocybe-cylindracea
+    distinguishingFeature:
+      en: "White flesh, a whitish stem with a broad ring and tobacco-brown gills."
+      fr: "Une chair blanche, un pied blanchâtre à anneau ample et des lames tabac."
+    reverseFeature:
+      en: "Yellow flesh, a yellow stem with no true ring and greenish gills."
+      fr: "Une chair jaune, un pied jaune sans véritable anneau et des lames verdâtres."
   - id: hypholoma-capnoides
     isExpertOnly: true
     distinguishingFeature:

@@ -6,7 +6,7 @@ family: Strophariaceae
 order: Agaricales
 synonyms: [Hypholoma perplexum, Hypholoma sublateritium, Naematoloma sublateritium]
 commonNames:
-  en: [Brick Tuft, Brick Cap, Brick Tops]
+  en: [Brick Tuft, Brick Cap]
   fr: ["Hypholome couleur de brique"]
   it: []
   de: [Ziegelroter Schwefelkopf]
@@ -56,7 +56,7 @@ traits:
   stipe-color: [yellow, brown, white]
   stipe-shape: [cylindrical]
   stipe-interior: [solid, hollow]
-  substrate: [wood]
+  substrate: [wood, soil]
   clustering: [tufted]
   flesh-texture: [fleshy]
   gill-color: [gray, yellow, olive, black, white]

@@ -7,7 +7,7 @@ order: Agaricales
 synonyms: [Inocybe umbrina, Inocybe pseudoumbrina]
 commonNames:
   en: []
-  fr: [Inocybe brun d'ombre]
+  fr: [Inocybe brun d’ombre]
   it: []
   de: [Rundknolliger Risspilz, Weißknolliger Rißpilz]
   es: []
@@ -16,8 +16,8 @@ franceRecordCount: 392
 fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11]
 edibility: toxic
 edibilityNote:
-  en: "Like most fibrecaps it contains muscarine, which brings on sweating and a slow pulse within 2 hours."
-  fr: "Comme la plupart des inocybes, il contient de la muscarine : sueurs et pouls ralenti dans les 2 heures."
+  en: "Like most fibrecaps it is presumed to contain muscarine, which brings on sweating and a slow pulse within 2 hours."
+  fr: "Comme la plupart des inocybes, il est présumé contenir de la muscarine : sueurs et pouls ralenti dans les 2 heures."
 description:
   en: >-
     The umber to chestnut cap, 1.5 to 4 cm wide, is radially fibrous with a low boss. Its brownish stem ends in a small, rounded white bulb that stands out when the mushroom is lifted whole. The gills turn from pale grey to brown and the smell is faint. It favours acid soil under conifers or beech. A microscope is needed to confirm its bluntly knobbly spores.

@@ -6,7 +6,7 @@ family: Inocybaceae
 order: Agaricales
 synonyms: [Inocybe conformata, Inocybe phaeocomis]
 commonNames:
-  en: [Collared fibrecap]
+  en: [Collared Fibrecap]
   fr: []
   it: []
   de: [Lilaspitziger Risspilz]
@@ -16,8 +16,8 @@ franceRecordCount: 287
 fruitingMonths: [6, 7, 8, 9, 10, 11]
 edibility: toxic
 edibilityNote:
-  en: "Contains muscarine; sweating and blurred vision can begin within half an hour."
-  fr: "Contient de la muscarine ; sueurs et troubles visuels peuvent débuter en une demi-heure."
+  en: "Presumed to contain muscarine; sweating and blurred vision can begin within half an hour."
+  fr: "Présumé contenir de la muscarine ; sueurs et troubles visuels peuvent débuter en une demi-heure."
 description:
   en: >-
     A small dark fibrecap whose brown cap, 1 to 3 cm wide, bristles with little scales at the centre. The top of the stem is violet, inside as well, while the lower part is dotted with brown fibres. The gills are tinged lilac at first and often have a brown edge. It grows under broadleaf trees and conifers, and needs a microscope to be named with certainty.

@@ -16,8 +16,8 @@ franceRecordCount: 292
 fruitingMonths: [8, 9, 10, 11]
 edibility: toxic
 edibilityNote:
-  en: "Contains muscarine, which causes sweating, tears and vomiting within 2 hours."
-  fr: "Contient de la muscarine, cause de sueurs, de larmoiement et de vomissements dans les 2 heures."
+  en: "Presumed to contain muscarine, which causes sweating, tears and vomiting within 2 hours."
+  fr: "Présumé contenir de la muscarine, cause de sueurs, de larmoiement et de vomissements dans les 2 heures."
 description:
   en: >-
     The ochre-brown to grey-brown cap, 2 to 4 cm wide, is fleecy with small flat scales around a low boss. A cobweb veil covers the young gills, which turn from beige to brown. The pale, bulbless stem is powdered at the top and wispy below. It is common along tracks in all kinds of woodland, but so variable that a microscope is essential.

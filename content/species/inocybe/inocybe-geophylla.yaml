@@ -54,7 +54,7 @@ traits:
   stipe-position: [central]
   latex: [none]
   volva: [none]
-  cap-color: [white, purple, yellow]
+  cap-color: [white, purple, yellow, light-brown]
   host-tree: [beech, oak, birch, hornbeam, chestnut, poplar, alder, other-broadleaf, spruce, pine, larch]
   flesh-color: [white, purple]
   cap-surface: [fibrous, dry, viscid]

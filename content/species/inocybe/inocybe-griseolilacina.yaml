@@ -16,8 +16,8 @@ franceRecordCount: 378
 fruitingMonths: [7, 8, 9, 10, 11]
 edibility: toxic
 edibilityNote:
-  en: "Causes muscarine poisoning, with sweating and a slow pulse soon after eating."
-  fr: "Responsable d’un syndrome muscarinien, avec sueurs et pouls ralenti peu après l’ingestion."
+  en: "Presumed to cause muscarine poisoning, with sweating and a slow pulse soon after eating."
+  fr: "Présumé responsable d’un syndrome muscarinien, avec sueurs et pouls ralenti peu après l’ingestion."
 description:
   en: >-
     The grey-brown to ochre cap, 1 to 3 cm wide, is felted or finely scaly and sometimes lilac at the edge. The stem is pale lilac under whitish fibres, a colour that fades with age. Its gills start pale and end grey-brown. It grows beside paths under beech, oak and hazel on rich or chalky soil. Several lilac-stemmed relatives differ only under the microscope.

@@ -6,7 +6,7 @@ family: Inocybaceae
 order: Agaricales
 synonyms: [Inocybe carbonaria]
 commonNames:
-  en: [Torn fibrecap]
+  en: [Torn Fibrecap]
   fr: [Inocybe à pied brunissant]
   it: []
   de: [Gemeiner Wirrkopf, Struppiger Rißpilz]

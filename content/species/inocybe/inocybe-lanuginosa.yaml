@@ -6,7 +6,7 @@ family: Inocybaceae
 order: Agaricales
 synonyms: [Inocybe ovatocystis]
 commonNames:
-  en: [Woolly Fibrecap, Floccose fibrecap]
+  en: [Woolly Fibrecap]
   fr: [Inocybe laineux]
   it: []
   de: ["Wolliger Risspilz"]
@@ -16,8 +16,8 @@ franceRecordCount: 434
 fruitingMonths: [6, 7, 8, 9, 10, 11]
 edibility: toxic
 edibilityNote:
-  en: "Treated as a muscarine species; the Danish list rates it among the most dangerous. Symptoms begin within 2 hours."
-  fr: "Tenu pour muscarinien ; la liste danoise le classe parmi les plus dangereux. Les troubles débutent dans les 2 heures."
+  en: "Presumed to contain muscarine, which acts within 2 hours. Severe poisoning is possible: the Danish list rates it deadly."
+  fr: "Présumé contenir de la muscarine, qui agit dans les 2 heures. Une intoxication grave est possible : la liste danoise le classe mortel."
 description:
   en: >-
     The dark brown cap, 1 to 4 cm wide, is densely woolly, with small upright scales at the centre. The stem is clothed in the same brown wool below a paler top. Its gills turn from cream to cinnamon. Unusually for a fibrecap it often sits on very rotten conifer wood, in damp, mossy, acid woods. Close relatives can be excluded only with a microscope.

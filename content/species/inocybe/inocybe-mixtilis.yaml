@@ -16,8 +16,8 @@ franceRecordCount: 287
 fruitingMonths: [6, 7, 8, 9, 10, 11]
 edibility: toxic
 edibilityNote:
-  en: "Contains muscarine, which acts within 2 hours on sweat glands, gut and heart."
-  fr: "Contient de la muscarine, qui agit en moins de 2 heures sur la sudation, l’intestin et le cœur."
+  en: "Presumed to contain muscarine, which acts within 2 hours on sweat glands, gut and heart."
+  fr: "Présumé contenir de la muscarine, qui agit en moins de 2 heures sur la sudation, l’intestin et le cœur."
 description:
   en: >-
     A neat little fibrecap with a honey-yellow cap of 1.5 to 4 cm, smooth for the genus and slightly greasy in the wet. The white to straw stem is powdered all over and ends in a clearly rimmed bulb. The gills are whitish, then grey-brown. It grows under conifers and broadleaf trees in summer and autumn, and belongs to a group that needs a microscope.

@@ -16,8 +16,8 @@ franceRecordCount: 325
 fruitingMonths: [6, 7, 8, 9, 10, 11, 12]
 edibility: toxic
 edibilityNote:
-  en: "A muscarine-containing fibrecap; poisoning starts quickly, with sweating and drooling."
-  fr: "Inocybe à muscarine ; l’intoxication débute vite, par des sueurs et une salivation abondante."
+  en: "Presumed to contain muscarine; poisoning starts quickly, with sweating and drooling."
+  fr: "Présumé contenir de la muscarine ; l’intoxication débute vite, par des sueurs et une salivation abondante."
 description:
   en: >-
     The brown cap, 1.5 to 4 cm wide, is smooth on its small boss and finely fibrous towards the edge. The slender stem is flushed pinkish brown and powdered near the top, whitish at the base. The gills go from whitish to clay brown. It grows from early summer along tracks on chalky soil, especially with spruce, and cannot be named without a microscope.

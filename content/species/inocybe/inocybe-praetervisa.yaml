@@ -16,8 +16,8 @@ franceRecordCount: 311
 fruitingMonths: [6, 7, 8, 9, 10, 11]
 edibility: toxic
 edibilityNote:
-  en: "Causes muscarine poisoning within 2 hours; the Danish list rates it among the most dangerous."
-  fr: "Provoque un syndrome muscarinien dans les 2 heures ; la liste danoise le classe parmi les plus dangereux."
+  en: "Causes muscarine poisoning within 2 hours. Severe poisoning is possible: the Danish list rates it deadly."
+  fr: "Provoque un syndrome muscarinien dans les 2 heures. Une intoxication grave est possible : la liste danoise le classe mortel."
 description:
   en: >-
     The ochre-yellow cap, 3 to 6 cm wide, is conical and then bossed, with radial fibres that split at the edge. The whitish stem yellows with age, is powdered for most of its length and has a rimmed bulb. The gills are pale grey, then clay brown. It grows under beech, other broadleaf trees and conifers. Its knobbly spores must be checked under a microscope.

@@ -6,7 +6,7 @@ family: Inocybaceae
 order: Agaricales
 synonyms: [Inocybe eutheles, Inocybe commutabilis, Inocybe kuehneri]
 commonNames:
-  en: [Beige fibrecap]
+  en: [Beige Fibrecap]
   fr: [Inocybe beige rose]
   it: []
   de: [Strohfarbener Risspilz, Wolligfädiger Rißpilz]
@@ -16,8 +16,8 @@ franceRecordCount: 573
 fruitingMonths: [9, 10, 11]
 edibility: toxic
 edibilityNote:
-  en: "Contains muscarine, with sweating and a slow pulse within 2 hours; the Danish list rates it among the most dangerous."
-  fr: "Contient de la muscarine : sueurs et pouls ralenti dans les 2 heures. La liste danoise le classe parmi les plus dangereux."
+  en: "Contains muscarine, with sweating and a slow pulse within 2 hours. Severe poisoning is possible: the Danish list rates it deadly."
+  fr: "Contient de la muscarine : sueurs et pouls ralenti dans les 2 heures. Une intoxication grave est possible : la liste danoise le classe mortel."
 description:
   en: >-
     A pale autumn fibrecap of conifer plantations. The ivory to beige cap, 2 to 6 cm wide, is softly felted and broadly bossed, with veil threads on its edge when young. The gills stay pale for a long time before turning clay brown. The long whitish stem, often faintly pink at the top, has no true bulb. Certain identification needs a microscope.

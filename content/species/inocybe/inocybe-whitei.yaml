@@ -16,8 +16,8 @@ franceRecordCount: 257
 fruitingMonths: [8, 9, 10, 11]
 edibility: toxic
 edibilityNote:
-  en: "Rich in muscarine, which acts within 2 hours; the Danish list rates it among the most dangerous."
-  fr: "Riche en muscarine, qui agit dans les 2 heures ; la liste danoise le classe parmi les plus dangereux."
+  en: "Rich in muscarine, which acts within 2 hours. Severe poisoning is possible: the Danish list rates it deadly."
+  fr: "Riche en muscarine, qui agit dans les 2 heures. Une intoxication grave est possible : la liste danoise le classe mortel."
 description:
   en: >-
     At first pure white and silky, this fibrecap slowly blushes salmon pink to orange-red in patches on cap, gills and stem. The cap, 2 to 5 cm wide, is conical and then bossed. The gills end clay brown, the young stem has a cobweb veil and the smell is spermatic. It grows in troops in autumn, mainly under pine and spruce.

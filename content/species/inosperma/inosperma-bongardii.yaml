@@ -16,8 +16,8 @@ franceRecordCount: 657
 fruitingMonths: [8, 9, 10, 11]
 edibility: toxic
 edibilityNote:
-  en: "Listed as poisonous with the other fibrecaps, and rated very dangerous in Denmark, despite its inviting scent."
-  fr: "Classé toxique avec les autres inocybes, et jugé très dangereux au Danemark, malgré son parfum engageant."
+  en: "Analyses have found no muscarine in it, but it is easily confused with fibrecaps that are rich in it. Severe poisoning is possible: the Danish list rates it deadly."
+  fr: "Les analyses n’y ont pas trouvé de muscarine, mais il se confond aisément avec des inocybes qui en sont riches. Une intoxication grave est possible : la liste danoise le classe mortel."
 description:
   en: >-
     A strong, sweet scent of overripe pears or balsam announces this fibrecap. The bell-shaped cap, 3 to 6 cm wide, has flat pinkish-brown scales on a paler ground. The long, fibrous stem has no bulb and reddens when handled, as does the cut flesh. The gills turn olive-brown with a white edge. It grows on chalky soil under broadleaf trees and spruce.
@@ -36,7 +36,7 @@ lookAlikes:
       fr: "Une odeur suave et fruitée."
 traits:
   hymenophore: [gills]
-  flesh-color-change: [pink-red]
+  flesh-color-change: [pink-red, none]
   stipe-position: [central]
   latex: [none]
   volva: [none]

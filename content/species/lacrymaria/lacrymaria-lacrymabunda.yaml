@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 1727
-fruitingMonths: [4, 6, 7, 8, 9, 10, 11]
+fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11]
 edibility: inedible
 edibilityNote:
   en: "Sources disagree: some accept it cooked and very fresh, others reject it. It is bitterish and spoils quickly."

@@ -6,14 +6,14 @@ family: Omphalotaceae
 order: Agaricales
 synonyms: [Agaricus candidus, Marasmiellus albocorticis, Marasmius magnisporus]
 commonNames:
-  en: [Fairy Parachutes]
+  en: []
   fr: [Marasme blanc]
   it: []
   de: [Weißer Zwergschwindling]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist]
 franceRecordCount: 506
-fruitingMonths: [4, 6, 7, 8, 9, 10, 11]
+fruitingMonths: [6, 7, 8, 9, 10, 11]
 edibility: unknown
 edibilityNote:
   en: "Membranous and of unrecorded edibility; do not eat."

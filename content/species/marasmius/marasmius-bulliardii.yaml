@@ -9,11 +9,11 @@ commonNames:
   en: []
   fr: [Marasme de Bulliard]
   it: []
-  de: [Seitenspross-Schwindling, Nadelstreu-Käsepilzchen, Laubstreukäsepilzchen]
+  de: [Seitenspross-Schwindling, Laubstreukäsepilzchen]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 546
-fruitingMonths: [4, 6, 7, 8, 9, 10, 11]
+fruitingMonths: [6, 7, 8, 9, 10, 11]
 edibility: unknown
 edibilityNote:
   en: "Far too tiny to be of any use as food."

@@ -6,7 +6,7 @@ family: Marasmiaceae
 order: Agaricales
 synonyms: [Agaricus cohaerens, Mycena cohaerens, Marasmius ceratopus, Marasmius setulosus]
 commonNames:
-  en: [Bristled parachute]
+  en: [Bristled Parachute]
   fr: [Marasme à pied corné]
   it: []
   de: [Hornstieliger Schwindling, Hornstiel-Schwindling]

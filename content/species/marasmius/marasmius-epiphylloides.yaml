@@ -6,7 +6,7 @@ family: Marasmiaceae
 order: Agaricales
 synonyms: [Androsaceus epiphylloides, Androsaceus hederae]
 commonNames:
-  en: [Ivy parachute]
+  en: [Ivy Parachute]
   fr: [Marasme du lierre]
   it: []
   de: [Efeublatt-Schwindling]

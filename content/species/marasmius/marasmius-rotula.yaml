@@ -10,7 +10,7 @@ commonNames:
   fr: [Marasme petite roue]
   it: []
   de: [Halsband-Schwindling]
-  es: [Hongo paracaídas]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 1866
 fruitingMonths: [6, 7, 8, 9, 10]

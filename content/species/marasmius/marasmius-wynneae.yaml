@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, svampeatlas, wikipedia-mycomorphbox]
 franceRecordCount: 469
-fruitingMonths: [4, 9, 10, 11]
+fruitingMonths: [9, 10, 11]
 edibility: inedible
 edibilityNote:
   en: "Tough and thin-fleshed; not eaten."

@@ -10,7 +10,7 @@ commonNames:
   fr: [Mycène aiguille, Mycène rouge orange]
   it: []
   de: [Orangeroter Helmling]
-  es: [Hongo de gorro naranja]
+  es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, wikipedia-mycomorphbox]
 franceRecordCount: 959
 fruitingMonths: [5, 6, 7, 8, 9, 10, 11]

@@ -20,9 +20,9 @@ edibilityNote:
   fr: "Inconsistante, elle ne se consomme pas."
 description:
   en: >-
-    A sombre bonnet of lawns and pastures in late autumn. The cap, 1 to 2.5 cm wide, is dark grey-brown, lined almost to the centre, and dries paler. The gills are distinctly grey with whitish edges, and the smooth, fragile stem matches the cap. Its smell is faint, slightly of radish or bleach. It can only be separated reliably from other grey bonnets with a microscope.
+    A sombre bonnet of lawns and pastures in late autumn. The cap, 1 to 2.5 cm wide, is dark grey-brown, lined almost to the centre, and dries paler. The gills are distinctly grey with whitish edges, and the smooth, fragile stem matches the cap. Its smell is faint, slightly of radish and not of bleach. It can only be separated reliably from other grey bonnets with a microscope.
   fr: >-
-    Mycène sombre des pelouses et des pâtures d’arrière-saison. Chapeau de 1 à 2,5 cm, gris-brun foncé, strié presque jusqu’au centre, pâlissant par le sec. Les lames sont franchement grises, à arête blanchâtre ; le pied, lisse et fragile, est concolore au chapeau. Odeur faible, un peu raphanoïde ou chlorée. Seul le microscope la sépare sûrement des autres mycènes grises.
+    Mycène sombre des pelouses et des pâtures d’arrière-saison. Chapeau de 1 à 2,5 cm, gris-brun foncé, strié presque jusqu’au centre, pâlissant par le sec. Les lames sont franchement grises, à arête blanchâtre ; le pied, lisse et fragile, est concolore au chapeau. Odeur faible, un peu raphanoïde, non chlorée. Seul le microscope la sépare sûrement des autres mycènes grises.
 summary:
   en: ["Dark grey-brown, lined cap", "Grey gills with pale edges", "In short grass"]
   fr: ["Chapeau gris-brun foncé, strié", "Lames grises à arête pâle", "Dans l’herbe rase"]
@@ -36,7 +36,7 @@ lookAlikes:
       fr: "Une odeur faible et des lames d’un gris plus soutenu."
 traits:
   hymenophore: [gills]
-  cap-color: [gray, dark-brown, light-brown]
+  cap-color: [gray, dark-brown, light-brown, black]
   host-tree: [grassland]
   flesh-color-change: [none]
   flesh-color: [gray, white]
@@ -57,9 +57,9 @@ traits:
   volva: [none]
   cap-shape: [bell, convex, umbonate]
   cap-margin: [striate]
-  stipe-width: [under-3]
+  stipe-width: [under-3, 3-to-10]
   stipe-surface: [smooth]
-  smell: [mild, radish, chemical]
+  smell: [mild, radish]
   spore-print: [white]
 morphology:
   form: gilled

@@ -6,14 +6,14 @@ family: Mycenaceae
 order: Agaricales
 synonyms: [Mycena calorrhiza, Mycena iris]
 commonNames:
-  en: [Coldfoot bonnet]
+  en: [Coldfoot Bonnet]
   fr: []
   it: []
-  de: [Geschmückter Helmling, Gechmückter Helmling]
+  de: [Geschmückter Helmling]
   es: []
 references: [dgfm-taxref, fongibase, fungid, svampeatlas, wikipedia-mycomorphbox]
 franceRecordCount: 234
-fruitingMonths: [5, 6, 8, 9, 10, 11, 12]
+fruitingMonths: [5, 6, 7, 8, 9, 10, 11, 12]
 edibility: unknown
 edibilityNote:
   en: "Its edibility is not known; do not eat."

@@ -6,7 +6,7 @@ family: Mycenaceae
 order: Agaricales
 synonyms: [Mycena oortiana]
 commonNames:
-  en: [Angel's Bonnet]
+  en: [Angel’s Bonnet]
   fr: [Mycène jaune olive, Mycène olivâtre]
   it: []
   de: [Olivgrauer Helmling, Olivgelber Helmling]

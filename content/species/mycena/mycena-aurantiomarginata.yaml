@@ -6,7 +6,7 @@ family: Mycenaceae
 order: Agaricales
 synonyms: [Mycena elegans]
 commonNames:
-  en: [Goldenedge bonnet, Orange-gilled Mycena]
+  en: [Goldenedge Bonnet]
   fr: [Mycène à arêtes orangées, Mycène élégante]
   it: []
   de: [Orangeschneidiger Helmling, Feuriger Helmling]

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 348
-fruitingMonths: [4, 9, 10, 11, 12]
+fruitingMonths: [9, 10, 11, 12]
 edibility: unknown
 edibilityNote:
   en: "Its edibility is unrecorded; do not eat."

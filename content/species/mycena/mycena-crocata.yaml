@@ -7,13 +7,13 @@ order: Agaricales
 synonyms: []
 commonNames:
   en: [Saffrondrop Bonnet]
-  fr: [Mycène dorée, Mycène à lait orangé, Mycène safran]
+  fr: [Mycène safran, Mycène à lait orangé, Mycène dorée]
   it: []
   de: [Orangemilchender Helmling, Gelbmilchender Helmling, Gelborangemilchender Helmling]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 637
-fruitingMonths: [4, 9, 10, 11]
+fruitingMonths: [9, 10, 11]
 edibility: unknown
 edibilityNote:
   en: "Not known as food; do not eat."

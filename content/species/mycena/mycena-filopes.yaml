@@ -7,7 +7,7 @@ order: Agaricales
 synonyms: [Mycena amygdalina, Mycena iodiolens]
 commonNames:
   en: [Iodine Bonnet]
-  fr: [Mycène à odeur d'iode]
+  fr: [Mycène à odeur d’iode]
   it: []
   de: [Faden-Helmling, Zerbrechlicher Faden-Helmling]
   es: []

@@ -9,7 +9,7 @@ commonNames:
   en: []
   fr: [Mycène bordée de jaune, Mycène jaunâtre]
   it: []
-  de: [Olivgelber Helmling, Gelbschneidiger Helmling]
+  de: [Gelbschneidiger Helmling]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, wikipedia-mycomorphbox]
 franceRecordCount: 234

@@ -6,7 +6,7 @@ family: Mycenaceae
 order: Agaricales
 synonyms: []
 commonNames:
-  en: [Burgundydrop Bonnet, Bleeding Fairy Helmet]
+  en: [Burgundydrop Bonnet]
   fr: [Mycène à pied rouge, Mycène à lait rouge]
   it: []
   de: [Blut-Helmling, Großer Bluthelmling]

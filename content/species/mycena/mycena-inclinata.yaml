@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 2121
-fruitingMonths: [4, 9, 10, 11]
+fruitingMonths: [9, 10, 11]
 edibility: unknown
 edibilityNote:
   en: "Rancid-smelling, with no established food use; do not eat."

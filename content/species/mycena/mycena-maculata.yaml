@@ -6,7 +6,7 @@ family: Mycenaceae
 order: Agaricales
 synonyms: []
 commonNames:
-  en: [Red-spotted Mycena, Stained bonnet]
+  en: [Stained Bonnet]
   fr: [Mycène tachetée, Mycène tachée]
   it: []
   de: [Gefleckter Helmling]

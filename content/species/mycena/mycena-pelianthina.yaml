@@ -9,7 +9,7 @@ commonNames:
   en: [Blackedge Bonnet]
   fr: [Mycène gris violet, Mycène à lames bordées]
   it: []
-  de: [Schwarzschneidiger Rettich-Helmling, Braunschneidiges Rettichhelmling, Schwarzschneidiger Helmling]
+  de: [Schwarzschneidiger Rettich-Helmling, Schwarzschneidiger Helmling]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 1851

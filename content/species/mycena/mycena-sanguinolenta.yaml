@@ -7,13 +7,13 @@ order: Agaricales
 synonyms: []
 commonNames:
   en: [Bleeding Bonnet]
-  fr: [Mycène sanguinolent, Mycène sanguinolente, Mycène à lait rose]
+  fr: [Mycène sanguinolente, Mycène à lait rose]
   it: []
   de: [Purpurschneidiger Blut-Helmling, Kleiner Bluthelmling, Purpurschneidiger Helmling]
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 1019
-fruitingMonths: [4, 6, 7, 8, 9, 10, 11]
+fruitingMonths: [6, 7, 8, 9, 10, 11]
 edibility: unknown
 edibilityNote:
   en: "Too slight for food, and its edibility is unknown."

@@ -6,14 +6,14 @@ family: Mycenaceae
 order: Agaricales
 synonyms: []
 commonNames:
-  en: [Vulgar bonnet]
+  en: [Vulgar Bonnet]
   fr: [Mycène vulgaire]
   it: []
   de: [Klebriger Helmling]
   es: []
 references: [dgfm-taxref, fongibase, fungid, inaturalist]
 franceRecordCount: 295
-fruitingMonths: [4, 9, 10, 11, 12]
+fruitingMonths: [9, 10, 11, 12]
 edibility: unknown
 edibilityNote:
   en: "Tiny and slimy; its edibility is unrecorded."

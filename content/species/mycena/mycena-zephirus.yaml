@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 404
-fruitingMonths: [4, 8, 9, 10, 11]
+fruitingMonths: [8, 9, 10, 11]
 edibility: unknown
 edibilityNote:
   en: "Its edibility has not been established; do not eat."

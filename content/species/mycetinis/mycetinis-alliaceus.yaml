@@ -6,8 +6,8 @@ family: Omphalotaceae
 order: Agaricales
 synonyms: [Marasmius alliaceus, Marasmius schoenopus]
 commonNames:
-  en: [Garlic parachute]
-  fr: [Marasme à odeur d'ail]
+  en: [Garlic Parachute]
+  fr: [Marasme à odeur d’ail]
   it: []
   de: [Langstieliger Knoblauchschwindling, Saitenstieliger Knoblauchschwindling]
   es: []

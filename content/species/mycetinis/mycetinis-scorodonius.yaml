@@ -6,7 +6,7 @@ family: Omphalotaceae
 order: Agaricales
 synonyms: [Marasmius scorodonius, Marasmius alliatus, Marasmius rubi]
 commonNames:
-  en: [Vampire's bane]
+  en: [Vampire’s Bane]
   fr: [Marasme alliacé]
   it: []
   de: [Echter Knoblauchschwindling]

@@ -6,7 +6,7 @@ family: Hymenogastraceae
 order: Agaricales
 synonyms: [Alnicola scolecina]
 commonNames:
-  en: [Cinnamon aldercap]
+  en: [Cinnamon Aldercap]
   fr: [Alnicole rougeâtre, Alnicole sombre]
   it: []
   de: [Kahler Erlenschnitzling]

@@ -9,7 +9,7 @@ commonNames:
   en: ["Jack O’Lantern"]
   fr: ["Faux clitocybe lumineux", "Clitocybe lumineux"]
   it: []
-  de: []
+  de: [Orangefarbener Ölbaumtrichterling]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 94
@@ -27,6 +27,13 @@ summary:
   en: ["Large, bright orange tufts at the foot of trees", "Crowded true gills running down the stem", "Flesh yellow-orange throughout"]
   fr: ["Grosses touffes orange vif au pied des arbres", "Vraies lames serrées et décurrentes", "Chair jaune orangé à cœur"]
 lookAlikes:
+  - id: laetiporus-sulphureus
+    distinguishingFeature:
+      en: "Stemless brackets with tiny yellow pores beneath."
+      fr: "Des consoles sans pied, à minuscules pores jaunes dessous."
+    reverseFeature:
+      en: "Gills running down a distinct stem."
+      fr: "Des lames décurrentes sur un pied bien formé."
   - id: cantharellus-cibarius
     distinguishingFeature:
       en: "Thick, vein-like ridges and pale flesh, never in large tufts on wood."

@@ -7,13 +7,13 @@ order: Agaricales
 synonyms: [Pleurotus olearius]
 commonNames:
   en: ["Jack-o’-lantern Mushroom"]
-  fr: [Pleurote de l'olivier, Clitocybe de l'olivier]
+  fr: [Pleurote de l’olivier, Clitocybe de l’olivier]
   it: [Fungo dell'ulivo]
   de: [Leuchtender Ölbaumpilz, Dunkler Ölbaumpilz, Dunkler Ölbaumtrichterling]
   es: [Seta de olivo]
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 51
-fruitingMonths: [4, 9, 10, 11]
+fruitingMonths: [7, 8, 9, 10, 11, 12]
 edibility: toxic
 edibilityNote:
   en: "Causes violent vomiting and abdominal pain, usually within three hours, even when cooked. Often picked by mistake for chanterelles."
@@ -27,6 +27,13 @@ summary:
   en: ["Orange to red-brown funnels in tufts", "Thin true gills running down the stem", "Yellow-orange flesh"]
   fr: ["Entonnoirs orangés à brun-rouge, en touffes", "Vraies lames fines et décurrentes", "Chair jaune orangé"]
 lookAlikes:
+  - id: laetiporus-sulphureus
+    distinguishingFeature:
+      en: "Stemless brackets with tiny yellow pores beneath."
+      fr: "Des consoles sans pied, à minuscules pores jaunes dessous."
+    reverseFeature:
+      en: "Gills running down a distinct stem."
+      fr: "Des lames décurrentes sur un pied bien formé."
   - id: cantharellus-cibarius
     distinguishingFeature:
       en: "Blunt, forked ridges and whitish flesh; grows on soil."

@@ -6,7 +6,7 @@ family: Physalacriaceae
 order: Agaricales
 synonyms: [Mucidula mucida, Armillaria mucida, Collybia mucida, Lepiota mucida]
 commonNames:
-  en: [Porcelain Fungus, Porcelain mushroom]
+  en: [Porcelain Fungus, Porcelain Mushroom]
   fr: [Collybie visqueuse, Mucidule visqueuse]
   it: []
   de: [Beringter Schleimrübling, Buchen-Schleimrübling]
@@ -26,6 +26,14 @@ description:
 summary:
   en: ["Translucent, slimy white cap", "Thin ring", "Tufts on beech"]
   fr: ["Chapeau blanc, translucide et gluant", "Anneau mince", "En touffes sur hêtre"]
+lookAlikes:
+  - id: hygrophorus-eburneus
+    distinguishingFeature:
+      en: "No ring, and gills running down the stem, on soil."
+      fr: "Pas d’anneau et des lames décurrentes, au sol."
+    reverseFeature:
+      en: "A ringed stem and a translucent cap, on beech wood."
+      fr: "Un pied annelé et un chapeau translucide, sur bois de hêtre."
 traits:
   hymenophore: [gills]
   cap-color: [white, gray]

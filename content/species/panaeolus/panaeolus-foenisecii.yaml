@@ -6,7 +6,7 @@ family: Bolbitiaceae
 order: Agaricales
 synonyms: [Drosophila foenisecii, Panaeolina foenisecii, Psathyrella foenisecii, Psilocybe foenisecii]
 commonNames:
-  en: [Brown Mottlegill, Mower's Mushroom]
+  en: [Brown Mottlegill, Mower’s Mushroom]
   fr: [Panéole des moissons]
   it: []
   de: [Heu-Düngerling]

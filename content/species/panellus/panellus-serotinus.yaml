@@ -6,14 +6,14 @@ family: Mycenaceae
 order: Agaricales
 synonyms: [Sarcomyxa serotina, Hohenbuehelia serotina, Panus serotinus, Pleurotus serotinus]
 commonNames:
-  en: ["Olive Oysterling", "Late Oyster"]
+  en: [Olive Oysterling]
   fr: [Panelle tardive, Pleurote tardif]
   it: []
   de: [Gelbstieliger Muschelseitling]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, taxref-v18]
 franceRecordCount: 361
-fruitingMonths: [1, 4, 10, 11, 12]
+fruitingMonths: [1, 10, 11, 12]
 edibility: inedible
 edibilityNote:
   en: "Eaten in some countries, but often bitter, and the German mycological society does not list it as a plain edible. Not recommended."

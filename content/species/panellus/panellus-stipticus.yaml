@@ -6,7 +6,7 @@ family: Mycenaceae
 order: Agaricales
 synonyms: [Lentinus stipticus, Panus stipticus, Pleurotus stipticus, Panellus farinaceus, Panus farinaceus]
 commonNames:
-  en: [Bitter Oysterling, Luminescent Panellus]
+  en: [Bitter Oysterling]
   fr: [Panelle astringente, Panelle styptique]
   it: []
   de: [Herber Zwergknäueling, Bitterer Muschelseitling]
@@ -24,8 +24,8 @@ description:
   fr: >-
     Ses petits chapeaux réniformes et coriaces, de 1 à 4 cm, s’imbriquent presque toute l’année sur les souches de chênes et d’autres feuillus. Surface ocre pâle, sèche, furfuracée, souvent finement craquelée. Les lames, cannelle, serrées et interveinées, s’arrêtent net sur un court pied latéral évasé. La sporée est pourtant blanche. Contrairement à certaines souches américaines, celles d’Europe ne sont pas luminescentes.
 summary:
-  en: ["Small, scurfy ochre kidneys", "Cinnamon gills ending sharply", "Short, flared side stem"]
-  fr: ["Petits reins ocre furfuracés", "Lames cannelle nettement délimitées", "Court pied latéral évasé"]
+  en: ["Small, scurfy, kidney-shaped ochre caps", "Cinnamon gills ending sharply", "Short, flared side stem"]
+  fr: ["Petits chapeaux réniformes, ocre et furfuracés", "Lames cannelle nettement délimitées", "Court pied latéral évasé"]
 lookAlikes:
   - id: crepidotus-mollis
     distinguishingFeature:

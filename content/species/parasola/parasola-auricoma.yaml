@@ -6,7 +6,7 @@ family: Psathyrellaceae
 order: Agaricales
 synonyms: [Coprinus auricomus, Coprinus hansenii]
 commonNames:
-  en: [Goldenhaired inkcap]
+  en: [Goldenhaired Inkcap]
   fr: [Coprin doré, Coprin à poils jaunes, Coprin à soies brunes]
   it: []
   de: [Braunhaariger Scheibchen-Tintling, Braunhaariger Tintling]

@@ -6,7 +6,7 @@ family: Psathyrellaceae
 order: Agaricales
 synonyms: [Parasola conopilus, Psathyra conopilea, Psathyrella conopilea, Psathyrella conopilus, Drosophila subatrata, Psathyra elata]
 commonNames:
-  en: [Conical brittlestem]
+  en: [Conical Brittlestem]
   fr: [Coprin conique, Psathyrelle conique]
   it: []
   de: [Steifstieliger Mürbling, Lederbrauner Faserling]

@@ -69,7 +69,7 @@ traits:
   latex: [none]
   volva: [none]
   cap-color: [light-brown, dark-brown, olive, yellow, orange]
-  host-tree: [birch, spruce, pine, larch, oak, beech, chestnut, poplar, hornbeam, other-broadleaf, alder]
+  host-tree: [birch, spruce, pine, larch, oak, beech, chestnut, poplar, hornbeam, other-broadleaf, alder, grassland]
   flesh-color: [yellow, brown, white]
   cap-surface: [dry, viscid, hairy]
   cap-diameter: [6-to-12, over-12, under-6]

@@ -6,7 +6,7 @@ family: Paxillaceae
 order: Boletales
 synonyms: [Paxillus filamentosus]
 commonNames:
-  en: [Alder rollrim]
+  en: [Alder Rollrim]
   fr: [Paxille des aulnes]
   it: []
   de: [Weißstieliger Erlenkrempling, Erlen-Krempling]
@@ -26,7 +26,14 @@ description:
 summary:
   en: ["Cap with flat reddish scales", "Yellow gills staining rusty", "Under alder"]
   fr: ["Chapeau à mèches rousses apprimées", "Lames jaunes tachées de rouille", "Sous les aulnes"]
-lookAlikes: []
+lookAlikes:
+  - id: phylloporus-pelletieri
+    distinguishingFeature:
+      en: "A velvety cap and thick, spaced, golden gills with cross-veins."
+      fr: "Un chapeau velouté et des lames dorées, épaisses, espacées et interveinées."
+    reverseFeature:
+      en: "A scaly cap and crowded gills that stain rusty, under alder."
+      fr: "Un chapeau méchuleux et des lames serrées se tachant de rouille, sous les aulnes."
 traits:
   hymenophore: [gills]
   flesh-color-change: [none, pink-red]

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas, wikipedia-mycomorphbox]
 franceRecordCount: 968
-fruitingMonths: [4, 6, 7, 8, 9, 10, 11, 12]
+fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11, 12]
 edibility: inedible
 edibilityNote:
   en: "Much too small to be eaten."

@@ -6,7 +6,7 @@ family: Strophariaceae
 order: Agaricales
 synonyms: [Pholiota aurivellus]
 commonNames:
-  en: ["Fat Pholiota"]
+  en: []
   fr: [Pholiote adipeuse]
   it: []
   de: [Hochthronender Schüppling, Schleimiger Schüppling]

@@ -6,7 +6,7 @@ family: Strophariaceae
 order: Agaricales
 synonyms: [Pyrrhulomyces astragalinus, Dryophila astragalina, Flammula astragalina, Flammula laeticolor, Gymnopilus laeticolor]
 commonNames:
-  en: [Conifer scalycap]
+  en: [Conifer Scalycap]
   fr: [Pholiote rouge abricot]
   it: []
   de: [Safranroter Schüppling, Safran-Schüppling]

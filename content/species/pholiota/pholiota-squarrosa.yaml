@@ -6,7 +6,7 @@ family: Strophariaceae
 order: Agaricales
 synonyms: [Dryophila squarrosa, Pholiota verruculosa]
 commonNames:
-  en: [Shaggy Scalycap, Shaggy pholiota]
+  en: [Shaggy Scalycap]
   fr: [Pholiote écailleuse, Pholiote squarreuse]
   it: []
   de: [Sparriger Schüppling]
@@ -56,7 +56,7 @@ traits:
   stipe-color: [yellow, brown]
   stipe-shape: [cylindrical]
   stipe-interior: [solid]
-  substrate: [wood]
+  substrate: [wood, soil]
   clustering: [tufted]
   flesh-texture: [fleshy]
   gill-color: [yellow, brown, olive]

@@ -6,7 +6,7 @@ family: Bolbitiaceae
 order: Agaricales
 synonyms: [Conocybe arrhenii]
 commonNames:
-  en: [Ringed conecap]
+  en: [Ringed Conecap]
   fr: []
   it: []
   de: [Kleinsporiger Ring-Glockenschüppling, Rotbräunlicher Glockenschüppling]

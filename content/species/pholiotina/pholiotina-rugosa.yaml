@@ -6,14 +6,14 @@ family: Bolbitiaceae
 order: Agaricales
 synonyms: [Pholiotina filaris, Conocybe rugosa, Conocybe filaris, Conocybe pusilla]
 commonNames:
-  en: [Common Conecap, Fool's conecap, Wrinkled conecap]
+  en: [Fool’s Conecap, Wrinkled Conecap]
   fr: [Conocybe ridé]
   it: []
   de: ["Runzeliger Glockenschüppling", "Flaschenzelliger Ring-Glockenschüppling"]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, fungid, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 89
-fruitingMonths: [1, 4, 9, 10, 11, 12]
+fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11, 12]
 edibility: deadly
 edibilityNote:
   en: "Amatoxins have been found in it. They destroy the liver, with the first symptoms 6 to 24 hours after the meal."

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 203
-fruitingMonths: [4, 6, 7, 8, 9, 10]
+fruitingMonths: [6, 7, 8, 9, 10]
 edibility: edible
 edibilityNote:
   en: "Edible young and well cooked, but it spoils quickly. It is uncommon and best left in place."

@@ -42,7 +42,7 @@ traits:
   stipe-color: [yellow, white]
   stipe-shape: [cylindrical]
   stipe-interior: [hollow]
-  substrate: [dung]
+  substrate: [dung, soil]
   clustering: [single]
   flesh-texture: [fleshy]
   gill-color: [black, gray, purple, olive]

@@ -16,8 +16,8 @@ franceRecordCount: 1458
 fruitingMonths: [6, 7, 8, 9, 10, 11]
 edibility: toxic
 edibilityNote:
-  en: "A frequent cause of muscarine poisoning, sometimes serious: sweating, tears and a slow pulse within 2 hours."
-  fr: "Cause fréquente de syndrome muscarinien, parfois grave : sueurs, larmoiement et pouls ralenti dans les 2 heures."
+  en: "A frequent cause of muscarine poisoning, with sweating, tears and a slow pulse within 2 hours. Severe poisoning is possible: the Danish list rates it deadly."
+  fr: "Cause fréquente de syndrome muscarinien : sueurs, larmoiement et pouls ralenti dans les 2 heures. Une intoxication grave est possible : la liste danoise le classe mortel."
 description:
   en: >-
     The straw to yellow-brown cap, 3 to 8 cm wide, is sharply conical and keeps a pointed boss. Its coarse radial fibres part to show pale flesh, and the edge splits deeply. The gills are yellowish grey, then olive-brown. The pale stem has neither ring nor bulb, and the smell is spermatic. This variable species grows along paths and in parks, mostly with broadleaf trees.

@@ -6,7 +6,7 @@ family: Omphalotaceae
 order: Agaricales
 synonyms: [Agaricus butyraceus, Collybia butyracea]
 commonNames:
-  en: [Butter Cap, Buttery Collybia]
+  en: [Butter Cap]
   fr: [Collybie beurrée, Collybie gris de corne]
   it: []
   de: [Butterrübling, Horngrauer Rübling, Kastanienroter Rübling]

@@ -6,7 +6,7 @@ family: Omphalotaceae
 order: Agaricales
 synonyms: [Collybia maculata, Agaricus maculatus]
 commonNames:
-  en: [Spotted Toughshank, Spotted Collybia]
+  en: [Spotted Toughshank]
   fr: [Collybie maculée]
   it: []
   de: [Gefleckter Rübling, Gefleckter Rosasporrübling]

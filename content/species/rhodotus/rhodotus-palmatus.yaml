@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 176
-fruitingMonths: [4, 9, 10, 11, 12]
+fruitingMonths: [9, 10, 11, 12]
 edibility: unknown
 edibilityNote:
   en: "Rubbery and of unestablished edibility; it is also rare, so leave it in place."
@@ -26,6 +26,14 @@ description:
 summary:
   en: ["Peach-pink cap with netted wrinkles", "Rubbery skin", "On fallen elm"]
   fr: ["Chapeau pêche ridé en réseau", "Cuticule élastique", "Sur ormes tombés"]
+lookAlikes:
+  - id: pluteus-aurantiorugosus
+    distinguishingFeature:
+      en: "A fragile, orange to scarlet cap and free gills."
+      fr: "Un chapeau fragile, orange à écarlate, et des lames libres."
+    reverseFeature:
+      en: "A rubbery, peach-pink cap and gills attached to the stem."
+      fr: "Un chapeau élastique, rose pêche, et des lames adnées."
 traits:
   hymenophore: [gills]
   cap-color: [pink, orange, red]

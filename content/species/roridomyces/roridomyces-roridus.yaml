@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist, wikipedia-mycomorphbox]
 franceRecordCount: 747
-fruitingMonths: [4, 6, 8, 9, 10, 11, 12]
+fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11, 12]
 edibility: unknown
 edibilityNote:
   en: "Minute and slimy, with no food use."

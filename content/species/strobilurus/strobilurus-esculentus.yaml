@@ -7,7 +7,7 @@ order: Agaricales
 synonyms: [Collybia esculenta, Pseudohiatula esculenta, Marasmius conigenus]
 commonNames:
   en: [Sprucecone Cap]
-  fr: [Collybie des cônes d'épicéa]
+  fr: [Collybie des cônes d’épicéa]
   it: []
   de: [Fichtenzapfenrübling, Fichtenzapfen-Nagelschwamm]
   es: []

@@ -6,7 +6,7 @@ family: Strophariaceae
 order: Agaricales
 synonyms: [Psilocybe rugosoannulata, Naematoloma ferrii, Stropharia eximia, Stropharia ferrii, Stropharia imaiana]
 commonNames:
-  en: ["Wine Roundhead", "Wine-cap Stropharia"]
+  en: [Wine Roundhead]
   fr: ["Strophaire à anneau rugueux", "Cèpe de paille"]
   it: []
   de: [Riesenträuschling, Rotbrauner Riesen-Träuschling, Kultur-Träuschling]

@@ -1,13 +1,14 @@
-id: mallocybe-dulcamara
+id: inocybe-dulcamara
 edition: full
-sciName: Mallocybe dulcamara
-authority: '(Pers.) Vizzini'
+sciName: Inocybe dulcamara
+referenceName: Mallocybe dulcamara
+authority: '(Pers.) P. Kumm.'
 family: Inocybaceae
 order: Agaricales
-synonyms: [Inocybe dulcamara]
+synonyms: [Mallocybe dulcamara]
 commonNames:
-  en: [Bittersweet fibrecap]
-  fr: [Inocybe doux amer]
+  en: [Bittersweet Fibrecap]
+  fr: [Inocybe doux-amer]
   it: []
   de: [Bittersüßer Rißpilz]
   es: []
