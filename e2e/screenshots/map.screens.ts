@@ -18,8 +18,8 @@ test('the map, its legend and the forest guide', async ({ page }) => {
   await loadDataSet(page, 'sample');
   await tapOnTop(page, 'tab-Navigate');
   await page
-    .getByTestId(/^tile-12-/)
-    .nth(14)
+    .getByTestId(/^tile-1[12]-/)
+    .nth(7)
     .waitFor();
   await captureScreen(page, 'map-01-forest');
   await grantLocation(page);
@@ -44,11 +44,8 @@ test('GPX and map files', async ({ page }) => {
   await captureScreen(page, 'map-07-gpx');
   await tapOnTop(page, 'close-sheet');
   await tapOnTop(page, 'back-button');
-  await tapOnTop(page, 'map-zoom-out');
-  await page
-    .getByTestId(/^tile-14-/)
-    .nth(14)
-    .waitFor();
+  // The zoom buttons are hidden when large text leaves little room for the map.
+  if (await page.getByTestId('map-zoom-out').isVisible()) await tapOnTop(page, 'map-zoom-out');
   await captureScreen(page, 'map-08-clusters');
   await tapOnTop(page, 'map-legend');
   await tapOnTop(page, 'legend-maps');
@@ -60,5 +57,12 @@ test('GPX and map files', async ({ page }) => {
   );
   await page.getByTestId('imported-map').waitFor();
   await pickFile(page, 'import-map', 'notes.mbtiles', 'not a database');
+  await page.getByTestId('map-import-outcome').getByText('MBTiles').waitFor();
   await captureScreen(page, 'map-09-files');
+  await tapOnTop(page, 'imported-map');
+  await page
+    .getByTestId(/^tile-1[12]-/)
+    .nth(7)
+    .waitFor();
+  await captureScreen(page, 'map-10-imported');
 });

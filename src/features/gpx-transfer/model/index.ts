@@ -1,11 +1,4 @@
-export {
-  GPX_LIMITS,
-  type GpxDocument,
-  type GpxPoint,
-  type GpxRoute,
-  type GpxTrack,
-  type GpxWaypoint
-} from './gpx-document';
-export type { GpxError, GpxErrorCode } from './gpx-error';
+export { GPX_LIMITS, type GpxDocument, type GpxTrack } from './gpx-document';
+export type { GpxError } from './gpx-error';
 export { parseGpx } from './parse-gpx';
 export { serializeGpx } from './serialize-gpx';

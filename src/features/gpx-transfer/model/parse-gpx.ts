@@ -4,7 +4,7 @@ import { createRootReader, type ElementReader } from './gpx-builder';
 import { GPX_LIMITS, type GpxDocument } from './gpx-document';
 import { GpxParseAbort, type GpxError } from './gpx-error';
 
-export type GpxParseResult =
+type GpxParseResult =
   { isValid: true; document: GpxDocument } | { isValid: false; error: GpxError };
 
 function splitQualifiedName(qualifiedName: string): { prefix: string; localName: string } {

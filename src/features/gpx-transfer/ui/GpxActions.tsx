@@ -1,6 +1,6 @@
-import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileDown from 'lucide-react-native/icons/file-down';
+import ImportIcon from 'lucide-react-native/icons/import';
 import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
@@ -31,7 +31,7 @@ export function GpxActions() {
 
   return (
     <>
-      <IconButton testID="open-gpx" icon={ArrowDownUp} label={t('open')} onPress={openSheet} />
+      <IconButton testID="open-gpx" icon={ImportIcon} label={t('open')} onPress={openSheet} />
       <BottomSheet
         testID="gpx-sheet"
         isOpen={isOpen}
