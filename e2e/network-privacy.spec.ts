@@ -12,8 +12,6 @@ test('a tour of the whole app makes no request to another host', async ({ page, 
   await openNavigate(page);
   await tapOnTop(page, 'tab-Quiz');
   await expect(getOnTop(page, 'quiz-level-1')).toBeVisible();
-  await tapOnTop(page, 'tab-MyData');
-  await expect(getOnTop(page, 'my-data-screen')).toBeVisible();
 
   await tapOnTop(page, 'tab-Encyclopedia');
   await page.getByTestId('species-search').fill('Boletus edulis');
@@ -22,7 +20,8 @@ test('a tour of the whole app makes no request to another host', async ({ page, 
   await expect(page.getByText('Illustration · 1 of 6')).toBeVisible();
   await tapOnTop(page, 'back-button');
 
-  await tapOnTop(page, 'settings-button');
+  await tapOnTop(page, 'tab-MyData');
+  await page.getByTestId('my-data-screen').getByTestId('settings-button').click();
   await expect(getOnTop(page, 'remove-downloads')).toContainText('6 pictures');
   await tapOnTop(page, 'back-button');
 

@@ -6,7 +6,12 @@ import { downloadSpeciesPhotos } from '../support/downloads';
 import { openSpeciesSheet } from '../support/encyclopedia';
 import { simulate } from '../support/navigate';
 
+const SNACKBAR_DURATION_MS = 6000;
 const THIRD_PICTURE_URL = /boletus-edulis-pores.*\.jpg/;
+
+async function waitForSnackbarToClose(page: Page) {
+  await page.waitForTimeout(SNACKBAR_DURATION_MS);
+}
 
 async function captureElement(page: Page, testId: string, name: string) {
   await getOnTop(page, testId).evaluate((element) => element.scrollIntoView({ block: 'center' }));
@@ -35,6 +40,7 @@ test('the download of one species', async ({ page }) => {
     list.scrollLeft = 4 * list.clientWidth;
   });
   await captureElement(page, 'picture-carousel', '5-extra-picture');
+  await waitForSnackbarToClose(page);
   await tapOnTop(page, 'download-species');
   await captureElement(page, 'nothing-to-download', '6-up-to-date');
 });
@@ -52,6 +58,7 @@ test('the downloads in Settings', async ({ page }) => {
   await captureElement(page, 'download-progress', 'settings-2-progress');
   await simulate(page, 'network-cellular');
   await captureElement(page, 'download-everything', 'settings-3-interrupted');
+  await waitForSnackbarToClose(page);
   await tapOnTop(page, 'remove-downloads');
   await captureScreen(page, 'downloads-settings-4-removal');
 });

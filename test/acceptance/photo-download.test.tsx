@@ -171,3 +171,25 @@ test('a start removes the partial file of an earlier run', async () => {
 
   expect(await services.fileStore.listFiles(PARTIAL_DIRECTORY)).toEqual([]);
 });
+
+test('an imported photograph shows its credit and who identified it', async () => {
+  const { content, restartApp } = await renderApp();
+  const illustration = content.photos.find(({ id }) => id === 'boletus-edulis-habit');
+  const photograph = {
+    id: 'boletus-edulis-photo-1',
+    remoteKey: 'boletus-edulis-photo-1',
+    speciesId: 'boletus-edulis',
+    kind: 'photograph',
+    localAsset: illustration.localAsset,
+    credit: 'Ana Roy, CC BY 4.0',
+    identifiedBy: 'Léa Martin'
+  };
+  const replacement = jest.replaceProperty(content, 'photos', [photograph, illustration]);
+  await restartApp();
+  replacement.restore();
+
+  await openCepSheet();
+
+  expect(screen.getByText('Photograph · 1 of 2')).toBeOnTheScreen();
+  expect(screen.getByText('Ana Roy, CC BY 4.0 · identified by Léa Martin')).toBeOnTheScreen();
+});

@@ -1,7 +1,7 @@
 import { existsSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { ManifestEntry } from '@/shared/services';
+import type { ManifestEntry } from '@/shared/services/photo-source';
 
 import { readManifest } from '../illustrations/commands/manifest';
 

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -14,6 +15,8 @@ export function DownloadProgressCard({ plan }: { plan: DownloadPlan }) {
   const dispatch = useAppDispatch();
   const formatByteCount = useByteCountFormatter();
   const { photoCount, byteCount } = useSelector(selectProgress);
+  // A screen lock would suspend the app, and the download with it.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <Card testID="download-progress" style={styles.card}>
       <Row isWrapping>

@@ -3,12 +3,12 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Download from 'lucide-react-native/icons/download';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useListDownloadedKeysQuery } from '@/entities/downloaded-photo';
 import { sizes, spacing } from '@/shared/theme';
-import { AppText, Button, Icon, Touchable } from '@/shared/ui';
+import { AppText, Button, Icon, Touchable, type IconGlyph } from '@/shared/ui';
 
 import { selectActivePlan } from '../state/photo-download-slice';
 import { useDownloadAccess } from '../state/use-download-access';
@@ -28,21 +28,30 @@ export function SpeciesDownloadControl({ speciesId }: { speciesId: string }) {
 
   if (activePlan) return <DownloadProgressCard plan={activePlan} />;
 
-  const availableIcon = hasDownloads ? Check : Download;
   return (
     <>
-      <Touchable
-        testID="download-species"
-        aria-label={t(blocker ? `blockers.${blocker}.reason` : 'speciesTitle')}
-        disabled={blocker !== undefined}
-        onPress={() => setIsSheetOpen(true)}
-        style={styles.control}
-      >
-        <Icon glyph={blocker ? CloudOff : availableIcon} size={18} color="onIllustration" />
-        <AppText variant="captionStrong" color="onIllustration" style={styles.label}>
-          {t(blocker ? `blockers.${blocker}.label` : 'title')}
-        </AppText>
-      </Touchable>
+      {blocker ? (
+        // A disabled Touchable would fade the label, which is the reason and must stay readable.
+        <View
+          testID="download-species"
+          accessible
+          role="button"
+          aria-disabled
+          aria-label={t(`blockers.${blocker}.reason`)}
+          style={styles.control}
+        >
+          <ControlLabel icon={CloudOff} text={t(`blockers.${blocker}.label`)} />
+        </View>
+      ) : (
+        <Touchable
+          testID="download-species"
+          aria-label={t('speciesTitle')}
+          onPress={() => setIsSheetOpen(true)}
+          style={styles.control}
+        >
+          <ControlLabel icon={hasDownloads ? Check : Download} text={t('title')} />
+        </Touchable>
+      )}
       {isSheetOpen && (
         <DownloadSheet
           title={t('speciesTitle')}
@@ -62,6 +71,17 @@ export function SpeciesDownloadControl({ speciesId }: { speciesId: string }) {
           )}
         </DownloadSheet>
       )}
+    </>
+  );
+}
+
+function ControlLabel({ icon, text }: { icon: IconGlyph; text: string }) {
+  return (
+    <>
+      <Icon glyph={icon} size={18} color="onIllustration" />
+      <AppText variant="captionStrong" color="onIllustration" style={styles.label}>
+        {text}
+      </AppText>
     </>
   );
 }
