@@ -38,6 +38,15 @@ export function GpxActions() {
         title={t('title')}
         onClose={isImporting || isExporting ? undefined : () => setIsOpen(false)}
       >
+        {outcome && (
+          <Notice
+            testID="gpx-outcome"
+            tone={outcome.isError ? 'danger' : 'edible'}
+            icon={outcome.isError ? TriangleAlert : CircleCheck}
+            title={outcome.title}
+            message={outcome.message}
+          />
+        )}
         <ListCard>
           <ListRow
             testID="import-gpx"
@@ -56,15 +65,6 @@ export function GpxActions() {
             onPress={startExport}
           />
         </ListCard>
-        {outcome && (
-          <Notice
-            testID="gpx-outcome"
-            tone={outcome.isError ? 'danger' : 'edible'}
-            icon={outcome.isError ? TriangleAlert : CircleCheck}
-            title={outcome.title}
-            message={outcome.message}
-          />
-        )}
       </BottomSheet>
     </>
   );

@@ -6,7 +6,17 @@ import { FOREST } from '@/entities/forest';
 import { SafetyWarning } from '@/entities/species';
 import { useFormatters } from '@/shared/i18n';
 import { radii } from '@/shared/theme';
-import { AppText, Card, Column, Icon, Row, Screen, Section, StackHeader } from '@/shared/ui';
+import {
+  AppText,
+  Card,
+  Column,
+  Icon,
+  Row,
+  Screen,
+  Section,
+  StackHeader,
+  useIsNarrowLayout
+} from '@/shared/ui';
 
 import { SeasonChart } from './SeasonChart';
 import { StandCard } from './StandCard';
@@ -20,6 +30,7 @@ const FIGURES = [
 
 export function ForestGuideScreen() {
   const { t } = useTranslation('forest');
+  const isNarrowLayout = useIsNarrowLayout();
   const { formatNumber } = useFormatters();
   return (
     <Screen testID="forest-guide-screen" header={<StackHeader title={t('title')} />}>
@@ -36,9 +47,9 @@ export function ForestGuideScreen() {
             />
           ))}
         </View>
-        <Row isWrapping style={styles.figures}>
+        <Row isWrapping={isNarrowLayout} style={styles.figures}>
           {FIGURES.map(({ name, value }) => (
-            <Column key={name}>
+            <Column key={name} isFlexible={!isNarrowLayout}>
               <AppText variant="title" color="accent">
                 {formatNumber(value)}
               </AppText>
@@ -91,6 +102,6 @@ export function ForestGuideScreen() {
 
 const styles = StyleSheet.create({
   shareBar: { height: 14, flexDirection: 'row', borderRadius: radii.full, overflow: 'hidden' },
-  figures: { justifyContent: 'space-between' },
+  figures: { alignItems: 'flex-start' },
   advice: { alignItems: 'flex-start' }
 });
