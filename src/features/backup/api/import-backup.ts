@@ -18,6 +18,8 @@ export async function importBackup(
 ) {
   const { fileStore } = storage.services;
   assertArchiveSize(document.byteCount ?? 0);
+  // A partial photo of an earlier import would otherwise count as already stored.
+  await cleanUpImport(storage);
   try {
     await fileStore.importFile(document.uri, IMPORT_PATH);
     const reader = await fileStore.openReader(IMPORT_PATH);
@@ -28,11 +30,12 @@ export async function importBackup(
       await reader.close();
     }
   } finally {
-    await cleanUpImport(storage);
+    // The outcome is settled, and the next start or import repeats a clean-up that fails.
+    await cleanUpImport(storage).catch(() => undefined);
   }
 }
 
-/** Removes what a failed or interrupted import left. Runs after each import and at start-up. */
+/** Removes what a failed or interrupted import left. Runs around each import and at start-up. */
 export async function cleanUpImport({ database, services: { fileStore } }: Storage): Promise<void> {
   await fileStore.deleteFile(IMPORT_PATH);
   const fileNames = await database.read((orm) =>

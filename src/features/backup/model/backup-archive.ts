@@ -7,6 +7,7 @@ import { BackupError, type BackupErrorCode } from './backup-error';
 import {
   assertSafeEntryName,
   assertSafeFileName,
+  assertUniqueKeys,
   BACKUP_LIMITS,
   FORMAT_VERSION,
   getPhotoEntryName,
@@ -59,6 +60,7 @@ export async function openBackupArchive(reader: FileReader, fileByteCount: numbe
   }
   const records = await readJson(RECORDS_ENTRY_NAME, recordsSchema, 'damaged');
   for (const { fileUri } of records.userPhotos) assertSafeFileName(fileUri);
+  assertUniqueKeys(records);
 
   return {
     records,

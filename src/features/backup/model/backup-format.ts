@@ -1,5 +1,8 @@
 import * as z from 'zod/mini';
 
+import { findNoteTextError } from '@/entities/note/model';
+import { findNameError } from '@/entities/poi/model';
+
 import { BackupError } from './backup-error';
 
 export const FORMAT_NAME = 'boletarium-backup';
@@ -22,7 +25,11 @@ const optionalId = z.nullable(id);
 const time = z.int().check(z.gte(-8.64e15), z.lte(8.64e15));
 const lat = z.number().check(z.gte(-90), z.lte(90));
 const lon = z.number().check(z.gte(-180), z.lte(180));
-const name = z.string().check(z.minLength(1));
+const name = z.string().check(
+  z.minLength(1),
+  z.refine((text) => findNameError(text) !== 'tooLong')
+);
+const noteText = z.string().check(z.refine((text) => findNoteTextError(text) !== 'tooLong'));
 const accuracyM = z.nullable(z.number());
 const optionalPosition = { lat: z.nullable(lat), lon: z.nullable(lon) };
 const ownerLinks = { speciesId: optionalId, poiId: optionalId, sessionId: optionalId };
@@ -55,7 +62,7 @@ export const recordsSchema = z.object({
       ...editTimes
     })
   ),
-  notes: z.array(z.object({ id, ...ownerLinks, text: z.string(), ...editTimes })),
+  notes: z.array(z.object({ id, ...ownerLinks, text: noteText, ...editTimes })),
   userPhotos: z.array(
     z.object({
       id,
@@ -93,6 +100,18 @@ export const recordsSchema = z.object({
 export const segmentsSchema = z.array(z.array(z.object({ timestamp: z.nullable(time), lat, lon })));
 
 export type BackupRecords = z.infer<typeof recordsSchema>;
+
+/** The merge would drop one of two rows with one id, and deleting a photo deletes its file. */
+export function assertUniqueKeys({ favourites: _favourites, ...tables }: BackupRecords): void {
+  const keys = [
+    ...Object.entries(tables).flatMap(([table, rows]) => rows.map((row) => `${table}/${row.id}`)),
+    ...tables.userPhotos.map(({ fileUri }) => getPhotoEntryName(fileUri))
+  ];
+  const duplicateCount = keys.length - new Set(keys).size;
+  if (duplicateCount > 0) {
+    throw new BackupError('damaged', `the records have ${duplicateCount} duplicate ids or files`);
+  }
+}
 
 /** Accepts only plain segments, so that no name resolves outside the photo directory. */
 export function assertSafeEntryName(entryName: string): void {
