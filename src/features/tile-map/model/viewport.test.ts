@@ -74,7 +74,7 @@ test.each([
   expect(chooseScaleDistance(maxMeters, units)).toBeCloseTo(expectedMeters);
 });
 
-test('clusters hold every point once and are at least 64 dp apart', () => {
+test('clusters hold every point once and are at least 80 dp apart', () => {
   const coordinate = fc.double({ min: 0, max: 1, noNaN: true });
   fc.assert(
     fc.property(
@@ -88,7 +88,7 @@ test('clusters hold every point once and are at least 64 dp apart', () => {
             .map((second) => Math.hypot(first.x - second.x, first.y - second.y) * 512)
         );
         expect(clusters.flatMap(({ members }) => members)).toHaveLength(points.length);
-        expect(Math.min(...distances)).toBeGreaterThanOrEqual(64);
+        expect(Math.min(...distances)).toBeGreaterThanOrEqual(80);
       }
     )
   );

@@ -36,6 +36,12 @@ export interface Viewport {
   extent: Extent;
 }
 
+/** To the step at which React learns of a zoom. */
+export function roundZoom(zoom: number): number {
+  'worklet';
+  return Math.round(zoom / SNAPSHOT_ZOOM_CHANGE) * SNAPSHOT_ZOOM_CHANGE;
+}
+
 export function getPose(camera: Camera): CameraPose {
   'worklet';
   return { x: camera.x.get(), y: camera.y.get(), zoom: camera.zoom.get() };
@@ -72,7 +78,7 @@ export function useCamera(initialPose: CameraPose, { width, height }: MapFrame) 
       const distance =
         Math.hypot(current.x - reported.x, current.y - reported.y) * getWorldSize(current.zoom);
       const hasZoomed =
-        Math.abs(current.zoom - reported.zoom) > SNAPSHOT_ZOOM_CHANGE ||
+        roundZoom(current.zoom) !== roundZoom(reported.zoom) ||
         Math.round(current.zoom) !== Math.round(reported.zoom);
       if (distance < SNAPSHOT_DISTANCE && !hasZoomed) return;
       reportedPose.set(current);

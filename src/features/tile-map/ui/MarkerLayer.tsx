@@ -1,7 +1,7 @@
+import type { TFunction } from 'i18next';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { POI_KIND_ICONS, type Poi } from '@/entities/poi';
 import { SpeciesThumbnail } from '@/entities/species';
@@ -10,7 +10,7 @@ import { radii, sizes } from '@/shared/theme';
 import { AppText, MushroomGlyph } from '@/shared/ui';
 
 import { getWorldSize } from '../model/viewport';
-import type { Camera, Viewport } from '../state/camera';
+import { roundZoom, type Camera, type Viewport } from '../state/camera';
 import type { Marker } from '../state/use-markers';
 import { MAP_COLORS } from './map-colors';
 import { MapPlane } from './MapPlane';
@@ -36,7 +36,10 @@ export function MarkerLayer({
   selectedPoiId,
   onActivate
 }: MarkerLayerProps) {
+  const { t } = useTranslation('map');
   const worldSize = getWorldSize(level);
+  // Cancels the scale of the plane to within 9%, which costs less than an animation per marker.
+  const scale = 2 ** (level - roundZoom(pose.zoom));
   return (
     <MapPlane
       key={level}
@@ -50,8 +53,8 @@ export function MarkerLayer({
             marker={marker}
             left={marker.x * worldSize - origin.x - MARKER_SIZE / 2}
             top={marker.y * worldSize - origin.y - MARKER_SIZE / 2}
-            level={level}
-            zoom={camera.zoom}
+            scale={scale}
+            t={t}
             isSelected={marker.members[0].poi.id === selectedPoiId}
             onActivate={onActivate}
           />
@@ -65,22 +68,18 @@ interface MarkerViewProps extends Pick<MarkerLayerProps, 'onActivate'> {
   marker: Marker;
   left: number;
   top: number;
-  level: number;
-  zoom: SharedValue<number>;
+  scale: number;
+  t: TFunction<'map'>;
   isSelected: boolean;
 }
 
 const MarkerView = memo(function MarkerView(props: MarkerViewProps) {
-  const { marker, left, top, level, zoom, isSelected, onActivate } = props;
-  const { t } = useTranslation('map');
+  const { marker, left, top, scale, t, isSelected, onActivate } = props;
   const { poi } = marker.members[0];
   const count = marker.members.length;
-  // Cancels the scale of the plane, so the marker keeps its size during a pinch.
-  const scaleStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: (isSelected ? SELECTED_SCALE : 1) * 2 ** (level - zoom.get()) }]
-  }));
+  const scaleStyle = { transform: [{ scale: isSelected ? scale * SELECTED_SCALE : scale }] };
   return (
-    <Animated.View
+    <View
       testID={count > 1 ? 'map-cluster' : 'map-marker'}
       accessible
       role="button"
@@ -102,7 +101,7 @@ const MarkerView = memo(function MarkerView(props: MarkerViewProps) {
       ) : (
         <MarkerPicture poi={poi} />
       )}
-    </Animated.View>
+    </View>
   );
 });
 
