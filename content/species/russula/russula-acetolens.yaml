@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 4.5, colors: ['#e4b828', '#ecd04c'], features: [viscid] }
-  hymenophore: { color: '#e8b858', attachment: adnate }
+  hymenophore: { color: '#e8b858', attachment: adnate, hasEqualGills: true }
   stipe: { height: 4.5, width: 1, colors: ['#f0ece0'] }

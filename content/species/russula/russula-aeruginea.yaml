@@ -57,5 +57,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 7.5, colors: ['#647848', '#94a878'], features: [viscid] }
-  hymenophore: { color: '#ece2b8', attachment: adnate, spacing: crowded }
+  hymenophore: { color: '#ece2b8', attachment: adnate, hasEqualGills: true, spacing: crowded }
   stipe: { height: 6, width: 1.7, colors: ['#f0ece0'] }

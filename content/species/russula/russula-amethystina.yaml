@@ -57,5 +57,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 6.5, colors: ['#64405c', '#906480'], features: [velvety], mottle: '#c4ac64' }
-  hymenophore: { color: '#e6d08c', attachment: adnate }
+  hymenophore: { color: '#e6d08c', attachment: adnate, hasEqualGills: true }
   stipe: { height: 5, width: 1.6, colors: ['#f0ece0'] }

@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 4.5, colors: ['#682848', '#944060'], features: [velvety] }
-  hymenophore: { color: '#eee2bc', attachment: adnate }
+  hymenophore: { color: '#eee2bc', attachment: adnate, hasEqualGills: true }
   stipe: { height: 4, width: 1, colors: ['#dca4b4', '#c47c98'] }

@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 7.5, colors: ['#544830', '#68384c', '#80485c'], features: [velvety], mottle: '#687044' }
-  hymenophore: { color: '#ecdeb0', attachment: adnate }
+  hymenophore: { color: '#ecdeb0', attachment: adnate, hasEqualGills: true }
   stipe: { height: 5, width: 1.8, colors: ['#e4c8c8', '#c48ca0'] }

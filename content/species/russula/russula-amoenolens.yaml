@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 6, colors: ['#544434', '#887860'], features: [viscid, grooved] }
-  hymenophore: { color: '#e4dcc4', attachment: adnate }
+  hymenophore: { color: '#e4dcc4', attachment: adnate, hasEqualGills: true }
   stipe: { height: 4.5, width: 1.5, colors: ['#e8e4d8', '#ccc4b4'] }

@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 5, colors: ['#844448', '#b85468'], features: [viscid, striate] }
-  hymenophore: { color: '#ece8dc', attachment: adnate }
+  hymenophore: { color: '#ece8dc', attachment: adnate, hasEqualGills: true }
   stipe: { height: 6, width: 1.1, colors: ['#e8e6dc'], shape: club }

@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 7, colors: ['#c8401e', '#dc6c24', '#e4a030'] }
-  hymenophore: { color: '#ecd890', attachment: adnate, edgeColor: '#ecd230' }
+  hymenophore: { color: '#ecd890', attachment: adnate, hasEqualGills: true, edgeColor: '#ecd230' }
   stipe: { height: 6, width: 1.8, colors: ['#f0ece0', '#eedc80'] }

@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 7, colors: ['#e8cca8', '#e09488', '#d87c78'], features: [velvety] }
-  hymenophore: { color: '#f1ecdc', attachment: adnate, spacing: crowded }
+  hymenophore: { color: '#f1ecdc', attachment: adnate, hasEqualGills: true, spacing: crowded }
   stipe: { height: 6, width: 1.6, colors: ['#f0ece0'] }

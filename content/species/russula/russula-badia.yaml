@@ -129,5 +129,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 9, colors: ['#48181c', '#7c2428', '#943436'] }
-  hymenophore: { color: '#e2c884', attachment: adnate }
+  hymenophore: { color: '#e2c884', attachment: adnate, hasEqualGills: true }
   stipe: { height: 7, width: 2.2, colors: ['#f0ece0', '#e4b8b0'] }

@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 3.8, colors: ['#e4c4ac', '#e2a0a0'], features: [viscid, striate] }
-  hymenophore: { color: '#f3f0e6', attachment: adnate }
+  hymenophore: { color: '#f3f0e6', attachment: adnate, hasEqualGills: true }
   stipe: { height: 4.8, width: 0.8, colors: ['#f0ece0'] }

@@ -71,5 +71,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 8, colors: ['#28141c', '#6c1c30', '#943044'], features: [viscid] }
-  hymenophore: { color: '#eee8d4', attachment: adnate, spacing: crowded }
+  hymenophore: { color: '#eee8d4', attachment: adnate, hasEqualGills: true, spacing: crowded }
   stipe: { height: 5, width: 2, colors: ['#f0ece0', '#dcd8cc'] }

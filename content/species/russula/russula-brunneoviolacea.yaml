@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 5.5, colors: ['#40283c', '#684464'], features: [velvety], spots: '#a88c54' }
-  hymenophore: { color: '#eee2bc', attachment: adnate }
+  hymenophore: { color: '#eee2bc', attachment: adnate, hasEqualGills: true }
   stipe: { height: 4.5, width: 1.3, colors: ['#f0ece0', '#e4d4a8'] }

@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 6.5, colors: ['#381c2c', '#683850'], features: [viscid] }
-  hymenophore: { color: '#e6cc88', attachment: adnate }
+  hymenophore: { color: '#e6cc88', attachment: adnate, hasEqualGills: true }
   stipe: { height: 7, width: 1.5, colors: ['#f0ece0'], shape: club }

@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 5, colors: ['#5c5840', '#8c6070', '#a8808c'], features: [viscid, striate] }
-  hymenophore: { color: '#eee6cc', attachment: adnate }
+  hymenophore: { color: '#eee6cc', attachment: adnate, hasEqualGills: true }
   stipe: { height: 5, width: 1.2, colors: ['#f0ece0', '#e4d49c'] }

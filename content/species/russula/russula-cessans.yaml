@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 5, colors: ['#40242c', '#843c4c'], features: [viscid] }
-  hymenophore: { color: '#e4c068', attachment: adnate }
+  hymenophore: { color: '#e4c068', attachment: adnate, hasEqualGills: true }
   stipe: { height: 4, width: 1.2, colors: ['#f0ece0'] }

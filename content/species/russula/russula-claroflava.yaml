@@ -78,6 +78,6 @@ traits:
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 8, colors: ['#e4bc24', '#ecd048'], features: [viscid] }
-  hymenophore: { color: '#eee0ac', attachment: adnate }
+  hymenophore: { color: '#eee0ac', attachment: adnate, hasEqualGills: true }
   stipe: { height: 7, width: 1.7, colors: ['#f0ece0', '#d4d2c8'] }
   flesh: { change: '#a09c96' }

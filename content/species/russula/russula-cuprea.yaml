@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 6, colors: ['#7c5030', '#984c3c'], features: [viscid, striate] }
-  hymenophore: { color: '#e4b050', attachment: adnate }
+  hymenophore: { color: '#e4b050', attachment: adnate, hasEqualGills: true }
   stipe: { height: 5.5, width: 1.3, colors: ['#f0ece0'] }

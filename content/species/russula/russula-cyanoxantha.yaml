@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 10, colors: ['#55584a', '#64506a', '#8a7088'], mottle: '#62704f' }
-  hymenophore: { color: '#f2efe2', attachment: adnate, spacing: crowded }
+  hymenophore: { color: '#f2efe2', attachment: adnate, hasEqualGills: true, spacing: crowded }
   stipe: { height: 7, width: 2.3, colors: ['#f0ece0'] }

@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 8.5, colors: ['#d0b484', '#a86460', '#984c54'] }
-  hymenophore: { color: '#e4b858', attachment: adnate }
+  hymenophore: { color: '#e4b858', attachment: adnate, hasEqualGills: true }
   stipe: { height: 6, width: 2, colors: ['#f0ece0'] }

@@ -64,6 +64,6 @@ traits:
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 8, colors: ['#cc7c3c', '#d8703c'] }
-  hymenophore: { color: '#ecdca4', attachment: adnate }
+  hymenophore: { color: '#ecdca4', attachment: adnate, hasEqualGills: true }
   stipe: { height: 9, width: 2, colors: ['#ece8dc', '#c4c2ba'] }
   flesh: { change: '#9c9a94' }

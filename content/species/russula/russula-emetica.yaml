@@ -94,5 +94,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 7.5, colors: ['#b81f20', '#d03a30'], features: [viscid] }
-  hymenophore: { color: '#f3f0e6', attachment: adnate }
+  hymenophore: { color: '#f3f0e6', attachment: adnate, hasEqualGills: true }
   stipe: { height: 7, width: 1.6, colors: ['#f0ece0'], shape: club }

@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 7, colors: ['#d0d0b0', '#d8c4b0', '#bc6c78'] }
-  hymenophore: { color: '#ece0b4', attachment: adnate }
+  hymenophore: { color: '#ece0b4', attachment: adnate, hasEqualGills: true }
   stipe: { height: 4.5, width: 1.7, colors: ['#ece4dc', '#dcc4c0'] }

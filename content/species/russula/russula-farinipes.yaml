@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 5.5, colors: ['#d4b46c', '#e4d098'], features: [grooved] }
-  hymenophore: { color: '#eee6c8', attachment: adnate, spacing: distant }
+  hymenophore: { color: '#eee6c8', attachment: adnate, hasEqualGills: true, spacing: distant }
   stipe: { height: 5, width: 1.3, colors: ['#eee6cc', '#e4d4a4'] }

@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 6.5, colors: ['#c8984c', '#dcc080'] }
-  hymenophore: { color: '#e6d4a0', attachment: adnate }
+  hymenophore: { color: '#e6d4a0', attachment: adnate, hasEqualGills: true }
   stipe: { height: 5, width: 1.6, colors: ['#e6d4a4'] }

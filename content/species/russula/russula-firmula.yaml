@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 5.5, colors: ['#48282c', '#744050'], features: [viscid] }
-  hymenophore: { color: '#e4bc60', attachment: adnate }
+  hymenophore: { color: '#e4bc60', attachment: adnate, hasEqualGills: true }
   stipe: { height: 4.5, width: 1.5, colors: ['#f0ece0'] }

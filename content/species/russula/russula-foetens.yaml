@@ -71,5 +71,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 12, colors: ['#9c6c2c', '#c0944c'], features: [viscid, grooved] }
-  hymenophore: { color: '#e8dab4', attachment: adnate, spots: '#a87840' }
+  hymenophore: { color: '#e8dab4', attachment: adnate, hasEqualGills: true, spots: '#a87840' }
   stipe: { height: 9, width: 3, colors: ['#ece2c8', '#d4bc8c'] }

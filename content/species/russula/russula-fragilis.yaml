@@ -57,5 +57,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 4, colors: ['#3c3434', '#8c4c68', '#bc8898'], features: [viscid, striate] }
-  hymenophore: { color: '#f2efe4', attachment: adnate }
+  hymenophore: { color: '#f2efe4', attachment: adnate, hasEqualGills: true }
   stipe: { height: 4.2, width: 0.9, colors: ['#f0ece0'] }

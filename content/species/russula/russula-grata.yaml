@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 7.5, colors: ['#b48438', '#d0ac64'], features: [viscid, grooved] }
-  hymenophore: { color: '#eadeb8', attachment: adnate }
+  hymenophore: { color: '#eadeb8', attachment: adnate, hasEqualGills: true }
   stipe: { height: 7, width: 1.9, colors: ['#ece4cc', '#d8c090'] }

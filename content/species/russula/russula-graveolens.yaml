@@ -57,6 +57,6 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 7.5, colors: ['#54382c', '#844848'], features: [velvety] }
-  hymenophore: { color: '#e4d09c', attachment: adnate }
+  hymenophore: { color: '#e4d09c', attachment: adnate, hasEqualGills: true }
   stipe: { height: 5.5, width: 1.9, colors: ['#eee8d8', '#ccb48c'] }
   flesh: { change: '#c4a478' }

@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 8, colors: ['#787c66', '#767080', '#8e8494'] }
-  hymenophore: { color: '#ece0ba', attachment: adnate }
+  hymenophore: { color: '#ece0ba', attachment: adnate, hasEqualGills: true }
   stipe: { height: 6, width: 2, colors: ['#f0ece0'] }

@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 8, colors: ['#76803e', '#92a05c'] }
-  hymenophore: { color: '#f1eddc', attachment: adnate, spacing: crowded }
+  hymenophore: { color: '#f1eddc', attachment: adnate, hasEqualGills: true, spacing: crowded }
   stipe: { height: 5, width: 2.1, colors: ['#f0ece0'] }

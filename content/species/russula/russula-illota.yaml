@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 10.5, colors: ['#8c6c44', '#b8945c'], features: [viscid, grooved] }
-  hymenophore: { color: '#e6d8b4', attachment: adnate, edgeColor: '#644438' }
+  hymenophore: { color: '#e6d8b4', attachment: adnate, hasEqualGills: true, edgeColor: '#644438' }
   stipe: { height: 8, width: 2.5, colors: ['#e8dec4', '#ccb48c'], dots: '#745040' }

@@ -57,5 +57,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 9, colors: ['#8c7040', '#6c3c2c', '#7c443c'], features: [viscid] }
-  hymenophore: { color: '#e4c878', attachment: adnate }
+  hymenophore: { color: '#e4c878', attachment: adnate, hasEqualGills: true }
   stipe: { height: 6.5, width: 2.3, colors: ['#f0ece0'] }

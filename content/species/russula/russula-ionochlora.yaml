@@ -71,5 +71,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 6.5, colors: ['#98a068', '#888480', '#94789c'] }
-  hymenophore: { color: '#eee6c8', attachment: adnate, spacing: crowded }
+  hymenophore: { color: '#eee6c8', attachment: adnate, hasEqualGills: true, spacing: crowded }
   stipe: { height: 5, width: 1.6, colors: ['#f0ece0'] }

@@ -57,5 +57,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 8, colors: ['#c43838', '#d4585c'], features: [velvety] }
-  hymenophore: { color: '#f0e8d0', attachment: adnate, spacing: crowded }
+  hymenophore: { color: '#f0e8d0', attachment: adnate, hasEqualGills: true, spacing: crowded }
   stipe: { height: 5.5, width: 2.2, colors: ['#f0e4dc', '#e098a0'] }

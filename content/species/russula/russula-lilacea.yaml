@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 4.5, colors: ['#845860', '#a8748c'], features: [velvety] }
-  hymenophore: { color: '#f2efe4', attachment: adnate }
+  hymenophore: { color: '#f2efe4', attachment: adnate, hasEqualGills: true }
   stipe: { height: 4, width: 0.9, colors: ['#f0ece0', '#e8c4c8'] }

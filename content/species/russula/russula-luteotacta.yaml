@@ -96,5 +96,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 5.5, colors: ['#d04848', '#de7a74'], mottle: '#f0e2d4' }
-  hymenophore: { color: '#f0ead6', attachment: adnate, spots: '#e4c83a', spacing: distant }
+  hymenophore: { color: '#f0ead6', attachment: adnate, hasEqualGills: true, spots: '#e4c83a', spacing: distant }
   stipe: { height: 4.5, width: 1.2, colors: ['#f0ece0', '#ecd0c4'] }

@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 8, colors: ['#dcac6c', '#d06848', '#c84c40'], features: [viscid], spots: '#8c4424' }
-  hymenophore: { color: '#e6bc64', attachment: adnate }
+  hymenophore: { color: '#e6bc64', attachment: adnate, hasEqualGills: true }
   stipe: { height: 5.5, width: 2, colors: ['#f0ece0', '#dcc8a8'] }

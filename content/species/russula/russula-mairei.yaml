@@ -103,5 +103,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 6, colors: ['#c22a28', '#d6473e'] }
-  hymenophore: { color: '#eef0e6', attachment: adnate }
+  hymenophore: { color: '#eef0e6', attachment: adnate, hasEqualGills: true }
   stipe: { height: 4.5, width: 1.3, colors: ['#f0ece0'] }

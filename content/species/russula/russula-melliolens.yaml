@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 8, colors: ['#c07c48', '#b8443c'] }
-  hymenophore: { color: '#ecdeb8', attachment: adnate }
+  hymenophore: { color: '#ecdeb8', attachment: adnate, hasEqualGills: true }
   stipe: { height: 5.5, width: 2.1, colors: ['#eee6d4', '#d4b47c'] }

@@ -57,5 +57,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 10, colors: ['#8c5c2c', '#ac7c40'] }
-  hymenophore: { color: '#eadcb4', attachment: adnate, spacing: crowded }
+  hymenophore: { color: '#eadcb4', attachment: adnate, hasEqualGills: true, spacing: crowded }
   stipe: { height: 6, width: 3, colors: ['#eee6d0', '#d4bc90'] }

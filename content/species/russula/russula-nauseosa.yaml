@@ -57,5 +57,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 4.2, colors: ['#746448', '#a87478'], features: [viscid, striate] }
-  hymenophore: { color: '#e4c068', attachment: adnate }
+  hymenophore: { color: '#e4c068', attachment: adnate, hasEqualGills: true }
   stipe: { height: 4, width: 0.9, colors: ['#f0ece0'] }

@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 4.8, colors: ['#602838', '#9c4858'], features: [viscid, striate] }
-  hymenophore: { color: '#e8d498', attachment: adnate }
+  hymenophore: { color: '#e8d498', attachment: adnate, hasEqualGills: true }
   stipe: { height: 6, width: 1.1, colors: ['#f0ece0', '#e4b4b8'] }

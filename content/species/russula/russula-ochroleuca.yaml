@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 7.5, colors: ['#c4a040', '#d4b858'] }
-  hymenophore: { color: '#f1eddc', attachment: adnate }
+  hymenophore: { color: '#f1eddc', attachment: adnate, hasEqualGills: true }
   stipe: { height: 6, width: 1.8, colors: ['#f0ece0', '#dcdad0'] }

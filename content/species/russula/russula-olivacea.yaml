@@ -144,5 +144,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 13, colors: ['#70683c', '#7a4c44', '#843c48'], features: [velvety] }
-  hymenophore: { color: '#e4c468', attachment: adnate }
+  hymenophore: { color: '#e4c468', attachment: adnate, hasEqualGills: true }
   stipe: { height: 8, width: 3, colors: ['#dca0a4', '#ecdcd0'] }

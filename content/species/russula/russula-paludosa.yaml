@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 11, colors: ['#c85c34', '#c0342c'], features: [viscid] }
-  hymenophore: { color: '#eee0ac', attachment: adnate }
+  hymenophore: { color: '#eee0ac', attachment: adnate, hasEqualGills: true }
   stipe: { height: 10, width: 2.5, colors: ['#f0ece0', '#ecc4bc'] }

@@ -71,5 +71,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 6.5, colors: ['#4c5c5c', '#748884', '#98a4a0'], features: [velvety] }
-  hymenophore: { color: '#eee6c8', attachment: adnate, spacing: crowded }
+  hymenophore: { color: '#eee6c8', attachment: adnate, hasEqualGills: true, spacing: crowded }
   stipe: { height: 4.5, width: 1.5, colors: ['#f0ece0'] }

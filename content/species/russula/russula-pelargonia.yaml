@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 3.8, colors: ['#605048', '#946878'], features: [striate] }
-  hymenophore: { color: '#eee4c4', attachment: adnate }
+  hymenophore: { color: '#eee4c4', attachment: adnate, hasEqualGills: true }
   stipe: { height: 4, width: 0.8, colors: ['#f0ece0', '#dcdad0'] }

@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 6.5, colors: ['#d4584c', '#dc7468'], mottle: '#ecd8b8' }
-  hymenophore: { color: '#ecdeb0', attachment: adnate }
+  hymenophore: { color: '#ecdeb0', attachment: adnate, hasEqualGills: true }
   stipe: { height: 4.5, width: 1.5, colors: ['#f0ece0', '#ecd0c4'] }

@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 9.5, colors: ['#d85848', '#d43c34'] }
-  hymenophore: { color: '#e8c884', attachment: adnate }
+  hymenophore: { color: '#e8c884', attachment: adnate, hasEqualGills: true }
   stipe: { height: 6.5, width: 2.3, colors: ['#f0ece0'] }

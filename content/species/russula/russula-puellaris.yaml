@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 4.5, colors: ['#583434', '#a87060', '#c09870'], features: [viscid, striate] }
-  hymenophore: { color: '#e8d8a0', attachment: adnate }
+  hymenophore: { color: '#e8d8a0', attachment: adnate, hasEqualGills: true }
   stipe: { height: 5, width: 1, colors: ['#ece0b8', '#dcbc6c'] }

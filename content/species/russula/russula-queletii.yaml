@@ -71,5 +71,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 6, colors: ['#4c2430', '#80304a', '#9a5464'], features: [viscid] }
-  hymenophore: { color: '#ece2c0', attachment: adnate }
+  hymenophore: { color: '#ece2c0', attachment: adnate, hasEqualGills: true }
   stipe: { height: 6, width: 1.4, colors: ['#b85c74', '#a84860'] }

@@ -57,5 +57,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 4.5, colors: ['#e4bc4c', '#e0904c', '#d46c58'] }
-  hymenophore: { color: '#e8b458', attachment: adnate }
+  hymenophore: { color: '#e8b458', attachment: adnate, hasEqualGills: true }
   stipe: { height: 4.5, width: 0.9, colors: ['#f0ece0'] }

@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 10.5, colors: ['#948c54', '#7c4c58', '#784060'] }
-  hymenophore: { color: '#e4bc60', attachment: adnate }
+  hymenophore: { color: '#e4bc60', attachment: adnate, hasEqualGills: true }
   stipe: { height: 7, width: 2.4, colors: ['#f0ece0'] }

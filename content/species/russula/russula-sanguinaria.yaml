@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 7, colors: ['#b4242c', '#cc4448'] }
-  hymenophore: { color: '#ecdeb0', attachment: subdecurrent }
+  hymenophore: { color: '#ecdeb0', attachment: subdecurrent, hasEqualGills: true }
   stipe: { height: 5, width: 1.8, colors: ['#e09498', '#d46870'] }

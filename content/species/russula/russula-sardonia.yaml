@@ -121,5 +121,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 7.5, colors: ['#3c1c30', '#64284a'] }
-  hymenophore: { color: '#e8dc8a', attachment: adnate, spacing: crowded }
+  hymenophore: { color: '#e8dc8a', attachment: adnate, hasEqualGills: true, spacing: crowded }
   stipe: { height: 6.5, width: 1.8, colors: ['#a87490', '#925878'] }

@@ -88,5 +88,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 4.5, colors: ['#cc3c38', '#de6e66'], features: [viscid, striate] }
-  hymenophore: { color: '#f3f0e6', attachment: adnate }
+  hymenophore: { color: '#f3f0e6', attachment: adnate, hasEqualGills: true }
   stipe: { height: 4, width: 0.9, colors: ['#f0ece0'] }

@@ -64,6 +64,6 @@ traits:
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 8, colors: ['#a87030', '#c89c54'], features: [viscid, grooved] }
-  hymenophore: { color: '#e8dab0', attachment: adnate }
+  hymenophore: { color: '#e8dab0', attachment: adnate, hasEqualGills: true }
   stipe: { height: 6.5, width: 2.1, colors: ['#ece2c4', '#d8bc80'] }
   flesh: { change: '#e4d088' }

@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 7, colors: ['#401828', '#782844'], features: [viscid] }
-  hymenophore: { color: '#ece0b8', attachment: adnate }
+  hymenophore: { color: '#ece0b8', attachment: adnate, hasEqualGills: true }
   stipe: { height: 4.2, width: 2.1, colors: ['#b06c88', '#9c5070'] }

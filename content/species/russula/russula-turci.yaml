@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 6.5, colors: ['#443038', '#74445c', '#96687c'], features: [velvety] }
-  hymenophore: { color: '#e4cc88', attachment: adnate }
+  hymenophore: { color: '#e4cc88', attachment: adnate, hasEqualGills: true }
   stipe: { height: 5, width: 1.6, colors: ['#f0ece0'] }

@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 5.5, colors: ['#cc7c50', '#c4503c'] }
-  hymenophore: { color: '#ead8a0', attachment: adnate }
+  hymenophore: { color: '#ead8a0', attachment: adnate, hasEqualGills: true }
   stipe: { height: 5, width: 1.3, colors: ['#f0ece0', '#ecd0c8'] }

@@ -57,5 +57,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 4.5, colors: ['#70704c', '#9c6c74', '#b88c90'], features: [striate] }
-  hymenophore: { color: '#e8d498', attachment: adnate }
+  hymenophore: { color: '#e8d498', attachment: adnate, hasEqualGills: true }
   stipe: { height: 4, width: 1, colors: ['#f0ece0', '#e4d498'] }

@@ -57,5 +57,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 8, colors: ['#a8806c', '#b07870', '#c49c94'] }
-  hymenophore: { color: '#f1ecdc', attachment: adnate, spacing: crowded }
+  hymenophore: { color: '#f1ecdc', attachment: adnate, hasEqualGills: true, spacing: crowded }
   stipe: { height: 5.5, width: 2, colors: ['#f0ece0', '#e4d8bc'], shape: tapering }

@@ -57,6 +57,6 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 9, colors: ['#5c3434', '#823844', '#98585c'] }
-  hymenophore: { color: '#e6d49c', attachment: adnate }
+  hymenophore: { color: '#e6d49c', attachment: adnate, hasEqualGills: true }
   stipe: { height: 7, width: 2.2, colors: ['#ece8dc', '#bcbab4'] }
   flesh: { change: '#8c8884' }

@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 7, colors: ['#d4c45c', '#ccbc6c'], features: [velvety], mottle: '#985c74' }
-  hymenophore: { color: '#eee4bc', attachment: adnate, spacing: crowded }
+  hymenophore: { color: '#eee4bc', attachment: adnate, hasEqualGills: true, spacing: crowded }
   stipe: { height: 5.5, width: 1.8, colors: ['#ece4dc', '#a878a0'], shape: tapering }

@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 10, colors: ['#6e9070', '#94ae8c'], cracks: '#dce0c8' }
-  hymenophore: { color: '#f0ead6', attachment: adnate, spacing: crowded }
+  hymenophore: { color: '#f0ead6', attachment: adnate, hasEqualGills: true, spacing: crowded }
   stipe: { height: 6.5, width: 2.8, colors: ['#f0ece0'] }

@@ -64,5 +64,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 10, colors: ['#48202c', '#80303c'], features: [viscid], mottle: '#b89c58' }
-  hymenophore: { color: '#ece0bc', attachment: adnate }
+  hymenophore: { color: '#ece0bc', attachment: adnate, hasEqualGills: true }
   stipe: { height: 7, width: 2.6, colors: ['#eee6d4', '#bc9864'] }

@@ -64,6 +64,6 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 9, colors: ['#3c141c', '#841c2c', '#a03040'] }
-  hymenophore: { color: '#e2c888', attachment: adnate }
+  hymenophore: { color: '#e2c888', attachment: adnate, hasEqualGills: true }
   stipe: { height: 6, width: 2.2, colors: ['#d88890', '#c86470'] }
   flesh: { change: '#c4a478' }

@@ -16,6 +16,7 @@ const capSchema = z.strictObject({
     'depressed',
     'umbilicate',
     'funnel',
+    'umbonate-funnel',
     'trumpet',
     'fan'
   ]),
@@ -56,6 +57,7 @@ const hymenophoreSchema = z.strictObject({
   color: colorSchema,
   attachment: z.enum(['free', 'notched', 'adnate', 'subdecurrent', 'decurrent']),
   spacing: z.enum(['crowded', 'medium', 'distant']).default('medium'),
+  hasEqualGills: z.boolean().optional(),
   youngColor: colorSchema.optional(),
   edgeColor: colorSchema.optional(),
   spots: colorSchema.optional(),

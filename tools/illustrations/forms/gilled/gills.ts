@@ -41,17 +41,18 @@ export function getGillPoint(specimen: Specimen, inward: number, extent: number)
 /** One pleated grid for all gills or ridges. A short ridge joins its neighbour, which makes a fork. */
 export function createGillMesh({ specimen, getAngle, angleFraction, detail }: PartContext): Mesh {
   const { model, capRadius, pose } = specimen;
-  const { kind, spacing } = model.hymenophore;
+  const { kind, spacing, hasEqualGills } = model.hymenophore;
   const hasForks = kind !== 'gills';
   // The gills of a fan spread over twice the distance.
   const shapeFactor = model.cap.shape === 'fan' ? 1.6 : model.cap.diameter < 4 ? 0.7 : 1;
-  const sizeFactor = shapeFactor * (hasForks ? 0.78 : 1) * Math.min(1, 0.3 + detail);
+  const sizeFactor =
+    shapeFactor * (hasForks || hasEqualGills ? 0.78 : 1) * Math.min(1, 0.3 + detail);
   const gillCount = LENGTHS.length * Math.round(GROUP_COUNTS[spacing] * sizeFactor * angleFraction);
   const lengths = gillCount / angleFraction > 80 && !hasForks ? DENSE_LENGTHS : LENGTHS;
   const edgeHalfWidth = hasForks ? 0.13 : 0.05;
 
   const getLength = (index: number) => {
-    const length = lengths[index % lengths.length];
+    const length = hasEqualGills ? 1 : lengths[index % lengths.length];
     return length === 1
       ? 2
       : length + 0.3 * sampleNoise(index * 3.7, pose.noiseOffset, 0) - (hasForks ? 0.2 : 0);
