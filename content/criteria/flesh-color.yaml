@@ -101,5 +101,4 @@ answers:
     helpText:
       en: Grey or black from the start, not after darkening in the air.
       fr: Grise ou noire d’emblée, et non après avoir foncé à l’air.
-    exampleSpeciesId: strobilomyces-strobilaceus
     swatchColor: '#5f5b58'

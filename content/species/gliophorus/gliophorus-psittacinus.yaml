@@ -70,5 +70,5 @@ morphology:
   form: gilled
   cap: { shape: bell, diameter: 2.5, colors: ['#4c7c38', '#88a040', '#d4c04c'], features: [viscid, striate] }
   hymenophore: { color: '#ccc458', attachment: adnate, spacing: distant }
-  stipe: { height: 5, width: 0.4, colors: ['#4c8c4c', '#b8b848', '#dcbc48'], features: [viscid] }
+  stipe: { height: 5, width: 0.4, colors: ['#3c7c48', '#4c8c48', '#74a048', '#d0bc4c'], features: [viscid] }
   flesh: { color: '#d0cc74' }

@@ -71,5 +71,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 6.5, colors: ['#946048', '#b08468'], zones: '#845038' }
-  hymenophore: { color: '#e0c0a0', attachment: subdecurrent, latex: '#f2eac8', spacing: crowded }
+  hymenophore: { color: '#e0c0a0', attachment: subdecurrent, latex: '#f6f1de', spacing: crowded }
   stipe: { height: 5.5, width: 1.2, colors: ['#b48464', '#7c4434'] }

@@ -58,9 +58,9 @@ morphology:
   shape: fans
   width: 55
   lobeWidth: 21
-  colors: ['#6f4a2a', '#a4733c', '#8a5a30', '#bf9455']
+  colors: ['#6f4a2a', '#a4733c', '#7a4e2a', '#c9a262']
   marginColor: '#e4d2a4'
-  zones: 0.65
+  zones: 0.95
   waviness: 0.7
   surface: fibrous
   hymenophore: { kind: pores, color: '#ebe0c4', poreSize: 0.035, bruiseColor: '#3a2f28' }

@@ -2,6 +2,13 @@ import { gilledMorphologySchema, type GilledMorphology } from '../morphology/gil
 
 /** Generic specimens for answers that name no species, by `criterionId--answerId`. */
 export const GILLED_EXAMPLES: Record<string, GilledMorphology> = {
+  'flesh-color--gray': gilledMorphologySchema.parse({
+    form: 'gilled',
+    cap: { shape: 'convex', diameter: 8, colors: ['#4e4842', '#6c655c'] },
+    hymenophore: { color: '#c4bfb4', attachment: 'adnate' },
+    stipe: { height: 6, width: 2, colors: ['#8c867e'] },
+    flesh: { color: '#807d7a' }
+  }),
   'hymenophore--gills': gilledMorphologySchema.parse({
     form: 'gilled',
     cap: { shape: 'convex', diameter: 8, colors: ['#86562e', '#a87848'] },

@@ -18,9 +18,18 @@ const ANSWER_VARIATIONS: Record<string, Variation | undefined> = {
     cap: { ...cap, colors: ['#70344c', '#8a4860'], mottleColor: '#5e3450' }
   }),
   'cap-color--black': ({ cap }) => ({
-    cap: { ...cap, colors: ['#302c2a', '#48433e'], mottleColor: '#2a2624' }
+    cap: { ...cap, colors: ['#48433e', '#66605a'], mottleColor: '#38332f' }
   }),
-  'flesh-color--gray': ({ flesh }) => ({ flesh: { ...flesh, color: '#a29d96' } }),
+  'flesh-color-change--gray-black': ({ flesh }) => ({
+    flesh: {
+      ...flesh,
+      changes: [
+        { zone: 'all', color: '#7a7276', strength: 0.95 },
+        { zone: 'cap', color: '#454044', strength: 0.85 },
+        { zone: 'apex', color: '#332f32', strength: 0.85 }
+      ]
+    }
+  }),
   'pore-size--maze': ({ hymenophore }) => ({
     hymenophore: { ...hymenophore, isLabyrinthine: true }
   })

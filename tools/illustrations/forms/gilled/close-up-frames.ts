@@ -108,6 +108,16 @@ const RELIEF_CLOSE_UP: CloseUp = {
   ]
 };
 
+/** Centred on the drops, which are too small to compare in a view of the whole underside. */
+const LATEX_CLOSE_UP: CloseUp = {
+  ...CLOSE_UPS.pores,
+  getFrame: (specimen) => [
+    specimen.getCapPosition(specimen.getUnderside(0.44), 1.4),
+    specimen.capRadius * 0.66
+  ]
+};
+
 export function getCloseUp(model: Model, name: CloseUpName): CloseUp {
+  if (name === 'pores' && model.hymenophore.latex) return LATEX_CLOSE_UP;
   return name === 'pores' && model.hymenophore.kind !== 'gills' ? RELIEF_CLOSE_UP : CLOSE_UPS[name];
 }
