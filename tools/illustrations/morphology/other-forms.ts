@@ -84,7 +84,7 @@ const stinkhornSchema = z.strictObject({
 
 const lobedHeadSchema = z.strictObject({
   form: z.literal('lobed-head'),
-  shape: z.enum(['round-morel', 'conical-morel', 'thimble', 'brain', 'saddle']),
+  shape: z.enum(['round-morel', 'conical-morel', 'half-free-morel', 'thimble', 'brain', 'saddle']),
   height: centimeters,
   width: centimeters,
   color,
@@ -111,7 +111,7 @@ const cupSchema = z.strictObject({
 
 const cushionSchema = z.strictObject({
   form: z.literal('cushion'),
-  shape: z.enum(['ball', 'lump', 'crust', 'brain', 'leafy']),
+  shape: z.enum(['ball', 'lump', 'canker', 'crust', 'brain', 'leafy']),
   width: centimeters,
   colors: gradient,
   surface: z.enum(['smooth', 'pimpled', 'warty', 'cracked']).optional(),

@@ -11,6 +11,7 @@ import { createSolidMeshes } from '../solid/solid';
 const SHAPES = {
   ball: { heightRatio: 0.78, lumpiness: 0.07, folds: undefined },
   lump: { heightRatio: 0.82, lumpiness: 0.17, folds: undefined },
+  canker: { heightRatio: 1.15, lumpiness: 0.42, folds: { frequency: 2, depth: 0.14 } },
   crust: { heightRatio: 0.24, lumpiness: 0.26, folds: { frequency: 1.4, depth: 0.12 } },
   brain: { heightRatio: 0.52, lumpiness: 0.2, folds: { frequency: 2.8, depth: 0.22 } },
   leafy: { heightRatio: 0.66, lumpiness: 0.1, folds: undefined }
@@ -75,12 +76,17 @@ function createCushionMeshes(morphology: CushionMorphology, options: SpecimenOpt
 
 export function createCushionModel(morphology: CushionMorphology): SpecimenModel {
   const { shape, width } = morphology;
+  const height = width * SHAPES[shape].heightRatio;
+  const createMeshes = (options: SpecimenOptions) => createCushionMeshes(morphology, options);
+  // The stump is scaled to the model width, and must be wider than a canker.
+  if (shape === 'canker')
+    return { width: width * 1.5, height, attachment: 'lateral', specimenCount: 1, createMeshes };
   return {
     width,
-    height: width * SHAPES[shape].heightRatio,
+    height,
     attachment: 'upright',
     specimenCount: width < 1.6 ? 9 : 3,
     elevation: 0.4,
-    createMeshes: (options) => createCushionMeshes(morphology, options)
+    createMeshes
   };
 }

@@ -88,6 +88,7 @@ export const CAP_SHAPES: Record<Model['cap']['shape'], CapShape> = {
   depressed: { young: HEMISPHERE, mature: DEPRESSION },
   umbilicate: { young: HEMISPHERE, mature: DOME, umbo: { height: -0.2, width: 0.24 } },
   funnel: { young: CUSHION, mature: FUNNEL },
+  'umbonate-funnel': { young: CUSHION, mature: FUNNEL, umbo: { height: 0.42, width: 0.2 } },
   trumpet: { young: TRUMPET, mature: TRUMPET },
   fan: { young: CUSHION, mature: SHELL }
 };

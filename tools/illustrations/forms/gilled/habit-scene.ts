@@ -18,8 +18,14 @@ interface Group {
   substrateMeshes: Mesh[];
 }
 
-function createGroup(model: Model, traits: Traits, litterScale: number, random: Random): Group {
+/** The `cone` answer also covers beech cupules, which are drawn as litter on soil. */
+function getSubstrateKind(traits: Traits): string {
   const kind = traits.substrate?.[0] ?? 'soil';
+  return kind === 'cone' && traits['host-tree']?.[0] === 'beech' ? 'soil' : kind;
+}
+
+function createGroup(model: Model, traits: Traits, litterScale: number, random: Random): Group {
+  const kind = getSubstrateKind(traits);
   if (model.isShelf && kind === 'wood') {
     const stump = createStump({ position: [0, 0, -2], radius: 4, length: 13.5 }, random);
     return { specimens: createTiers(model, stump, random), substrateMeshes: stump.meshes };

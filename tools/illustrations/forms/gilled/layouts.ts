@@ -48,7 +48,7 @@ export function createTroop(
   random: Random
 ): Specimen[] {
   const slenderness = model.stipeHeight / (2 * model.capRadius);
-  const isOpen = ['funnel', 'trumpet'].includes(model.cap.shape);
+  const isOpen = ['funnel', 'umbonate-funnel', 'trumpet'].includes(model.cap.shape);
   const isLying = canLie && slenderness < 1.5 && random() < (slenderness < 0.95 ? 0.8 : 0.25);
   // A lying specimen goes on the right, where its hymenophore faces the key light.
   const side = isLying || random() < 0.5 ? 1 : -1;

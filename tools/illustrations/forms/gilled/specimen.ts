@@ -43,7 +43,9 @@ function getEccentricity({ cap, stipe }: Model): number {
 
 function getWaviness({ cap }: Model): number {
   if (cap.features.includes('wavy')) return 2.2;
-  return ['fan', 'funnel', 'trumpet', 'conical'].includes(cap.shape) ? 1.4 : 0.85;
+  return ['fan', 'funnel', 'umbonate-funnel', 'trumpet', 'conical'].includes(cap.shape)
+    ? 1.4
+    : 0.85;
 }
 
 export function createSpecimen(model: Model, pose: GilledPose): Specimen {

@@ -28,6 +28,14 @@ const PITTED_HEADS = {
     irregularity: 0.5,
     pitDepth: 0.26
   },
+  'half-free-morel': {
+    radii: [0, 0.3, 0.52, 0.7, 0.85, 0.96, 1],
+    heights: [1, 0.89, 0.71, 0.51, 0.32, 0.15, 0],
+    columnCount: 15,
+    rowCount: 4,
+    irregularity: 0.5,
+    pitDepth: 0.18
+  },
   thimble: {
     radii: [0, 0.46, 0.72, 0.88, 0.97, 1, 0.98],
     heights: [1, 0.95, 0.8, 0.6, 0.4, 0.2, 0],
@@ -41,8 +49,9 @@ const PITTED_HEADS = {
 const STIPE_INSERTIONS = {
   'round-morel': 0.02,
   'conical-morel': 0.02,
-  thimble: 0.78,
-  brain: 0.25,
+  'half-free-morel': 0.52,
+  thimble: 0.9,
+  brain: 0.08,
   saddle: 0.6
 };
 
@@ -104,14 +113,14 @@ function createHeadSolid(
       cutMaterial: createCutMaterial({ ...cut, getCavityDepth })
     };
   }
-  const isThimble = shape === 'thimble';
+  const hasFreeMargin = shape === 'thimble' || shape === 'half-free-morel';
   const head = { ...PITTED_HEADS[shape], width, height, seed };
-  if (isThimble) head.pitDepth *= wrinkles;
-  else head.radii = [...head.radii.slice(0, -1), (stipe.width * 0.95) / width];
+  if (shape === 'thimble') head.pitDepth *= wrinkles;
+  if (!hasFreeMargin) head.radii = [...head.radii.slice(0, -1), (stipe.width * 0.95) / width];
   const lining = createHeadLining(
     head,
-    isThimble ? 0.24 : 0.38,
-    isThimble ? width * 0.47 : stipe.width * 0.33
+    hasFreeMargin ? 0.24 : 0.38,
+    hasFreeMargin ? width * 0.47 : stipe.width * 0.33
   );
   return {
     columnCount: 230,

@@ -52,10 +52,13 @@ export function createOrnamentMeshes(
   }
   if (dropletColor) {
     const material = createSkinMaterial({ colors: [dropletColor], size: width, seed, gloss: 1 });
-    for (const { position } of sampleSurface(underside, width / 9, random).filter(
-      ({ t }) => t > 0.5
-    )) {
-      const radius = width * sampleRange(random, 0.006, 0.016);
+    // Hydnellum exudes large droplets on the upper surface; polypores exude them from the pores.
+    const isOnUpperSurface = kind === 'spines';
+    const samples = isOnUpperSurface
+      ? sampleSurface(upper, width / 6, random)
+      : sampleSurface(underside, width / 9, random).filter(({ t }) => t > 0.5);
+    for (const { position } of samples) {
+      const radius = width * sampleRange(random, 0.006, 0.016) * (isOnUpperSurface ? 2.4 : 1);
       const getVertex = createBlobSurface({
         center: position,
         radius,
