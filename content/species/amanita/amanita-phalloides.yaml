@@ -209,6 +209,6 @@ traits:
   spore-print: [white]
 morphology:
   form: gilled
-  cap: { shape: convex, diameter: 10, colors: ['#6f7238', '#939552', '#bfbf88'], fibrils: '#5c6030' }
+  cap: { shape: convex, diameter: 10, colors: ['#7f7a42', '#a8a262', '#d0ca98'], fibrils: '#857f48' }
   hymenophore: { color: '#f3f0e4', attachment: free, spacing: crowded }
-  stipe: { height: 12, width: 1.6, colors: ['#f0ece0', '#e6e6cc'], shape: bulb, ring: skirt, volva: sac, bands: '#c6c99a' }
+  stipe: { height: 12, width: 1.6, colors: ['#f0ece0', '#e6e6cc'], shape: bulb, ring: skirt, volva: sac, bands: '#cdcaa4' }

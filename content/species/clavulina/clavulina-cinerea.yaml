@@ -44,4 +44,4 @@ traits:
   clustering: [tufted, single]
   flesh-texture: [brittle, fleshy]
   growth-form: [coral]
-morphology: { form: coral, shape: bushy, height: 7, width: 6, colors: ['#c8c0b2', '#989298', '#8c8690'], flesh: { color: '#dad6ce' } }
+morphology: { form: coral, shape: bushy, height: 7, width: 6, colors: ['#c8c0b2', '#a09c98', '#96928f'], flesh: { color: '#dad6ce' } }

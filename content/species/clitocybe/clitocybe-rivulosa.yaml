@@ -84,6 +84,6 @@ traits:
   stipe-surface: [smooth]
 morphology:
   form: gilled
-  cap: { shape: depressed, diameter: 4, colors: ['#dcc8b6','#ece4d8'], zones: '#c4a48e', features: [inrolled,wavy] }
+  cap: { shape: depressed, diameter: 4, colors: ['#dcc8b6','#ece4d8'], zones: '#dac7b5', features: [inrolled,wavy] }
   hymenophore: { color: '#e9e0cf', attachment: subdecurrent, spacing: crowded }
   stipe: { height: 3.2, width: 0.55, colors: ['#e6dac8'] }

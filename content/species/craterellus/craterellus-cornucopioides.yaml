@@ -45,4 +45,4 @@ traits:
   clustering: [tufted, single]
   flesh-texture: [fleshy]
   growth-form: [cap-and-stem]
-morphology: { form: gilled, cap: { shape: trumpet, diameter: 5.5, colors: ['#24201f', '#3c3430'], scales: '#2a2624', features: [wavy] }, hymenophore: { kind: smooth, color: '#868488', attachment: decurrent }, stipe: { height: 7, width: 1.2, colors: ['#6c6a6e', '#302c2c'], shape: tapering }, flesh: { color: '#4a4644' } }
+morphology: { form: gilled, cap: { shape: trumpet, diameter: 5.5, colors: ['#24201f', '#3c3430'], scales: '#2a2624', features: [wavy] }, hymenophore: { kind: smooth, color: '#868488', attachment: decurrent }, stipe: { height: 7, width: 1.2, colors: ['#6c6a6e', '#302c2c'], shape: tapering }, flesh: { color: '#77726e' } }

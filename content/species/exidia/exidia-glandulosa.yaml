@@ -44,4 +44,4 @@ traits:
   clustering: [tufted, single]
   flesh-texture: [gelatinous]
   growth-form: [cushion, cup]
-morphology: { form: cushion, shape: brain, width: 4, colors: ['#26211f'], surface: pimpled, gloss: 0.8, flesh: { color: '#3d3530' } }
+morphology: { form: cup, shape: top, width: 3, innerColor: '#26211f', outerColor: '#302a27', waviness: 1, wrinkles: 0.7, gloss: 0.8, flesh: { color: '#3d3530' } }

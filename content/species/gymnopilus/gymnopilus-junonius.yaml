@@ -65,5 +65,5 @@ morphology:
   form: gilled
   cap: { shape: convex, diameter: 12, colors: ['#c67a26', '#d89a38'], fibrils: '#ad6420' }
   hymenophore: { color: '#c4862e', attachment: adnate, spacing: crowded }
-  stipe: { height: 12, width: 2.6, colors: ['#dfb858', '#c48a38', '#96602a'], shape: spindle, ring: skirt, ringColor: '#b06c28' }
+  stipe: { height: 12, width: 2.1, colors: ['#dfb858', '#c48a38', '#96602a'], shape: club, ring: band, ringColor: '#b06c28' }
   flesh: { color: '#e6cc72' }

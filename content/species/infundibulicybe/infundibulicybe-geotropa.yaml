@@ -70,6 +70,6 @@ traits:
   stipe-surface: [smooth]
 morphology:
   form: gilled
-  cap: { shape: funnel, diameter: 14, colors: ['#cdb28a','#dfcca8','#e6d8ba'], features: [inrolled] }
+  cap: { shape: umbonate-funnel, diameter: 14, colors: ['#cdb28a','#dfcca8','#e6d8ba'], features: [inrolled] }
   hymenophore: { color: '#e9dcbe', attachment: decurrent }
   stipe: { height: 13, width: 2.3, colors: ['#e0d0ae'], shape: club, fibrils: '#c6b088', mycelium: '#f0ece0' }

@@ -44,4 +44,4 @@ traits:
   clustering: [single]
   flesh-texture: [woody]
   growth-form: [cushion]
-morphology: { form: cushion, shape: lump, width: 18, colors: ['#24201e', '#342a24'], surface: cracked, flesh: { color: '#9c5e24', veinColor: '#d0a050' } }
+morphology: { form: cushion, shape: canker, width: 18, colors: ['#4a3220', '#2c2622', '#342a24'], surface: cracked, flesh: { color: '#9c5e24', veinColor: '#d0a050' } }

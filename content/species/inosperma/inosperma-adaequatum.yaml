@@ -63,7 +63,7 @@ traits:
   spore-print: [brown]
 morphology:
   form: gilled
-  cap: { shape: conical, diameter: 6.5, colors: ['#63322e', '#8c564c', '#a47666'], fibrils: '#542628' }
+  cap: { shape: conical, diameter: 6.5, colors: ['#623a2e', '#8a5e4a', '#a47e66'], fibrils: '#583026' }
   hymenophore: { color: '#a08c6c', attachment: notched, spacing: crowded, edgeColor: '#ece4d4' }
-  stipe: { height: 7.5, width: 1.2, colors: ['#e6d8ca', '#b47c74', '#8c4a4a'] }
+  stipe: { height: 7.5, width: 1.2, colors: ['#e6d8ca', '#b48674', '#8a564c'] }
   flesh: { color: '#ece2d6', change: '#d4a8a2' }

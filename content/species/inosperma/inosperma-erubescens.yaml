@@ -78,7 +78,7 @@ traits:
   spore-print: [brown]
 morphology:
   form: gilled
-  cap: { shape: conical, diameter: 6, colors: ['#d8b88e', '#e5d3b0', '#ece0c8'], fibrils: '#b85c42', mottle: '#c4694c' }
+  cap: { shape: conical, diameter: 6, colors: ['#d8b88e', '#e5d3b0', '#ece0c8'], fibrils: '#cfa478', mottle: '#c07c56' }
   hymenophore: { color: '#b09a76', attachment: notched, spacing: crowded, spots: '#b5553e', youngColor: '#e9dfd0' }
-  stipe: { height: 7, width: 1.3, colors: ['#eee6d6', '#e2c4aa'], fibrils: '#c0674c' }
+  stipe: { height: 7, width: 1.3, colors: ['#eee6d6', '#e2c4aa'], fibrils: '#c88462' }
   flesh: { color: '#f0e9dc', change: '#e0b5a2' }

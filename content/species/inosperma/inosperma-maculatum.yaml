@@ -63,6 +63,6 @@ traits:
   spore-print: [brown]
 morphology:
   form: gilled
-  cap: { shape: conical, diameter: 5, colors: ['#5e3a24', '#84573a'], fibrils: '#482a18', patches: '#dcd4c4' }
+  cap: { shape: conical, diameter: 5, colors: ['#5e3a24', '#84573a'], fibrils: '#482a18', disc: '#cfc4b0' }
   hymenophore: { color: '#a09274', attachment: notched, spacing: crowded }
   stipe: { height: 7, width: 0.8, colors: ['#e6dcc8', '#b08c66', '#ece6d8'], shape: club }

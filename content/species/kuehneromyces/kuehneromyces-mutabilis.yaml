@@ -56,7 +56,7 @@ traits:
   spore-print: [brown]
 morphology:
   form: gilled
-  cap: { shape: umbonate, diameter: 5, colors: ['#d9b068', '#cf9f54', '#96592a'], features: [hygrophanous] }
+  cap: { shape: umbonate, diameter: 5, colors: ['#dcb872', '#dcb872', '#d6ac62', '#8c5426', '#824a22'], features: [hygrophanous] }
   hymenophore: { color: '#b48a52', attachment: adnate, spacing: crowded }
   stipe: { height: 6.5, width: 0.6, colors: ['#dcc79a', '#7d5230', '#4a301e'], ring: band, ringColor: '#96683a', scales: '#b89460' }
   flesh: { color: '#e0cfa8' }

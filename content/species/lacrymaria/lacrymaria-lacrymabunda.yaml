@@ -64,6 +64,6 @@ traits:
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 6, colors: ['#a4703a', '#bc945c'], fibrils: '#84582e', features: [fringed] }
-  hymenophore: { color: '#44342e', attachment: adnate, spacing: crowded, spots: '#221c1a', edgeColor: '#e6e0d4' }
+  hymenophore: { color: '#44342e', attachment: adnate, spacing: crowded, spots: '#221c1a', edgeColor: '#6c5e54' }
   stipe: { height: 7.5, width: 0.8, colors: ['#e2d6be', '#b08c5e'], ring: zone, ringColor: '#342a28', fibrils: '#8e663e' }
   flesh: { color: '#c0a078' }

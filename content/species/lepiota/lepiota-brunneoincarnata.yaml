@@ -115,6 +115,6 @@ traits:
   spore-print: [white]
 morphology:
   form: gilled
-  cap: { shape: convex, diameter: 4.5, colors: ['#c8a498', '#e8dacc'], disc: '#5a3430', scales: '#7a4a44' }
+  cap: { shape: convex, diameter: 4.5, colors: ['#cdb09c', '#e8dacc'], disc: '#54362a', scales: '#74503e' }
   hymenophore: { color: '#f1ecdc', attachment: free, spacing: crowded }
-  stipe: { height: 4, width: 0.7, colors: ['#ead8ce', '#cda498'], ring: zone, ringColor: '#6e443e', bands: '#7a4a44' }
+  stipe: { height: 4, width: 0.7, colors: ['#ead8ce', '#cfae9c'], ring: zone, ringColor: '#644434', bands: '#785242' }

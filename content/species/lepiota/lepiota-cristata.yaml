@@ -68,6 +68,6 @@ traits:
   spore-print: [white]
 morphology:
   form: gilled
-  cap: { shape: umbonate, diameter: 3.5, colors: ['#eadfcc', '#f0ece0'], disc: '#96522e', scales: '#b0744a' }
+  cap: { shape: umbonate, diameter: 3.5, colors: ['#eadfcc', '#f0ece0'], disc: '#80482a', scales: '#bd9468' }
   hymenophore: { color: '#f3f0e4', attachment: free, spacing: crowded }
   stipe: { height: 5, width: 0.35, colors: ['#f0ece0', '#dcc0b0'], ring: band }

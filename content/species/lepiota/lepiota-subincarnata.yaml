@@ -93,6 +93,6 @@ traits:
   spore-print: [white]
 morphology:
   form: gilled
-  cap: { shape: convex, diameter: 3.6, colors: ['#d4ab98', '#eddfd0'], disc: '#a56a58', scales: '#b98270' }
+  cap: { shape: convex, diameter: 3.6, colors: ['#d6b69e', '#eddfd0'], disc: '#986850', scales: '#ac8268' }
   hymenophore: { color: '#f2eddf', attachment: free, spacing: crowded }
-  stipe: { height: 4.5, width: 0.5, colors: ['#eee2d6', '#dab8a8'], ring: zone, ringColor: '#c09080', bands: '#c09080' }
+  stipe: { height: 4.5, width: 0.5, colors: ['#eee2d6', '#dab8a8'], ring: zone, ringColor: '#c09080', bands: '#bb9680' }

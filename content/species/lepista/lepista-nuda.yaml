@@ -86,6 +86,6 @@ traits:
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 10, colors: ['#8c6c68','#8c6e8c','#9a82ac'], features: [inrolled] }
-  hymenophore: { color: '#a68cba', youngColor: '#9678b8', attachment: notched, spacing: crowded }
-  stipe: { height: 7, width: 2, colors: ['#9c86b6'], shape: club, fibrils: '#d2c8de', mycelium: '#b8a4cc' }
+  hymenophore: { color: '#ab98b8', youngColor: '#9c86b4', attachment: notched, spacing: crowded }
+  stipe: { height: 7, width: 2, colors: ['#a292b2'], shape: club, fibrils: '#d2c8de', mycelium: '#b8a4cc' }
   flesh: { color: '#cdbfd8' }

@@ -53,6 +53,6 @@ traits:
   spore-print: [white]
 morphology:
   form: gilled
-  cap: { shape: umbonate, diameter: 3, colors: ['#e8e4da', '#f2efe6'], disc: '#3e3834', scales: '#6a625c', features: [grooved] }
+  cap: { shape: umbonate, diameter: 3, colors: ['#e8e4da', '#f2efe6'], disc: '#322c28', scales: '#a09890', features: [grooved] }
   hymenophore: { color: '#f3f0e6', attachment: free, spacing: crowded }
   stipe: { height: 5.5, width: 0.3, colors: ['#f2efe6'], shape: club, ring: band }

@@ -92,6 +92,6 @@ traits:
 morphology:
   form: gilled
   cap: { shape: depressed, diameter: 10, colors: ['#80572f', '#97703e', '#ad8f58'], features: [inrolled, velvety] }
-  hymenophore: { color: '#c7a560', attachment: decurrent, spacing: crowded, spots: '#74421f' }
+  hymenophore: { color: '#ba9c66', attachment: decurrent, spacing: crowded, spots: '#5e341a' }
   stipe: { height: 5.5, width: 1.8, colors: ['#b89a62', '#8a643c'] }
   flesh: { color: '#dcc488', change: '#b08050' }

@@ -61,4 +61,4 @@ traits:
   stipe-base-flesh: [same]
   stipe-thickness: [over-2]
   stipe-structure: [uniform]
-morphology: { form: stipitate-polypore, shape: flat, width: 22, thickness: 2.5, colors: ['#48301f', '#7c4a26', '#b0742c'], marginColor: '#dcc04c', zones: 0.5, waviness: 0.8, surface: hairy, stipe: { length: 4, width: 4.5, color: '#503420' }, hymenophore: { kind: maze, color: '#b0a444', poreSize: 0.14, bruiseColor: '#4c3420' }, flesh: { color: '#94602c' } }
+morphology: { form: rosette, shape: fans, width: 28, lobeWidth: 15, colors: ['#48301f', '#7c4a26', '#b0742c'], marginColor: '#dcc04c', zones: 0.5, waviness: 0.8, surface: velvety, hymenophore: { kind: maze, color: '#b0a444', poreSize: 0.14, bruiseColor: '#4c3420' }, flesh: { color: '#94602c' } }

@@ -58,5 +58,5 @@ morphology:
   form: gilled
   cap: { shape: convex, diameter: 5.5, colors: ['#dc8a1c', '#e6ae26'], scales: '#f0dc4c', scaleKind: erect }
   hymenophore: { color: '#dcb43a', attachment: adnate, spacing: crowded }
-  stipe: { height: 7, width: 0.8, colors: ['#ecd040', '#e0ac2c'], ring: band, scales: '#f0da48' }
+  stipe: { height: 7, width: 0.8, colors: ['#ecd040', '#e0ac2c'], ring: band, ringColor: '#e6c64a', scales: '#f0da48' }
   flesh: { color: '#ecd452' }

@@ -63,6 +63,6 @@ traits:
   spore-print: [brown]
 morphology:
   form: gilled
-  cap: { shape: convex, diameter: 6.5, colors: ['#c8b48c', '#e2dac2'], warts: '#f2eee4', features: [viscid] }
+  cap: { shape: convex, diameter: 6.5, colors: ['#c8b48c', '#e2dac2'], scales: '#f2eee4', features: [viscid] }
   hymenophore: { color: '#b49c6c', attachment: adnate, spacing: crowded }
   stipe: { height: 7, width: 0.9, colors: ['#ece6d4', '#d4c2a0', '#96704a'], scales: '#f0ebde' }

@@ -72,5 +72,5 @@ morphology:
   form: gilled
   cap: { shape: convex, diameter: 8, colors: ['#c8a050', '#dac27c'], scales: '#8a5226', scaleKind: erect }
   hymenophore: { color: '#b89c56', attachment: adnate, spacing: crowded }
-  stipe: { height: 10, width: 1.4, colors: ['#e2d294', '#c8a45c', '#8e5e30'], ring: band, scales: '#8a5226' }
+  stipe: { height: 10, width: 1.4, colors: ['#e2d294', '#c8a45c', '#8e5e30'], ring: band, ringColor: '#b08a4c', scales: '#8a5226' }
   flesh: { color: '#e9dca6' }

@@ -70,7 +70,7 @@ traits:
   spore-print: [brown]
 morphology:
   form: gilled
-  cap: { shape: bell, diameter: 1.8, colors: ['#92502a', '#b0733a', '#c99a5e'], features: [wrinkled, striate] }
+  cap: { shape: umbonate, diameter: 1.8, colors: ['#92502a', '#b0733a', '#c99a5e'], features: [wrinkled, striate] }
   hymenophore: { color: '#b07a3e', attachment: notched, spacing: medium }
   stipe: { height: 4, width: 0.2, colors: ['#dcc79c', '#a67c4c', '#5e4028'], ring: double, ringColor: '#dfcba4' }
   flesh: { color: '#b58e5c' }

@@ -44,4 +44,4 @@ traits:
   clustering: [single]
   flesh-texture: [fleshy, leathery]
   growth-form: [ball]
-morphology: { form: ball, shape: pestle, height: 12, width: 8, colors: ['#a8883c', '#8c6a3c', '#62462c'], ornament: cracks, matureColor: '#8c5c32', flesh: { color: '#b8943e', veinColor: '#30261e' } }
+morphology: { form: ball, shape: pestle, height: 12, width: 8, colors: ['#a8883c', '#8c6a3c', '#62462c'], ornament: granules, matureColor: '#8c5c32', flesh: { color: '#b8943e', veinColor: '#30261e' } }

@@ -62,5 +62,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 8, colors: ['#302620', '#58483a'], fibrils: '#282018' }
-  hymenophore: { color: '#dcb8a6', edgeColor: '#382c26', attachment: free, spacing: crowded }
+  hymenophore: { color: '#dcb8a6', edgeColor: '#7c6054', attachment: free }
   stipe: { height: 8, width: 1.1, colors: ['#dcd4c6'], fibrils: '#4c3e34' }

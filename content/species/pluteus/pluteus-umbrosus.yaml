@@ -54,5 +54,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 6.5, colors: ['#4c3422', '#967650'], fibrils: '#3c281a', features: [velvety, wrinkled] }
-  hymenophore: { color: '#d8b09c', edgeColor: '#543a28', attachment: free, spacing: crowded }
+  hymenophore: { color: '#d8b09c', edgeColor: '#98745c', attachment: free, spacing: crowded }
   stipe: { height: 6.5, width: 0.8, colors: ['#d8c8ac'], scales: '#6c4e34' }

@@ -60,4 +60,4 @@ traits:
   region: [mountain-or-north, lowland]
   cap-shade: [pale]
   woodland-type: [conifer]
-morphology: { form: bracket, shape: thick, width: 4.5, thickness: 1.2, colors: ['#6c8498', '#a4b4bc'], marginColor: '#e8e8e0', zones: 0.3, surface: hairy, hymenophore: { kind: pores, color: '#dce0dc', bruiseColor: '#6488a4' }, flesh: { color: '#e6e8e2' } }
+morphology: { form: bracket, shape: thick, width: 4.5, thickness: 1.2, colors: ['#94a6b2', '#c4ced0', '#dce0dc'], marginColor: '#e8e8e0', zones: 0.3, surface: velvety, hymenophore: { kind: pores, color: '#dce0dc', bruiseColor: '#6488a4' }, flesh: { color: '#e6e8e2' } }

@@ -38,4 +38,4 @@ traits:
   growth-form: [cap-and-stem]
   cap-surface: [scaly]
   stipe-position: [central]
-morphology: { form: gilled, cap: { shape: convex, diameter: 12, colors: ['#60483a', '#8c7058'], scales: '#30241f', scaleKind: coarse, features: [inrolled] }, hymenophore: { kind: spines, color: '#a09888', attachment: decurrent }, stipe: { height: 5, width: 2.3, colors: ['#9c8870', '#c8bca6'], shape: tapering }, flesh: { color: '#e4dccb' } }
+morphology: { form: gilled, cap: { shape: flat, diameter: 12, colors: ['#60483a', '#8c7058'], scales: '#30241f', scaleKind: coarse, features: [inrolled] }, hymenophore: { kind: spines, color: '#a09888', attachment: decurrent }, stipe: { height: 6.5, width: 2.3, colors: ['#9c8870', '#c8bca6'], shape: tapering }, flesh: { color: '#e4dccb' } }

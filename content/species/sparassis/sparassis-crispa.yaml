@@ -59,4 +59,4 @@ traits:
   clustering: [single, tufted]
   flesh-texture: [fleshy, brittle]
   growth-form: [coral]
-morphology: { form: rosette, shape: cauliflower, width: 24, lobeWidth: 4, colors: ['#e9dcb8', '#e2cc98'], marginColor: '#cfae74', hymenophore: { kind: smooth, color: '#e6d6ac' }, flesh: { color: '#eee6cf' } }
+morphology: { form: rosette, shape: cauliflower, width: 24, lobeWidth: 4, colors: ['#efe6cc', '#ebdfbc'], marginColor: '#e0cc9e', hymenophore: { kind: smooth, color: '#ece2c4' }, flesh: { color: '#eee6cf' } }

@@ -71,5 +71,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 5.5, colors: ['#6c9a78', '#4c948a', '#6aaaa0'], warts: '#eeeee4', features: [viscid] }
-  hymenophore: { color: '#74626c', attachment: adnate, spacing: medium, edgeColor: '#e9e6de' }
+  hymenophore: { color: '#74626c', attachment: adnate, spacing: medium, edgeColor: '#a89ca0' }
   stipe: { height: 6.5, width: 0.8, colors: ['#cfe0d6', '#9cc4ba'], ring: band, ringColor: '#76646a', scales: '#f0f0e8' }

@@ -56,7 +56,7 @@ traits:
   spore-print: [brown, yellow]
 morphology:
   form: gilled
-  cap: { shape: depressed, diameter: 15, colors: ['#7e5630', '#9c7442'], features: [velvety, inrolled] }
-  hymenophore: { color: '#dcc488', attachment: decurrent, spacing: crowded }
-  stipe: { height: 5.5, width: 3.6, colors: ['#48321f', '#33241a'], features: [velvety, eccentric] }
+  cap: { shape: depressed, diameter: 13, colors: ['#7e5630', '#9c7442'], features: [velvety, inrolled] }
+  hymenophore: { color: '#dcc488', attachment: subdecurrent, spacing: crowded }
+  stipe: { height: 8, width: 3.4, colors: ['#48321f', '#33241a'], features: [velvety, eccentric] }
   flesh: { color: '#e9dcb4' }

@@ -71,5 +71,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 6.5, colors: ['#4a4644','#928d86','#b8b3aa'], scales: '#322f2e' }
-  hymenophore: { color: '#dfddd4', attachment: notched, edgeColor: '#75716c' }
+  hymenophore: { color: '#dfddd4', attachment: notched, edgeColor: '#b8b4ac' }
   stipe: { height: 6, width: 1.3, colors: ['#e4e1d8'], fibrils: '#a09b94' }

@@ -57,5 +57,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 7, colors: ['#423e3c','#7c7670','#a59f97'], scales: '#34302f' }
-  hymenophore: { color: '#e8dad2', youngColor: '#e9e6dc', attachment: notched, edgeColor: '#d89c98' }
+  hymenophore: { color: '#e8dad2', youngColor: '#e9e6dc', attachment: notched, edgeColor: '#e0bcb4' }
   stipe: { height: 6.5, width: 1.4, colors: ['#ece8de','#e8e3d6','#b4c6b8'], mycelium: '#e4da92' }

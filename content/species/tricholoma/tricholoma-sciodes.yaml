@@ -71,5 +71,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 6.5, colors: ['#5a5458','#847e80','#a29c9a'], fibrils: '#464044' }
-  hymenophore: { color: '#d8d0cc', attachment: notched, edgeColor: '#5c5658' }
+  hymenophore: { color: '#d8d0cc', attachment: notched, edgeColor: '#a09a98' }
   stipe: { height: 7, width: 1.4, colors: ['#dedad4'], fibrils: '#aca6a2' }

@@ -57,5 +57,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 5, colors: ['#383432','#6e6862','#948e86'], scales: '#282524', scaleKind: erect, features: [fringed] }
-  hymenophore: { color: '#d6d3ca', attachment: notched, edgeColor: '#66625e' }
+  hymenophore: { color: '#d6d3ca', attachment: notched, edgeColor: '#aaa69e' }
   stipe: { height: 5, width: 1, colors: ['#c4c0b6','#a8a298'], shape: club, scales: '#3c3836' }
