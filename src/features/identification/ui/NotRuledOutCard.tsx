@@ -23,6 +23,7 @@ export function NotRuledOutCard({ results }: { results: Results }) {
   const navigation = useNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
 
+  const { isEdibleBadgeHidden } = results;
   const allSpecies = results.notRuledOut.map(({ species }) => species);
   if (allSpecies.length === 0) return null;
 
@@ -55,7 +56,9 @@ export function NotRuledOutCard({ results }: { results: Results }) {
               testID={`not-ruled-out-${species.id}`}
               icon={species.edibility === 'deadly' ? Skull : TriangleAlert}
               label={`${getDisplayName(species, language)} · ${t(`species:edibility.${species.edibility}`)}`}
-              onPress={() => navigation.navigate('SpeciesSheet', { speciesId: species.id })}
+              onPress={() =>
+                navigation.navigate('SpeciesSheet', { speciesId: species.id, isEdibleBadgeHidden })
+              }
             />
           ))}
         </Row>

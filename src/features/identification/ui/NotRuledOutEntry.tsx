@@ -31,7 +31,9 @@ export function NotRuledOutEntry({ species, results }: { species: Species; resul
     <Column gap="sm">
       <Touchable
         testID={`not-ruled-out-${species.id}`}
-        onPress={() => navigation.navigate('SpeciesSheet', { speciesId: species.id })}
+        onPress={() =>
+          navigation.navigate('SpeciesSheet', { speciesId: species.id, isEdibleBadgeHidden })
+        }
       >
         <ThumbnailRow species={species}>
           <Row isWrapping style={{ rowGap: 2 }}>
