@@ -8,6 +8,7 @@ export {
 } from './state/identification-slice';
 export { useIdentificationActions } from './state/use-identification-actions';
 export { useQuestionFlow } from './state/use-question-flow';
+export { useSavedSessionId } from './state/use-saved-session-id';
 export { AnswerGrid } from './ui/AnswerGrid';
 export { CandidateRow, TopCandidateCard } from './ui/CandidateCards';
 export { NotRuledOutCard } from './ui/NotRuledOutCard';

@@ -8,7 +8,7 @@ export interface IdentificationState {
   answers: Answers;
   /** The question that the user opened; null lets the engine choose. */
   openedCriterionId: string | null;
-  /** Id of the saved session that holds exactly these answers. */
+  /** Id of the saved session that holds exactly these answers; read it with `useSavedSessionId`. */
   savedSessionId: string | null;
 }
 

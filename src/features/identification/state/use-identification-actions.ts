@@ -11,6 +11,7 @@ import {
   restoreIdentification,
   selectIdentification
 } from './identification-slice';
+import { useSavedSessionId } from './use-saved-session-id';
 
 /** Actions that lead back to the Questions screen from anywhere. */
 export function useIdentificationActions() {
@@ -19,6 +20,7 @@ export function useIdentificationActions() {
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
   const identification = useSelector(selectIdentification);
+  const savedSessionId = useSavedSessionId();
 
   function showQuestions() {
     navigation.navigate('Tabs', { screen: 'Identify' }, { pop: true });
@@ -32,7 +34,7 @@ export function useIdentificationActions() {
   function restartQuestions() {
     dispatch(restartIdentification());
     showQuestions();
-    if (identification.savedSessionId !== null) return;
+    if (savedSessionId !== null) return;
     showSnackbar(t('restarted'), {
       label: t('common:undo'),
       onPress: () => dispatch(restoreIdentification(identification))

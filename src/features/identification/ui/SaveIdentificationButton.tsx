@@ -12,6 +12,7 @@ import { Button, Row, useSnackbar } from '@/shared/ui';
 import { getApplicableAnswers, type Candidate } from '../model';
 import { markIdentificationSaved, selectIdentification } from '../state/identification-slice';
 import { useIdentificationActions } from '../state/use-identification-actions';
+import { useSavedSessionId } from '../state/use-saved-session-id';
 
 /** "Save identification", which becomes "Next mushroom" once these answers are saved. */
 export function SaveIdentificationButton({ candidates }: { candidates: Candidate[] }) {
@@ -20,7 +21,8 @@ export function SaveIdentificationButton({ candidates }: { candidates: Candidate
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
-  const { answers, savedSessionId } = useSelector(selectIdentification);
+  const { answers } = useSelector(selectIdentification);
+  const savedSessionId = useSavedSessionId();
   const { restartQuestions } = useIdentificationActions();
   const [addSession, { isLoading }] = useAddSessionMutation();
 
