@@ -1,9 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useImportRecovery } from '@/features/backup';
-import { useDeletionRecovery } from '@/features/data-deletion';
-import { usePhotoRecovery } from '@/features/photo-capture';
 import { useDownloadRunner } from '@/features/photo-download';
 import { useTrackRecorder } from '@/features/track-recording';
 import { useDependencies } from '@/shared/store';
@@ -11,6 +8,7 @@ import { useSnackbar } from '@/shared/ui';
 
 import type { AppStore } from './store/create-store';
 import { persistState } from './store/persistence';
+import { useStartupRecovery } from './use-startup-recovery';
 
 /** Runs the work that belongs to no screen, for as long as the app is open. */
 export function AppEffects({ store }: { store: AppStore }) {
@@ -23,10 +21,8 @@ export function AppEffects({ store }: { store: AppStore }) {
     [store, database, showSnackbar, t]
   );
 
-  useDeletionRecovery();
+  useStartupRecovery();
   useDownloadRunner();
-  useImportRecovery();
-  usePhotoRecovery();
   useTrackRecorder();
 
   return null;

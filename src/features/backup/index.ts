@@ -1,2 +1,2 @@
-export { useImportRecovery } from './state/use-backup-transfer';
+export { cleanUpImport } from './api/import-backup';
 export { BackupSection } from './ui/BackupSection';

@@ -1,2 +1,2 @@
-export { useDeletionRecovery } from './state/use-data-deletion';
+export { completeDeletion } from './api/delete-personal-data';
 export { DeleteAllButton } from './ui/DeleteAllButton';

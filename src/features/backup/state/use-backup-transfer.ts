@@ -1,10 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { baseApi, RECORD_TAGS, useAppDispatch, useDependencies } from '@/shared/store';
 
 import { exportBackup } from '../api/export-backup';
-import { cleanUpImport, importBackup } from '../api/import-backup';
+import { importBackup } from '../api/import-backup';
 import { BackupError } from '../model/backup-error';
 
 export type BackupStatus =
@@ -64,12 +64,4 @@ export function useBackupTransfer() {
     });
 
   return { status, startExport, startImport };
-}
-
-export function useImportRecovery(): void {
-  const dependencies = useDependencies();
-  useEffect(() => {
-    // After a failure the list of files stays stored, and the next start tries again.
-    cleanUpImport(dependencies).catch(() => undefined);
-  }, [dependencies]);
 }

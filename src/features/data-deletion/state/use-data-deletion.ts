@@ -1,5 +1,4 @@
 import { Image } from 'expo-image';
-import { useEffect } from 'react';
 
 import {
   baseApi,
@@ -23,12 +22,4 @@ export function useDataDeletion(): () => Promise<void> {
     // The image cache can hold copies of the user's photos.
     await Image.clearDiskCache();
   };
-}
-
-export function useDeletionRecovery(): void {
-  const dependencies = useDependencies();
-  useEffect(() => {
-    // After a failure the deletion stays pending, and the next start tries again.
-    completeDeletion(dependencies).catch(() => undefined);
-  }, [dependencies]);
 }

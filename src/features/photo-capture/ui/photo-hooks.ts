@@ -1,4 +1,3 @@
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDeleteUserPhotoMutation, useRestoreUserPhotoMutation } from '@/entities/user-photo';
@@ -6,17 +5,16 @@ import { useSnackbar, useUndoableDeletion } from '@/shared/ui';
 
 import { useRecoverPhotosMutation } from '../api/photo-capture-api';
 
-/** At start-up, attaches the photo of a pick during which Android destroyed the activity. */
-export function usePhotoRecovery(): void {
+/** The returned function attaches the photo of a pick during which Android destroyed the activity. */
+export function usePhotoRecovery(): () => Promise<void> {
   const { t } = useTranslation('records');
   const showSnackbar = useSnackbar();
   const [recoverPhotos] = useRecoverPhotosMutation();
-  const runRecovery = useEffectEvent(async () => {
+  return async () => {
     const { data } = await recoverPhotos();
     if (!data) showSnackbar(t('photos.addFailed'));
     else if (data.addedCount > 0) showSnackbar(t('photos.added', { count: data.addedCount }));
-  });
-  useEffect(() => void runRecovery(), []);
+  };
 }
 
 export function usePhotoDeletion() {
