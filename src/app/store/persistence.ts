@@ -13,14 +13,22 @@ import type { AppStore, RootState } from './create-store';
 const PREFERENCES_KEY = 'preferences';
 const DATABASE_SLICE_NAMES = ['settings', 'identification', 'noteDrafts', 'guidance'] as const;
 
+/** Unreadable preferences fall back to the defaults, because they must not block the records. */
+async function readPreferences(): Promise<Partial<Preferences>> {
+  try {
+    return JSON.parse((await AsyncStorage.getItem(PREFERENCES_KEY)) ?? '{}');
+  } catch {
+    return {};
+  }
+}
+
 /** Loads the stored slices; the phone's locale supplies the default language and units. */
 export async function restoreState(store: AppStore, database: UserDatabase): Promise<void> {
   const [locale] = getLocales();
-  const preferencesJson = await AsyncStorage.getItem(PREFERENCES_KEY);
   store.dispatch(
     changePreferences({
       language: locale.languageCode === 'fr' ? 'fr' : 'en',
-      ...(JSON.parse(preferencesJson ?? '{}') as Partial<Preferences>)
+      ...(await readPreferences())
     })
   );
 
