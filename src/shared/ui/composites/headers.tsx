@@ -11,6 +11,7 @@ import { sizes, spacing, type ColorName } from '@/shared/theme';
 import { AppText } from '../primitives/AppText';
 import { IconButton } from '../primitives/IconButton';
 import { Row } from '../primitives/Stack';
+import { useCloseScreen } from './use-close-screen';
 
 export function HeaderBar({ children }: PropsWithChildren) {
   return <Row style={styles.bar}>{children}</Row>;
@@ -18,15 +19,14 @@ export function HeaderBar({ children }: PropsWithChildren) {
 
 export function BackButton({ isModal, fill }: { isModal?: boolean; fill?: ColorName }) {
   const { t } = useTranslation('common');
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   return (
     <IconButton
       testID="back-button"
       icon={isModal ? X : ChevronLeft}
       label={t(isModal ? 'close' : 'back')}
       fill={fill}
-      // The second press of a double tap arrives while the screen is closing.
-      onPress={() => navigation.isFocused() && navigation.goBack()}
+      onPress={closeScreen}
     />
   );
 }
