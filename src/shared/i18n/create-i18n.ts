@@ -1,7 +1,6 @@
-// Hermes has no Intl.PluralRules; without it French reads "0 notes".
-import '@formatjs/intl-pluralrules/polyfill-force';
-import '@formatjs/intl-pluralrules/locale-data/en';
-import '@formatjs/intl-pluralrules/locale-data/fr';
+// Hermes has no Intl.PluralRules; without it French reads "0 notes". The FormatJS polyfill
+// is no substitute: it requires Intl.Locale, which Hermes lacks too.
+import 'intl-pluralrules';
 
 import { createInstance, type i18n } from 'i18next';
 
