@@ -65,7 +65,7 @@ answers:
       fr: De citron à doré
     helpText:
       en: Any clear yellow, from straw and lemon to gold.
-      fr: Tout jaune franc, du paille et du citron au doré.
+      fr: Tout jaune franc, du jaune paille ou citron au doré.
     exampleSpeciesId: buchwaldoboletus-sphaerocephalus
     swatchColor: '#e6bf3c'
   - id: orange

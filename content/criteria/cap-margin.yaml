@@ -26,7 +26,7 @@ helpText:
     Lines of the second kind vanish as the cap dries, so look soon after picking. Splits and
     irregular fibres do not count.
   fr: >-
-    Regardez le pourtour du chapeau par-dessus. Cherchez de courtes lignes régulières, dirigées vers
+    Regardez le pourtour du chapeau de dessus. Cherchez de courtes lignes régulières, dirigées vers
     le centre. Ce sont soit de vrais sillons, soit les lames vues à travers une chair mince et
     humide.
 

@@ -31,7 +31,7 @@ helpText:
 
 
     Certaines lames forment une échancrure juste avant le pied mais le touchent quand même : elles
-    sont attachées. Chez un vieux chapeau, elles peuvent se détacher en laissant des traces sur le
+    sont attachées. Sur un vieux chapeau, elles peuvent se détacher en laissant des traces sur le
     pied. Prenez un exemplaire qui vient de s’ouvrir.
 answers:
   - id: free

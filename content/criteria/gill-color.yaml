@@ -32,7 +32,7 @@ helpText:
 
     Les lames foncent souvent quand les spores mûrissent : répondez pour l’exemplaire que vous
     tenez. Ignorez les meurtrissures. Des lames blanches, un anneau et une base renflée signalent
-    les champignons les plus mortels : gardez une telle récolte à l’écart.
+    les champignons les plus dangereux : gardez une telle récolte à l’écart.
 answers:
   - id: white
     label:

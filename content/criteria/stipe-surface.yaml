@@ -53,7 +53,7 @@ answers:
       fr: Flocons, mèches ou points
     helpText:
       en: Small scales, woolly flakes or raised dots stand out from the surface.
-      fr: De petites écailles, des flocons laineux ou des points se détachent de la surface.
+      fr: De petites écailles, des flocons laineux ou des points ressortent sur la surface.
     exampleSpeciesId: pholiota-squarrosa
   - id: banded
     label:

@@ -32,7 +32,7 @@ helpText:
     If the stem was cut or broke off, choose “Cut, or not dug up”, never “No sac or rim”. Keep any
     mushroom with a sac or a rimmed bulb away from those you plan to eat.
   fr: >-
-    Les champignons les plus mortels sortent d’un sac, la volve, le plus souvent caché dans la
+    Les champignons les plus dangereux sortent d’un sac, la volve, le plus souvent caché dans la
     terre. Si vous coupez le pied ou tirez dessus, le sac reste dans le sol et le champignon semble
     n’en avoir jamais eu.
 

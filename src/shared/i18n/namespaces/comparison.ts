@@ -20,7 +20,7 @@ export const comparison = defineMessages({
     change: 'Changer',
     changeSpecies: 'Changer {{name}}',
     chooseSpecies: 'Choisir une espèce',
-    suggestedLookAlikes: 'Ou partez d’une confusion possible',
+    suggestedLookAlikes: 'Ou commencez par un sosie',
     keyFeatures: 'Ce qu’il faut regarder',
     different: 'Ce qui les distingue',
     noDifference: 'Aucun caractère des questions ne sépare à coup sûr ces deux espèces.',

@@ -29,7 +29,7 @@ export const encyclopedia = defineMessages({
     noMatchMessage: 'Check the spelling, or try another name or a feature such as “red pores”.',
     suggestionsMessage: 'Did you mean…',
     noFavouritesTitle: 'No favourites yet',
-    noFavouritesMessage: 'Tap the heart on a species’ page to keep it here.',
+    noFavouritesMessage: 'Tap the heart on a species sheet to keep it here.',
     filteredOutTitle: 'No species with these filters',
     filteredOutMessage: 'Remove a filter to see more species.',
     clearFilters: 'Remove the filters',

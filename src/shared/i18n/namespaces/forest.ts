@@ -129,6 +129,6 @@ export const forest = defineMessages({
       'Les arrêtés locaux et les jours de chasse changent, et l’application ne les connaît pas. Avant de partir, renseignez-vous auprès de l’Office national des forêts (onf.fr), de la préfecture de l’Oise ou de la mairie, et lisez les panneaux sur place. Le contour de la carte n’indique pas où la cueillette est permise.'
     ].join('\n'),
     sources:
-      'Chiffres calculés dans la limite Natura 2000, d’après la BD Forêt® V2 de l’IGN et OpenStreetMap. Ils sont approximatifs.'
+      'Chiffres calculés dans le périmètre Natura 2000, d’après la BD Forêt® V2 de l’IGN et OpenStreetMap. Ils sont approximatifs.'
   }
 });

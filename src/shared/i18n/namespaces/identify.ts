@@ -84,7 +84,8 @@ export const identify = defineMessages({
     seeResults: 'Voir les résultats',
     closestSoFar: 'Les plus proches',
     allCriteria: 'Toutes les questions',
-    allCriteriaIntro: 'Répondez aux questions ou modifiez-les dans l’ordre de votre choix.',
+    allCriteriaIntro:
+      'Répondez aux questions ou modifiez vos réponses, dans l’ordre de votre choix.',
     notAnswered: 'Sans réponse',
     restart: 'Recommencer',
     restarted: 'Réponses effacées.',
@@ -92,7 +93,7 @@ export const identify = defineMessages({
     clearMessage: 'En tête : {{name}}. Voyez les résultats, ou continuez pour vérifier.',
     safetyCheckTitle: 'Encore une vérification',
     safetyCheckMessage:
-      'Une espèce mortelle n’est pas encore écartée. Cette question permet de les distinguer.',
+      'Une espèce mortelle n’est pas encore écartée. Cette question sert à la distinguer.',
     finishedTitle: 'Plus aucune question',
     finishedMessage: 'Aucune autre question ne départagerait les espèces restantes.',
     easyToMistake: 'On s’y trompe facilement : un écart ici ne compte que pour moitié.',
@@ -103,7 +104,7 @@ export const identify = defineMessages({
     basis_other: '{{matchCount}} sur {{count}} réponses',
     differs: '{{criterion}}, chez cette espèce :',
     notApplicable: 'Sans objet',
-    otherCandidates: 'Autres candidates',
+    otherCandidates: 'Autres espèces candidates',
     candidates: 'Espèces candidates',
     hiddenTies_one: '{{count}} autre espèce a le même score que la dernière.',
     hiddenTies_other: '{{count}} autres espèces ont le même score que la dernière.',

@@ -159,7 +159,7 @@ export const navigate = defineMessages({
     },
     access: {
       off: {
-        title: 'La localisation est coupée dans Boletarium',
+        title: 'La localisation est désactivée dans Boletarium',
         message: 'Ni carte ni guidage, mais vous pouvez ajouter des lieux par leurs coordonnées.'
       },
       undetermined: {
@@ -256,10 +256,10 @@ export const navigate = defineMessages({
       rename: 'Renommer la balade',
       delete: 'Supprimer la balade',
       deleted: 'Balade supprimée',
-      search: 'Rechercher une balade',
+      search: 'Chercher dans vos balades',
       emptyTitle: 'Pas encore de balade',
       emptyMessage: 'Lancez une trace en partant : votre parcours sera gardé ici.',
-      openNavigate: 'Ouvrir S’orienter'
+      openNavigate: 'Ouvrir l’onglet S’orienter'
     },
     lost: {
       title: 'Je suis perdu',
@@ -281,7 +281,7 @@ export const navigate = defineMessages({
       hint: 'Boussole sombre seule, trace en pause',
       message:
         'La trace est en pause. Verrouillez le téléphone entre deux coups d’œil : le GPS s’arrête.',
-      noTarget: 'Choisissez un lieu dans S’orienter pour lancer le guidage.'
+      noTarget: 'Choisissez un lieu dans l’onglet S’orienter pour lancer le guidage.'
     }
   }
 });

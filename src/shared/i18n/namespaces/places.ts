@@ -119,7 +119,7 @@ export const places = defineMessages({
       good: 'Position trouvée, ±{{accuracy}}',
       weak: 'Position connue à ±{{accuracy}} seulement',
       missing: 'Pas de position GPS',
-      advice: 'Tenez le téléphone sous un ciel dégagé, puis réessayez.'
+      advice: 'Placez-vous là où vous voyez le ciel, puis réessayez.'
     },
     nameErrors: {
       empty: 'Saisissez un nom.',

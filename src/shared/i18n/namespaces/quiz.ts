@@ -6,7 +6,10 @@ export const quiz = defineMessages({
     level: 'Level {{level}}',
     levels: {
       level1: { title: 'First basket', description: 'Common species that look nothing alike.' },
-      level2: { title: 'Risky neighbours', description: 'Common species and their toxic doubles.' },
+      level2: {
+        title: 'Risky neighbours',
+        description: 'Common species and their toxic look-alikes.'
+      },
       level3: { title: 'Turn it over', description: 'Undersides and cut flesh join in.' },
       level4: { title: 'Close relatives', description: 'Similar species, from one detail.' },
       level5: { title: 'A trained eye', description: 'The closest look-alikes, rare ones too.' }
@@ -52,7 +55,7 @@ export const quiz = defineMessages({
         title: 'Voisins à risque',
         description: 'Les plus communes et leurs sosies toxiques.'
       },
-      level3: { title: 'Retournez-le', description: 'Place au dessous et à la chair coupée.' },
+      level3: { title: 'Retournez-le', description: 'Le dessous et la chair coupée s’en mêlent.' },
       level4: {
         title: 'Proches parents',
         description: 'Des espèces voisines, sur un seul détail.'
@@ -80,12 +83,13 @@ export const quiz = defineMessages({
     next: 'Suivant',
     showScore: 'Voir mon score',
     leaveTitle: 'Quitter cette partie ?',
-    leaveMessage: 'Ses réponses ne compteront pas. Vos records sont conservés.',
+    leaveMessage: 'Vos réponses ne compteront pas. Vos records sont conservés.',
     leave: 'Quitter la partie',
     score: '{{score}} sur {{total}}',
     passed: 'Bravo : le niveau {{level}} est ouvert.',
     passedLastLevel: 'Bravo : c’était le niveau le plus difficile.',
-    notPassed: 'Il en faut {{score}} pour réussir. Les espèces manquées reviendront plus souvent.',
+    notPassed:
+      'Il faut {{score}} bonnes réponses pour réussir. Les espèces manquées reviendront plus souvent.',
     playAgain: 'Rejouer',
     missed: 'À revoir',
     recognised: 'Reconnues'

@@ -172,7 +172,8 @@ export const records = defineMessages({
       deleted: 'Photo supprimée',
       search: 'Espèce ou lieu',
       emptyTitle: 'Vos photos viendront ici',
-      emptyMessage: 'Photographiez le chapeau, le dessous et le pied, et reliez-les à une espèce.'
+      emptyMessage:
+        'Photographiez le chapeau, le dessous et le pied, puis associez les photos à une espèce.'
     },
     sessions: {
       title: 'Identification',

@@ -11,7 +11,7 @@ export const settings = defineMessages({
     unitSystems: { metric: 'Metres', imperial: 'Feet and miles' },
     privacy: 'Location and internet',
     locationEnabled: { title: 'Location', hint: 'For the map, your places and the way back.' },
-    internetEnabled: { title: 'Internet', hint: 'Only used when you download HD pictures.' },
+    internetEnabled: { title: 'Internet', hint: 'Only used when you download HD photos.' },
     hdWifiOnly: { title: 'HD on Wi-Fi only', hint: 'Spares your mobile data.' },
     contentVersion: 'Content version {{version}}',
     storage: {
@@ -68,7 +68,7 @@ export const settings = defineMessages({
     unitSystems: { metric: 'Mètres', imperial: 'Pieds et miles' },
     privacy: 'Localisation et Internet',
     locationEnabled: { title: 'Localisation', hint: 'Pour la carte, vos lieux et le retour.' },
-    internetEnabled: { title: 'Internet', hint: 'Ne sert qu’à télécharger les images HD.' },
+    internetEnabled: { title: 'Internet', hint: 'Ne sert qu’à télécharger les photos HD.' },
     hdWifiOnly: { title: 'HD en Wi-Fi seulement', hint: 'Ménage votre forfait mobile.' },
     contentVersion: 'Version du contenu : {{version}}',
     storage: {
@@ -85,7 +85,7 @@ export const settings = defineMessages({
       import: 'Importer une sauvegarde',
       importHint: 'Ajoute ses données et ses photos aux vôtres.',
       exporting: 'Sauvegarde en cours',
-      importing: 'Importation en cours',
+      importing: 'Import en cours',
       keepOpen: 'Laissez l’application ouverte jusqu’à la fin.',
       imported_one: '{{count}} élément importé',
       imported_other: '{{count}} éléments importés',

@@ -77,7 +77,7 @@ export const sheet = defineMessages({
     noToxicLookAlike:
       'Aucun sosie toxique n’est répertorié pour cette espèce. Votre récolte n’est pas comestible pour autant : il peut s’agir d’une espèce absente de l’application.',
     noLookAlike:
-      'Aucune confusion n’est répertoriée dans cette édition. D’autres espèces peuvent pourtant lui ressembler.',
+      'Aucun sosie n’est répertorié dans cette édition. D’autres espèces peuvent pourtant lui ressembler.',
     description: 'Description',
     season: 'Saison',
     seasonMonths: 'Mois habituels : {{months}}',
