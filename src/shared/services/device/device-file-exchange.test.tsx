@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { deviceDocumentPicker, deviceFileSharing } from './device-file-exchange';
 
@@ -14,6 +15,16 @@ test('returns the picked document with its size', async () => {
     uri: 'file:///walk.gpx',
     name: 'walk.gpx',
     byteCount: 12
+  });
+});
+
+test('requests a cache copy on iOS only', async () => {
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: true, assets: null });
+
+  await deviceDocumentPicker.pickDocument();
+
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({
+    copyToCacheDirectory: Platform.select({ ios: true, android: false })
   });
 });
 
