@@ -31,6 +31,7 @@ export function createPreviewServices() {
     orientationSensors: new FakeOrientationSensors(),
     networkMonitor: createFakeNetworkMonitor(),
     photoSource: createSamplePhotoSource(fileStore),
+    setNativeTheme: () => undefined,
     clock,
     createId: randomUUID
   };

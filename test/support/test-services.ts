@@ -31,6 +31,7 @@ export function createTestServices(directory = createTemporaryDirectory()) {
     orientationSensors: new FakeOrientationSensors(),
     networkMonitor: createFakeNetworkMonitor(),
     photoSource: createTestPhotoSource(fileStore),
+    setNativeTheme: () => undefined,
     clock,
     createId: randomUUID
   };

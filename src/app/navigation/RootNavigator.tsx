@@ -1,4 +1,5 @@
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AboutScreen } from '@/screens/about';
@@ -33,6 +34,9 @@ export function RootNavigator() {
   const screenOptions: StackNavigationOptions = {
     headerShown: false,
     animation: isMotionReduced ? 'none' : 'slide_from_right',
+    // By default, reduced motion also disables swipe-back, and its 50 dp edge overlaps carousels.
+    gestureEnabled: Platform.OS === 'ios',
+    gestureResponseDistance: 24,
     cardStyle: { flex: 1 }
   };
   return (

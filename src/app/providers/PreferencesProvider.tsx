@@ -7,12 +7,14 @@ import { useSelector } from 'react-redux';
 
 import { selectPreferences } from '@/entities/settings';
 import { createI18n } from '@/shared/i18n';
+import { useDependencies } from '@/shared/store';
 import { ColorSchemeContext } from '@/shared/theme';
 
 import { createPaperTheme } from './paper-theme';
 
 /** Applies the language and the theme. */
 export function PreferencesProvider({ children }: PropsWithChildren) {
+  const { services } = useDependencies();
   const { language, theme } = useSelector(selectPreferences);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
@@ -22,6 +24,7 @@ export function PreferencesProvider({ children }: PropsWithChildren) {
   useEffect(() => {
     if (i18n.language !== language) void i18n.changeLanguage(language);
   }, [i18n, language]);
+  useEffect(() => services.setNativeTheme(theme), [services, theme]);
 
   return (
     <I18nextProvider i18n={i18n}>

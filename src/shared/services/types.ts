@@ -25,6 +25,8 @@ export interface Services {
   networkMonitor: NetworkMonitor;
   /** Undefined in a build without the address of a photo host. */
   photoSource: PhotoSource | undefined;
+  /** Applies `theme` to what the system draws for the app, such as the keyboard and the pickers. */
+  setNativeTheme(theme: 'system' | 'light' | 'dark'): void;
   clock: Clock;
   /** Returns a random UUID. */
   createId(): string;

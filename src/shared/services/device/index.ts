@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { Appearance } from 'react-native';
 
 import { createHttpPhotoSource } from '../http-photo-source';
 import type { Services } from '../types';
@@ -24,6 +25,8 @@ export function createDeviceServices(): Services {
     orientationSensors: deviceOrientationSensors,
     networkMonitor: createDeviceNetworkMonitor(),
     photoSource: photoBaseUrl ? createHttpPhotoSource(photoBaseUrl, deviceFileStore) : undefined,
+    setNativeTheme: (theme) =>
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     clock: { getTime: Date.now },
     createId: randomUUID
   };
