@@ -1,36 +1,8 @@
 import type { Catalog, Criterion } from '@/shared/content';
-import { memoizeByObject } from '@/shared/lib';
 
-import type { Ranking } from './ranking';
-import { getTraitColumn, includesAnswer } from './trait-columns';
-
-/** Assumed probability of an answer that the species cannot show. */
-const ERROR_RATES = { easy: 0.1, hard: 0.3 };
-/** Factor by which each penalty point lowers the weight of a species. */
-const WEIGHT_PER_PENALTY = 0.25;
-/** Species further than this behind the leader weigh under 0.1% of it and are skipped. */
-const MAX_PENALTY_GAP = 5;
-
-export interface SpeciesWeights {
-  speciesIndexes: number[];
-  weights: number[];
-}
-
-/** Weights each species by how well it fits so far; `maxPenaltyGap` 0 keeps only the leaders. */
-export function getSpeciesWeights(
-  ranking: Ranking,
-  maxPenaltyGap = MAX_PENALTY_GAP
-): SpeciesWeights {
-  const speciesIndexes: number[] = [];
-  const weights: number[] = [];
-  ranking.penalties.forEach((penalty, speciesIndex) => {
-    const penaltyGap = penalty - ranking.lowestPenalty;
-    if (penaltyGap > maxPenaltyGap) return;
-    speciesIndexes.push(speciesIndex);
-    weights.push(WEIGHT_PER_PENALTY ** penaltyGap);
-  });
-  return { speciesIndexes, weights };
-}
+import { getAnswerDistribution, getEntropy } from './answer-distribution';
+import type { SpeciesWeights } from './species-weights';
+import { getTraitColumn } from './trait-columns';
 
 /** Returns the criterion with the highest gain; the earliest of `criteria` wins a tie. */
 export function findMostInformativeCriterion(
@@ -64,14 +36,12 @@ function getInformationGain(
   }
 
   const answerWeights = new Float64Array(criterion.answers.length);
-  const distributions = getDistributionCache(criterion);
   let applicableWeight = 0;
   let conditionalEntropy = 0;
   answerMasks.forEach((answerMask, patternIndex) => {
     const weight = patternWeights[patternIndex]!;
     if (answerMask === 0 || weight === 0) return;
-    const distribution = distributions.get(answerMask) ?? createDistribution(criterion, answerMask);
-    distributions.set(answerMask, distribution);
+    const distribution = getAnswerDistribution(criterion, answerMask);
     applicableWeight += weight;
     conditionalEntropy += weight * distribution.entropy;
     for (let index = 0; index < answerWeights.length; index++) {
@@ -82,28 +52,4 @@ function getInformationGain(
 
   const answerProbabilities = Array.from(answerWeights, (weight) => weight / applicableWeight);
   return applicableWeight * getEntropy(answerProbabilities) - conditionalEntropy;
-}
-
-interface AnswerDistribution {
-  probabilities: number[];
-  entropy: number;
-}
-
-const getDistributionCache = memoizeByObject<Criterion, Map<number, AnswerDistribution>>(
-  () => new Map()
-);
-
-/** The user gives one of the species' values or, at the error rate, any answer. */
-function createDistribution(criterion: Criterion, answerMask: number): AnswerDistribution {
-  const errorRate = ERROR_RATES[criterion.difficulty];
-  const matches = criterion.answers.map((_answer, index) => includesAnswer(answerMask, index));
-  const matchCount = matches.filter(Boolean).length;
-  const probabilities = matches.map(
-    (isMatch) => errorRate / matches.length + (isMatch ? (1 - errorRate) / matchCount : 0)
-  );
-  return { probabilities, entropy: getEntropy(probabilities) };
-}
-
-function getEntropy(probabilities: number[]): number {
-  return probabilities.reduce((sum, probability) => sum - probability * Math.log2(probability), 0);
 }

@@ -12,15 +12,21 @@ import {
 
 export const LOOK_ALIKE_SOURCE_COUNT = 3;
 
+/** How far behind the top score a species still counts. A novice often gives two wrong answers. */
+const MAX_TOXIC_GAP = FULL_ANSWER_PENALTY;
+const MAX_DEADLY_GAP = 2 * FULL_ANSWER_PENALTY;
+
 /**
- * The toxic and deadly species within one full answer of the top score, and the toxic and deadly
- * look-alikes of the first three candidates: deadly ones first, then by score.
+ * The toxic and deadly species close to the top score, and the toxic and deadly look-alikes of the
+ * first three candidates: deadly ones first, then by score.
  */
 export function findNotRuledOut(catalog: Catalog, ranking: Ranking): Candidate[] {
-  const closeSpecies = getSpeciesWithinPenalty(
-    ranking,
-    ranking.lowestPenalty + FULL_ANSWER_PENALTY
-  );
+  const getSpeciesWithinGap = (gap: number) =>
+    getSpeciesWithinPenalty(ranking, ranking.lowestPenalty + gap);
+  const closeSpecies = [
+    ...getSpeciesWithinGap(MAX_TOXIC_GAP),
+    ...getSpeciesWithinGap(MAX_DEADLY_GAP).filter(({ edibility }) => edibility === 'deadly')
+  ];
   const lookAlikes = getTopCandidates(catalog, ranking, LOOK_ALIKE_SOURCE_COUNT)
     .flatMap(({ species }) => species.lookAlikeIds)
     .map(catalog.getSpecies);

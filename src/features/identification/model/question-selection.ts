@@ -9,7 +9,7 @@ import {
   isOutOfScope,
   type Answers
 } from './answers';
-import { findMostInformativeCriterion, getSpeciesWeights } from './information-gain';
+import { findMostInformativeCriterion } from './information-gain';
 import { findNotRuledOut } from './not-ruled-out';
 import {
   FULL_ANSWER_PENALTY,
@@ -19,6 +19,7 @@ import {
   type Candidate,
   type Ranking
 } from './ranking';
+import { getSpeciesWeights } from './species-weights';
 
 /** With fewer answers, a lead rests on too little to be called clear. */
 const MIN_CLEAR_ANSWER_COUNT = 4;
@@ -46,7 +47,7 @@ export function planNextQuestion(catalog: Catalog, answers: Answers): QuestionPl
   const safetyCriterion = leader && findSafetyCriterion(catalog, ranking, leader, unaskedCriteria);
   if (safetyCriterion) return { ranking, nextCriterion: safetyCriterion, isSafetyCheck: true };
 
-  const weights = getSpeciesWeights(ranking);
+  const weights = getSpeciesWeights(catalog, ranking);
   const quickCriteria = unaskedCriteria.filter(({ isSlow }) => !isSlow);
   const nextCriterion =
     findMostInformativeCriterion(catalog, quickCriteria, weights) ??

@@ -120,6 +120,13 @@ describe('not ruled out', () => {
     expect(getResultsOf(species).notRuledOut).toEqual([]);
   });
 
+  test('holds a deadly species two full answers behind', () => {
+    const traits = { ring: ['absent'], net: ['absent'] };
+    const species = [createVariant('a'), createVariant('b', traits, { edibility: 'deadly' })];
+
+    expect(getIds(getResultsOf(species).notRuledOut)).toEqual(['b']);
+  });
+
   test('holds a toxic look-alike of the leader whatever its score', () => {
     const species = [
       createVariant('a', {}, { lookAlikeIds: ['b'] }),

@@ -8,7 +8,7 @@ import {
   isOutOfScope,
   type Answers
 } from './answers';
-import { findMostInformativeCriterion, getSpeciesWeights } from './information-gain';
+import { findMostInformativeCriterion } from './information-gain';
 import { findNotRuledOut } from './not-ruled-out';
 import {
   getTopCandidates,
@@ -17,6 +17,7 @@ import {
   type Candidate,
   type Ranking
 } from './ranking';
+import { getSpeciesWeights } from './species-weights';
 
 export const TOP_CANDIDATE_COUNT = 10;
 
@@ -89,7 +90,7 @@ function countHiddenTies(ranking: Ranking, candidates: Candidate[]): number {
 
 /** Prefers a question not asked yet to one that the user skipped. */
 function findTieBreakCriterion(catalog: Catalog, ranking: Ranking, answers: Answers) {
-  const leaderWeights = getSpeciesWeights(ranking, 0);
+  const leaderWeights = getSpeciesWeights(catalog, ranking, 0);
   const openCriteria = getApplicableCriteria(catalog, answers).filter(
     (criterion) => !hasKnownAnswer(criterion, answers)
   );
