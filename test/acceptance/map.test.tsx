@@ -72,6 +72,7 @@ test('imports a GPX file from My Data and lists its place', async () => {
   await pressByText('Import a GPX file');
 
   expect(await screen.findByText('1 place added.')).toBeOnTheScreen();
+  await pressByTestId('close-sheet');
   expect(await screen.findByText('Old oak')).toBeOnTheScreen();
 });
 

@@ -1,12 +1,11 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { use, useMemo } from 'react';
-import { Portal } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
 import { selectPreferences } from '@/entities/settings';
 import { WelcomeScreen } from '@/screens/welcome';
 import { colorsByScheme, ColorSchemeContext } from '@/shared/theme';
-import { SnackbarProvider } from '@/shared/ui';
+import { ModalHost, SnackbarProvider } from '@/shared/ui';
 
 import { AppEffects } from '../AppEffects';
 import type { AppStore } from '../store/create-store';
@@ -21,12 +20,12 @@ export function AppNavigation({ store }: { store: AppStore }) {
     return { ...baseTheme, colors: { ...baseTheme.colors, background } };
   }, [scheme]);
 
-  // Bottom sheets render in this portal host, where they can navigate and the snackbar covers them.
+  // Bottom sheets render in this host, where they can navigate and the snackbar stays above them.
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <SnackbarProvider>
         <AppEffects store={store} />
-        <Portal.Host>{hasSeenSafetyNotice ? <RootNavigator /> : <WelcomeScreen />}</Portal.Host>
+        <ModalHost>{hasSeenSafetyNotice ? <RootNavigator /> : <WelcomeScreen />}</ModalHost>
       </SnackbarProvider>
     </NavigationContainer>
   );

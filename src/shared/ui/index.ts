@@ -10,6 +10,7 @@ export {
   TabHeader
 } from './composites/headers';
 export { ListCard, ListRow } from './composites/ListRow';
+export { ModalHost } from './composites/modals';
 export { Notice } from './composites/Notice';
 export { Screen, useBottomClearance } from './composites/Screen';
 export { SearchField } from './composites/SearchField';
@@ -36,3 +37,4 @@ export { SearchModal } from './composites/SearchModal';
 export { SearchResultList } from './composites/SearchResultList';
 export { useIsNarrowLayout } from './composites/use-is-narrow-layout';
 export { SwitchRow } from './composites/SwitchRow';
+export { useCloseScreen } from './composites/use-close-screen';

@@ -2,7 +2,6 @@ import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook, radii, sizes, spacing } from '@/shared/theme';
@@ -10,6 +9,7 @@ import { createStylesHook, radii, sizes, spacing } from '@/shared/theme';
 import { AppText } from '../primitives/AppText';
 import { IconButton } from '../primitives/IconButton';
 import { Row } from '../primitives/Stack';
+import { ModalLayer } from './modals';
 
 interface BottomSheetProps extends PropsWithChildren {
   isOpen: boolean;
@@ -24,42 +24,32 @@ export function BottomSheet({ isOpen, title, onClose, testID, children }: Bottom
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
   return (
-    <Portal>
-      <Modal
-        visible={isOpen}
-        onDismiss={onClose}
-        overlayAccessibilityLabel={t('close')}
-        style={styles.modal}
-        contentContainerStyle={styles.surface}
-      >
-        <KeyboardAvoidingView behavior="padding" style={styles.keyboardFrame}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          <View testID={testID} role="dialog" aria-label={title} style={styles.sheet}>
-            <Row style={styles.header}>
-              <AppText role="heading" variant="title" style={styles.title}>
-                {title}
-              </AppText>
-              {onClose && (
-                <IconButton testID="close-sheet" icon={X} label={t('close')} onPress={onClose} />
-              )}
-            </Row>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, { paddingBottom }]}
-            >
-              {children}
-            </ScrollView>
-          </View>
-        </KeyboardAvoidingView>
-      </Modal>
-    </Portal>
+    <ModalLayer isOpen={isOpen} onClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.keyboardFrame}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View testID={testID} role="dialog" aria-label={title} style={styles.sheet}>
+          <Row style={styles.header}>
+            <AppText role="heading" variant="title" style={styles.title}>
+              {title}
+            </AppText>
+            {onClose && (
+              <IconButton testID="close-sheet" icon={X} label={t('close')} onPress={onClose} />
+            )}
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom }]}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </ModalLayer>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  modal: { marginBottom: 0, marginTop: 0 },
-  // The surface fills the screen because KeyboardAvoidingView measures itself against its parent.
-  surface: { flex: 1, shadowOpacity: 0 },
+  // The frame fills the window because KeyboardAvoidingView measures itself against its parent.
   keyboardFrame: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     alignSelf: 'center',

@@ -2,13 +2,13 @@ import type { FlashListProps } from '@shopify/flash-list';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
 
 import { spacing } from '@/shared/theme';
 
 import { AppText } from '../primitives/AppText';
 import { IconButton } from '../primitives/IconButton';
 import { HeaderBar } from './headers';
+import { ModalLayer } from './modals';
 import { Screen } from './Screen';
 import { SearchField } from './SearchField';
 import { SearchResultList } from './SearchResultList';
@@ -42,40 +42,31 @@ export function SearchModal<Item>({
 }: SearchModalProps<Item>) {
   const { t } = useTranslation('common');
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel={t('close')}
-        style={styles.modal}
-        contentContainerStyle={styles.surface}
-      >
-        <View testID={testID} role="dialog" aria-label={title} style={styles.surface}>
-          <Screen isScrollable={false}>
-            <HeaderBar>
-              <AppText role="heading" variant="title" style={styles.title}>
-                {title}
-              </AppText>
-              <IconButton testID="close-sheet" icon={X} label={t('close')} onPress={onClose} />
-            </HeaderBar>
-            <View style={styles.searchField}>
-              <SearchField
-                testID={`${testID}-search`}
-                value={query}
-                placeholder={placeholder}
-                onChangeText={onChangeQuery}
-              />
-            </View>
-            <SearchResultList {...listProps} scrollKey={query} />
-          </Screen>
-        </View>
-      </Modal>
-    </Portal>
+    <ModalLayer isOpen onClose={onClose}>
+      <View testID={testID} role="dialog" aria-label={title} style={styles.surface}>
+        <Screen isScrollable={false}>
+          <HeaderBar>
+            <AppText role="heading" variant="title" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton testID="close-sheet" icon={X} label={t('close')} onPress={onClose} />
+          </HeaderBar>
+          <View style={styles.searchField}>
+            <SearchField
+              testID={`${testID}-search`}
+              value={query}
+              placeholder={placeholder}
+              onChangeText={onChangeQuery}
+            />
+          </View>
+          <SearchResultList {...listProps} scrollKey={query} />
+        </Screen>
+      </View>
+    </ModalLayer>
   );
 }
 
 const styles = StyleSheet.create({
-  modal: { marginBottom: 0, marginTop: 0 },
   surface: { flex: 1 },
   title: { flex: 1 },
   searchField: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm }
