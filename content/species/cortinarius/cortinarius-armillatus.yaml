@@ -63,5 +63,5 @@ morphology:
   form: gilled
   cap: { shape: convex, diameter: 9, colors: ['#96502c', '#b06c3c', '#c08852'], fibrils: '#8e4c2a' }
   hymenophore: { color: '#a06a3c', attachment: notched, youngColor: '#c8a070' }
-  stipe: { height: 12, width: 1.7, colors: ['#d8c4a8', '#c4a684'], shape: club, bands: '#b8482c', ring: cortina }
+  stipe: { height: 12, width: 1.7, colors: ['#d8c4a8', '#c4a684'], shape: club, bands: '#b8482c', features: [belted], ring: cortina }
   flesh: { color: '#d4bc9c' }

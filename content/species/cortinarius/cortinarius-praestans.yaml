@@ -84,7 +84,7 @@ traits:
   smell: [mild]
 morphology:
   form: gilled
-  cap: { shape: convex, diameter: 17, colors: ['#643828', '#7a4838', '#8c6050'], patches: '#dcd6dc', features: [viscid, grooved] }
+  cap: { shape: convex, diameter: 17, colors: ['#643828', '#7a4838', '#8c6050'], patches: '#a8908c', features: [viscid, grooved] }
   hymenophore: { color: '#a8845c', attachment: notched, spacing: crowded, youngColor: '#c4b8c4' }
   stipe: { height: 14, width: 4, colors: ['#e4dee0', '#dcd2c4'], shape: club, bands: '#c8c0dc', ring: cortina }
   flesh: { color: '#ece6d8' }

@@ -99,5 +99,5 @@ morphology:
   form: gilled
   cap: { shape: conical, diameter: 5.5, colors: ['#9a4c20', '#b3652c', '#c27c3c'], features: [velvety] }
   hymenophore: { color: '#a85c2a', attachment: notched, spacing: distant, youngColor: '#c48440' }
-  stipe: { height: 9, width: 1.1, colors: ['#cc9450', '#b66e32', '#a45c2a'], shape: club, bands: '#dcbc68', ring: cortina }
+  stipe: { height: 9, width: 1.1, colors: ['#cc9450', '#b66e32', '#a45c2a'], shape: club, features: [belted], bands: '#dcbc68', ring: cortina }
   flesh: { color: '#dcb878' }

@@ -97,5 +97,5 @@ traits:
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 13, colors: ['#b8ac94', '#ccc4ac', '#dcd6c4'], fibrils: '#b0a690', features: [wavy] }
-  hymenophore: { color: '#dcac84', attachment: notched, youngColor: '#e6d48c' }
+  hymenophore: { color: '#e0bc88', attachment: notched, youngColor: '#e6d48c' }
   stipe: { height: 10, width: 2.5, colors: ['#f0ece0', '#e8e2d0'], shape: club }

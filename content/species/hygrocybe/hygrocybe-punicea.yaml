@@ -54,7 +54,7 @@ traits:
   smell: [mild]
 morphology:
   form: gilled
-  cap: { shape: bell, diameter: 8, colors: ['#8c1c1c', '#ac2820', '#c44c2c'], features: [viscid] }
+  cap: { shape: umbonate, diameter: 8, colors: ['#8c1c1c', '#ac2820', '#c44c2c'], features: [viscid] }
   hymenophore: { color: '#cc7444', attachment: notched, spacing: distant, edgeColor: '#e4bc60' }
   stipe: { height: 9, width: 1.6, colors: ['#d8742c', '#e0a038', '#eee6d0'], fibrils: '#bc3c24' }
   flesh: { color: '#f0e4bc' }

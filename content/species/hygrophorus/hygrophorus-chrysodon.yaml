@@ -61,6 +61,6 @@ traits:
   smell: [mild, spicy]
 morphology:
   form: gilled
-  cap: { shape: convex, diameter: 5, colors: ['#eee8d4', '#f0ece0', '#e8d474'], scales: '#e4c848', features: [viscid] }
+  cap: { shape: convex, diameter: 5, colors: ['#eee8d4', '#f0ece0', '#f0ece0', '#eee8d0', '#e6cc50'], features: [viscid, granular] }
   hymenophore: { color: '#f2eee0', attachment: decurrent, spacing: distant }
   stipe: { height: 6, width: 1, colors: ['#f0ece0', '#eee8d8'], dots: '#e4c030' }

@@ -71,4 +71,4 @@ morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 3.8, colors: ['#645a50', '#8c8478', '#aca69c'], features: [viscid] }
   hymenophore: { color: '#f2eee4', attachment: subdecurrent, spacing: distant }
-  stipe: { height: 6, width: 0.7, colors: ['#eeeae2', '#e4e0d8'], dots: '#403a36', scales: '#5c5650' }
+  stipe: { height: 6, width: 0.7, colors: ['#eeeae2', '#e4e0d8'], dots: '#403a36' }

@@ -65,4 +65,4 @@ morphology:
   form: gilled
   cap: { shape: funnel, diameter: 10, colors: ['#d0ac64', '#e0c88c'], features: [wavy, inrolled], zones: '#c49c58' }
   hymenophore: { color: '#e8d0a8', attachment: subdecurrent, latex: '#f6f3ea' }
-  stipe: { height: 3.2, width: 2.2, colors: ['#e8dcbc'] }
+  stipe: { height: 4.7, width: 2.2, colors: ['#e8dcbc'] }

@@ -65,4 +65,4 @@ morphology:
   form: gilled
   cap: { shape: funnel, diameter: 17, colors: ['#e8dccc', '#f0eade'], features: [viscid, inrolled], mottle: '#d0949c' }
   hymenophore: { color: '#e8c0ac', attachment: subdecurrent, latex: '#f6f3ea', spacing: crowded }
-  stipe: { height: 4.5, width: 3, colors: ['#f0ece0'], shape: tapering }
+  stipe: { height: 6, width: 3, colors: ['#f0ece0'], shape: tapering }

@@ -56,6 +56,6 @@ traits:
   stipe-surface: [smooth]
 morphology:
   form: gilled
-  cap: { shape: depressed, diameter: 8.5, colors: ['#5c6048', '#747858', '#84846c', '#d8d4bc'], zones: '#484834' }
+  cap: { shape: depressed, diameter: 8.5, colors: ['#5c6048', '#6c7054', '#747858', '#84846c', '#d8d4bc'], zones: '#5c5c44' }
   hymenophore: { color: '#eadcb8', attachment: subdecurrent, latex: '#f6f3ea', spacing: crowded, spots: '#8c7050' }
   stipe: { height: 5, width: 1.9, colors: ['#d0c8ac'] }

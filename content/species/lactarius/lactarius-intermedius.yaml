@@ -56,7 +56,7 @@ traits:
   stipe-surface: [pitted]
 morphology:
   form: gilled
-  cap: { shape: funnel, diameter: 11, colors: ['#dcc478', '#e8dca4'], features: [viscid, inrolled] }
+  cap: { shape: depressed, diameter: 11, colors: ['#dcc478', '#e8dca4'], features: [viscid, inrolled] }
   hymenophore: { color: '#eee2bc', attachment: subdecurrent, latex: '#ecdc48', spacing: crowded }
-  stipe: { height: 4.5, width: 2.7, colors: ['#eee6c8'], pits: '#d4b460' }
+  stipe: { height: 5.5, width: 2.7, colors: ['#eee6c8'], pits: '#d4b460' }
   flesh: { change: '#ecdc58' }

@@ -70,7 +70,7 @@ traits:
   stipe-surface: [pitted]
 morphology:
   form: gilled
-  cap: { shape: funnel, diameter: 15, colors: ['#cca040', '#e0c46c'], features: [viscid, hairy, inrolled], zones: '#bc9038' }
+  cap: { shape: depressed, diameter: 15, colors: ['#cca040', '#e0c46c'], features: [viscid, hairy, inrolled], zones: '#bc9038' }
   hymenophore: { color: '#eee0b4', attachment: subdecurrent, latex: '#ecdc48', spacing: crowded }
-  stipe: { height: 5.5, width: 3.4, colors: ['#eee2bc'], pits: '#c89c40' }
+  stipe: { height: 7, width: 3.4, colors: ['#eee2bc'], pits: '#c89c40' }
   flesh: { change: '#ecdc58' }

@@ -58,4 +58,4 @@ morphology:
   form: gilled
   cap: { shape: funnel, diameter: 19, colors: ['#e4dac0', '#f0ebdc'], features: [velvety, inrolled] }
   hymenophore: { color: '#ece0bc', attachment: subdecurrent, latex: '#f6f3ea', spacing: distant }
-  stipe: { height: 4.5, width: 3.8, colors: ['#f0ece0'], features: [velvety] }
+  stipe: { height: 6, width: 3.8, colors: ['#f0ece0'], features: [velvety] }

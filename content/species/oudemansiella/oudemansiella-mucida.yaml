@@ -65,4 +65,4 @@ morphology:
   form: gilled
   cap: { shape: convex, diameter: 6, colors: ['#dcd6c6','#f1eee6'], features: [viscid, wrinkled] }
   hymenophore: { color: '#f1eee6', attachment: adnate, spacing: distant }
-  stipe: { height: 6, width: 0.5, colors: ['#f0ece2','#d6d0c2','#8e8270'], shape: club, ring: band }
+  stipe: { height: 6, width: 0.5, colors: ['#f0ece2','#d6d0c2','#8e8270'], shape: club, ring: skirt }

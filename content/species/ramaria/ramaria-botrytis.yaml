@@ -51,4 +51,4 @@ traits:
   clustering: [single, tufted]
   growth-form: [coral]
   flesh-texture: [fleshy, brittle]
-morphology: { form: coral, shape: cauliflower, height: 12, width: 14, colors: ['#eee6d2','#e4d0ae'], tipColor: '#b0566a', flesh: { color: '#f0ebdd' } }
+morphology: { form: coral, shape: cauliflower, height: 12, width: 14, colors: ['#eee6d2','#e4d0ae'], tipColor: '#b8747c', flesh: { color: '#f0ebdd' } }

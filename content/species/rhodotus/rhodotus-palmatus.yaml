@@ -63,7 +63,7 @@ traits:
   spore-print: [pink, white]
 morphology:
   form: gilled
-  cap: { shape: convex, diameter: 6, colors: ['#dc8c6c','#e8ac90'], features: [wrinkled, viscid, inrolled] }
+  cap: { shape: convex, diameter: 6, colors: ['#dc8c6c','#e8ac90'], cracks: '#f2d4bc', features: [wrinkled, viscid, inrolled] }
   hymenophore: { color: '#ecc8b4', attachment: notched, spacing: medium }
   stipe: { height: 4, width: 1, colors: ['#eedcce','#e2c0ac'], features: [eccentric] }
   flesh: { color: '#ecccb8' }

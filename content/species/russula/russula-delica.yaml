@@ -86,4 +86,4 @@ morphology:
   form: gilled
   cap: { shape: funnel, diameter: 13, colors: ['#d8c8a4', '#ece4d0'], features: [inrolled], mottle: '#b89c6c' }
   hymenophore: { color: '#eee8d4', attachment: subdecurrent, spacing: distant }
-  stipe: { height: 3.5, width: 3, colors: ['#f0ece0'] }
+  stipe: { height: 5, width: 3, colors: ['#f0ece0'] }

@@ -75,7 +75,7 @@ const stipeSchema = z.strictObject({
   ringColor: colorSchema.optional(),
   volva: z.enum(['sac', 'sheath', 'collar', 'warts']).optional(),
   volvaColor: colorSchema.optional(),
-  features: z.array(z.enum(['viscid', 'velvety', 'grooved', 'eccentric'])).default([]),
+  features: z.array(z.enum(['viscid', 'velvety', 'grooved', 'eccentric', 'belted'])).default([]),
   bands: colorSchema.optional(),
   scales: colorSchema.optional(),
   dots: colorSchema.optional(),

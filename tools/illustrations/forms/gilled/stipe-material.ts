@@ -27,6 +27,7 @@ export function createStipeMaterial(specimen: Specimen): Material {
   const ringPosition = stipe.ring ? 1 - getRingY(specimen) / stipeHeight : 0.12;
   const viscidity = Number(stipe.features.includes('viscid'));
   const velvet = Number(stipe.features.includes('velvety'));
+  const isBelted = stipe.features.includes('belted');
   // Markings scale with the stipe, down to the smallest size that remains visible.
   const unit = Math.max(0.3, stipeRadius ** 0.75);
   const soilHeight = Math.min(stipeHeight * 0.3, 0.8 + stipeRadius * 1.4);
@@ -58,10 +59,10 @@ export function createStipeMaterial(specimen: Specimen): Material {
       );
     if (bands) {
       const zigzag = Math.abs(sampleNoise(arc * 3.2, y * 0.7, 1));
-      const band =
-        sampleNoise(arc * 0.9, y * 3.6 + 1.3 * zigzag, pose.noiseOffset) +
-        0.25 * grain +
-        0.15 * fiber;
+      const pattern = isBelted
+        ? Math.sin(32 * v + 1.5 * zigzag) - 0.6
+        : sampleNoise(arc * 0.9, y * 3.6 + 1.3 * zigzag, pose.noiseOffset);
+      const band = pattern + 0.25 * grain + 0.15 * fiber;
       const weight = smoothStep(-0.18, 0.25, band) * belowRing;
       blendColor(color, bands, 0.88 * weight);
       height += 0.012 * weight;

@@ -95,7 +95,10 @@ export function createSpineClusterModel(morphology: SpineClusterMorphology): Spe
     specimenCount: 1,
     createMeshes: (options) => createClusterMeshes(morphology, options),
     getCloseUp: () => ({
-      target: [width * 0.42, -width * 0.22, 0],
+      target:
+        morphology.shape === 'branched'
+          ? [width * 0.46, -width * 0.08, width * 0.1]
+          : [width * 0.42, -width * 0.22, 0],
       viewHeight: width * 0.7,
       pitch: -0.2
     })
