@@ -3,7 +3,7 @@ import type { Coordinates } from '@/shared/geo';
 
 import { FOREST_POSITION } from './fake-location-provider';
 
-export const STEP_LENGTH_M = 25;
+const STEP_LENGTH_M = 25;
 export const STEP_DURATION_MS = 20_000;
 
 /** Bearing and distance of each corner from `FOREST_POSITION`; the loop then closes. */

@@ -6,7 +6,7 @@ const TIMES = { createdAt: 1000, updatedAt: 2000 };
 
 /** Starts with the signatures that a zip reader could mistake for the end of the entry. */
 export const PHOTO_TEXT = 'PK\x07\x08PK\x03\x04PK\x01\x02 JPEG data';
-export const NOTE_TEXT = 'Secret spot 🍄 "by the oak" <b>l’été</b>';
+const NOTE_TEXT = 'Secret spot 🍄 "by the oak" <b>l’été</b>';
 
 /** One row of every record table, with every column set. The format 1 fixtures hold these rows. */
 export const SAMPLE_ROWS = {

@@ -43,7 +43,7 @@ traits:
   stipe-ornament: [scabers, plain]
   host-tree: [beech, oak, spruce, pine, chestnut]
   flesh-color-change: [pink-red, gray-black]
-  flesh-color: [white, gray]
+  flesh-color: [white]
   pore-size: [wide]
   cap-surface: [scaly]
   cap-diameter: [6-to-12, under-6, over-12]

@@ -20,7 +20,6 @@ export {
   type MercatorPoint
 } from './mercator';
 export {
-  MAX_COORDINATE_TEXT_LENGTH,
   parseCoordinates,
   type CoordinateError,
   type CoordinateErrorCode

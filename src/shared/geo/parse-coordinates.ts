@@ -2,7 +2,7 @@ import { SEPARATOR_TOKEN, tokenizeCoordinates } from './coordinate-tokens';
 import { MAX_LATITUDE, MAX_LONGITUDE, type Coordinates } from './coordinates';
 import { containsLink, extractLinkCoordinates } from './map-link';
 
-export const MAX_COORDINATE_TEXT_LENGTH = 1000;
+const MAX_COORDINATE_TEXT_LENGTH = 1000;
 
 // Two axes, each with a label, a hemisphere, and three numbers with their units, and a separator.
 const MAX_TOKEN_COUNT = 17;

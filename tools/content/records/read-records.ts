@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
-import { type ContentError, formatError } from '../content-error';
+import type { ContentError } from '../content-error';
 import { getCriterionFile, getSpeciesFile, listFiles } from '../paths';
 import { type CriterionRecord, criterionRecordSchema } from './criterion-record';
 import { idSchema, textSchema } from './fields';
@@ -54,21 +54,6 @@ function parseCriterionRecords(): ParsedRecords<CriterionRecord> {
   const parsed = parseDirectory('content/criteria', criterionRecordSchema, getCriterionFile);
   parsed.records.sort((left, right) => left.order - right.order);
   return parsed;
-}
-
-function getRecordsOrThrow<Item>({ records, errors }: ParsedRecords<Item>): Item[] {
-  if (errors.length > 0) throw new Error(errors.map(formatError).join('\n'));
-  return records;
-}
-
-/** Throws when a file is malformed. */
-export function readSpeciesRecords(): SpeciesRecord[] {
-  return getRecordsOrThrow(parseSpeciesRecords());
-}
-
-/** Throws when a file is malformed. */
-export function readCriterionRecords(): CriterionRecord[] {
-  return getRecordsOrThrow(parseCriterionRecords());
 }
 
 /** Returns the well-formed records, and the errors of the others. */

@@ -5,6 +5,7 @@ import type { BundledView } from '../views';
 /** Camera targets of the answer pictures; answers/framing.ts assigns them to criteria. */
 export type CloseUpView =
   | 'specimen'
+  | 'size'
   | 'cap'
   | 'cap-surface'
   | 'cap-profile'

@@ -5,11 +5,11 @@ export type Traits = Readonly<Record<string, readonly string[] | undefined>>;
 
 export const colorSchema = z.string().regex(/^#[0-9a-f]{6}$/i, 'expected a colour as #rrggbb');
 /** Evenly spaced colour stops. */
-export const gradientSchema = z.array(colorSchema).min(2);
+const gradientSchema = z.array(colorSchema).min(2);
 /** Centimetres on a mature specimen. */
-export const lengthSchema = z.number().positive();
+const lengthSchema = z.number().positive();
 /** Nominally 0 to 1; larger values exaggerate the character. */
-export const strengthSchema = z.number().min(0).max(2);
+const strengthSchema = z.number().min(0).max(2);
 
 export const capSchema = z.strictObject({
   diameter: lengthSchema,

@@ -1,4 +1,4 @@
-import type { GeoBounds } from '@/shared/geo';
+import type { Coordinates, GeoBounds } from '@/shared/geo';
 
 export type TreeGroup =
   | 'oak'
@@ -31,6 +31,8 @@ interface Forest {
   bounds: GeoBounds;
   minZoom: number;
   maxZoom: number;
+  junctions: (Coordinates & { name: string })[];
+  villages: (Coordinates & { name: string })[];
   legend: {
     background: string;
     junction: string;

@@ -11,7 +11,6 @@ export const WALKING_SPEED_M_PER_S = 4000 / 3600;
 
 export type NamedPoint = Coordinates & { name: string };
 export type Poi = typeof schema.pois.$inferSelect;
-export type PoiKind = Poi['kind'];
 export type NewPoi = Omit<Poi, 'id' | 'createdAt' | 'updatedAt'>;
 
 export function findNameError(name: string): 'empty' | 'tooLong' | undefined {

@@ -11,7 +11,6 @@ const providesTags = [TRACK_LIST_TAG, 'Poi'] as const;
 const invalidatesTags = ['Track'] as const;
 
 export const {
-  useListTracksQuery,
   useSearchSavedTracksQuery,
   useFindTrackQuery,
   useListTrackSegmentsQuery,
@@ -20,10 +19,6 @@ export const {
   useRestoreTrackMutation
 } = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    listTracks: build.query<Track[], void>({
-      queryFn: createQueryFn(({ database }) => database.read(repository.listTracks)),
-      providesTags
-    }),
     searchSavedTracks: build.query<Track[], string>({
       queryFn: createQueryFn(({ database }, searchText) =>
         database.read((orm) => repository.searchSavedTracks(orm, searchText))

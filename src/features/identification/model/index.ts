@@ -10,5 +10,5 @@ export {
 export { getDistinction } from './distinction';
 export { planNextQuestion, type QuestionPlan } from './question-selection';
 export { getTopCandidates, type Candidate } from './ranking';
-export { getResults, TOP_CANDIDATE_COUNT, type Results } from './results';
+export { getResults, type Results } from './results';
 export { getTraitColumn } from './trait-columns';

@@ -19,7 +19,7 @@ import {
 } from './ranking';
 import { getSpeciesWeights } from './species-weights';
 
-export const TOP_CANDIDATE_COUNT = 10;
+const TOP_CANDIDATE_COUNT = 10;
 
 export type Verdict = 'outOfScope' | 'noAnswers' | 'noGoodMatch' | 'tie' | 'soleMatch';
 

@@ -2,6 +2,7 @@ import House from 'lucide-react-native/icons/house';
 import Signpost from 'lucide-react-native/icons/signpost';
 import { useTranslation } from 'react-i18next';
 
+import { FOREST } from '@/entities/forest';
 import { POI_KIND_ICONS, usePois } from '@/entities/poi';
 import {
   findNearestLandmarks,
@@ -12,8 +13,6 @@ import {
 import { useCoarsePosition } from '@/features/positioning';
 import { useDependencies } from '@/shared/store';
 import { AppText, ListCard, ListRow, Section } from '@/shared/ui';
-
-import { FOREST_LANDMARKS } from './forest-landmarks';
 
 const POSITION_STEP_M = 10;
 const LANDMARK_ICONS = { junction: Signpost, village: House };
@@ -27,7 +26,7 @@ export function Destinations() {
   const returnPoints = findReturnPoints(usePois(), clock.getTime());
   const position = useCoarsePosition(POSITION_STEP_M);
   if (!position) return null;
-  const landmarks = findNearestLandmarks(FOREST_LANDMARKS, position);
+  const landmarks = findNearestLandmarks(FOREST, position);
   if (returnPoints.length + landmarks.length === 0) return null;
 
   return (

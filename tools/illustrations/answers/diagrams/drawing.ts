@@ -1,4 +1,4 @@
-export const OUTLINE_COLOR = '#5a4126';
+const OUTLINE_COLOR = '#5a4126';
 
 /** Shades the lower right of a flat shape and lightens its upper left, like the key light of the renders. */
 const VOLUME_FILTER = `<filter id="volume" x="-10%" y="-10%" width="120%" height="120%" color-interpolation-filters="sRGB">
