@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +15,7 @@ import {
   Row,
   Screen,
   StackHeader,
+  useCloseScreen,
   useSnackbar
 } from '@/shared/ui';
 
@@ -30,7 +30,7 @@ export function NoteEditor({ owner = {}, note }: { owner?: RecordOwner; note?: N
   const { t } = useTranslation(['records', 'common']);
   const styles = useStyles();
   const colors = useColors();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const showSnackbar = useSnackbar();
   const { formatNumber } = useFormatters();
   const { getOwnerLabel, getSpeciesLabel } = useOwnerLabels();
@@ -43,12 +43,11 @@ export function NoteEditor({ owner = {}, note }: { owner?: RecordOwner; note?: N
     ? getOwnerLabel(note)
     : owner.speciesId && getSpeciesLabel(owner.speciesId);
   const title = ownerLabel ?? t(note ? 'notes.title' : 'notes.newTitle');
-  const closeEditor = () => navigation.isFocused() && navigation.goBack();
 
   async function handleSave() {
     if (!(await form.submitNote())) return;
     showSnackbar(t('notes.saved'));
-    closeEditor();
+    closeScreen();
   }
 
   const deleteButton = note && (
@@ -56,7 +55,7 @@ export function NoteEditor({ owner = {}, note }: { owner?: RecordOwner; note?: N
       testID="delete-note"
       icon={Trash}
       label={t('notes.delete')}
-      onPress={async () => (await deleteNote(note.id)) && closeEditor()}
+      onPress={async () => (await deleteNote(note.id)) && closeScreen()}
     />
   );
   const footer = (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Navigation2 from 'lucide-react-native/icons/navigation-2';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -24,7 +23,8 @@ import {
   RecordLoader,
   Screen,
   Section,
-  StackHeader
+  StackHeader,
+  useCloseScreen
 } from '@/shared/ui';
 
 export function PlaceScreen({ route }: ScreenProps<'Place'>) {
@@ -37,7 +37,7 @@ export function PlaceScreen({ route }: ScreenProps<'Place'>) {
 
 function Place({ poi }: { poi: Poi }) {
   const { t } = useTranslation(['places', 'common']);
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const openGuidance = useOpenGuidance();
   const deletePoi = usePoiDeletion();
   const { openPoiForm, poiFormSheet } = usePoiFormSheet();
@@ -48,7 +48,7 @@ function Place({ poi }: { poi: Poi }) {
       testID="delete-place"
       icon={Trash}
       label={t('delete')}
-      onPress={async () => (await deletePoi(poi.id)) && navigation.goBack()}
+      onPress={async () => (await deletePoi(poi.id)) && closeScreen()}
     />
   );
   const footer = (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo } from 'react';
@@ -32,7 +31,8 @@ import {
   IconButton,
   RecordLoader,
   Screen,
-  StackHeader
+  StackHeader,
+  useCloseScreen
 } from '@/shared/ui';
 
 export function SavedIdentificationScreen({ route }: ScreenProps<'SavedIdentification'>) {
@@ -50,7 +50,7 @@ export function SavedIdentificationScreen({ route }: ScreenProps<'SavedIdentific
 function SavedIdentification({ session }: { session: IdentificationSession }) {
   const { t } = useTranslation('records');
   const catalog = useCatalog();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { formatDateTime } = useFormatters();
   const [updateSession] = useUpdateSessionMutation();
   const deleteSession = useSessionDeletion();
@@ -66,7 +66,7 @@ function SavedIdentification({ session }: { session: IdentificationSession }) {
       testID="delete-session"
       icon={Trash}
       label={t('sessions.delete')}
-      onPress={async () => (await deleteSession(session.id)) && navigation.goBack()}
+      onPress={async () => (await deleteSession(session.id)) && closeScreen()}
     />
   );
   const footer = (

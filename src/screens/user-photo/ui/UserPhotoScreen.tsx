@@ -24,7 +24,8 @@ import {
   RecordLoader,
   Screen,
   StackHeader,
-  Touchable
+  Touchable,
+  useCloseScreen
 } from '@/shared/ui';
 
 export function UserPhotoScreen({ route }: ScreenProps<'UserPhoto'>) {
@@ -42,6 +43,7 @@ export function UserPhotoScreen({ route }: ScreenProps<'UserPhoto'>) {
 function UserPhotoDetails({ photo }: { photo: UserPhotoWithOwner }) {
   const { t } = useTranslation('records');
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { formatDateTime } = useFormatters();
   const { getSpeciesLabel } = useOwnerLabels();
   const createViewerPicture = useViewerPictureFactory();
@@ -57,7 +59,7 @@ function UserPhotoDetails({ photo }: { photo: UserPhotoWithOwner }) {
       testID="delete-photo"
       icon={Trash}
       label={t('photos.delete')}
-      onPress={async () => (await deletePhoto(id)) && navigation.goBack()}
+      onPress={async () => (await deletePhoto(id)) && closeScreen()}
     />
   );
 

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import MapIcon from 'lucide-react-native/icons/map';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -22,7 +21,8 @@ import {
   RecordLoader,
   Row,
   Screen,
-  StackHeader
+  StackHeader,
+  useCloseScreen
 } from '@/shared/ui';
 
 import { WalkFigures, WalkPlot } from './walk-sections';
@@ -38,7 +38,7 @@ function Walk({ track }: { track: Track }) {
   const { t } = useTranslation('navigate');
   const { formatDateTime } = useFormatters();
   const { locationEnabled } = useSelector(selectSettings);
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const openGuidance = useOpenGuidance();
   const deleteWalk = useWalkDeletion();
   const [isRenaming, setIsRenaming] = useState(false);
@@ -49,7 +49,7 @@ function Walk({ track }: { track: Track }) {
       testID="delete-walk"
       icon={Trash}
       label={t('walk.delete')}
-      onPress={async () => (await deleteWalk(trackId)) && navigation.goBack()}
+      onPress={async () => (await deleteWalk(trackId)) && closeScreen()}
     />
   );
   const footer = locationEnabled && (
