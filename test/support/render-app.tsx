@@ -1,10 +1,21 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Provider as StoreProvider } from 'react-redux';
 
 import { createApp } from '@/app';
 import { registerTrackTask } from '@/features/track-recording/model';
+import { baseApi } from '@/shared/store';
 
 import { createTestServices } from './test-services';
+
+const startedStores = [];
+
+// RTK Query keeps a 60 s timer per unused cache entry, which would keep the Jest worker alive.
+afterEach(() => {
+  for (const store of startedStores.splice(0)) store.dispatch(baseApi.util.resetApiState());
+});
+
+export const getAppStore = () => startedStores.at(-1);
 
 /** Starts the whole app on a fresh install, past the first-launch notice unless told otherwise. */
 export async function renderApp({
@@ -34,6 +45,7 @@ async function startApp(services, content) {
   registerTrackTask(services);
   const App = createApp(services, content);
   render(<App />);
+  startedStores.push(screen.UNSAFE_getByType(StoreProvider).props.store);
   await screen.findByTestId(/^(questions|welcome|failure)-screen$/);
 }
 
