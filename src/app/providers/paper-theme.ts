@@ -1,17 +1,18 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { colorsByScheme, fontFamilies, type ColorScheme } from '@/shared/theme';
 
+// Paper's Babel plugin cannot map MD3DarkTheme: importing it would bundle every component.
 export function createPaperTheme(scheme: ColorScheme): MD3Theme {
-  const baseTheme = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const colors = colorsByScheme[scheme];
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: scheme === 'dark',
     fonts: configureFonts({
       config: { fontFamily: fontFamilies.regular, fontWeight: '400', letterSpacing: 0 }
     }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.accent,
       onPrimary: colors.onAccent,
       background: colors.background,
@@ -19,6 +20,8 @@ export function createPaperTheme(scheme: ColorScheme): MD3Theme {
       surfaceVariant: colors.surfaceMuted,
       onSurface: colors.textPrimary,
       onSurfaceVariant: colors.textSecondary,
+      onSurfaceDisabled: colors.textSecondary,
+      surfaceDisabled: colors.border,
       outline: colors.border,
       error: colors.danger,
       backdrop: colors.scrim,

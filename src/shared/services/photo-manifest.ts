@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { REMOTE_KEY_PATTERN, type ManifestEntry } from './photo-source';
 
@@ -10,21 +10,18 @@ export class ManifestError extends Error {
   override name = 'ManifestError';
 }
 
-const manifestSchema = z
-  .array(
-    z.object({
-      remoteKey: z.string().check(z.regex(REMOTE_KEY_PATTERN)),
-      bytes: z.int().check(z.positive(), z.maximum(MAX_PHOTO_BYTE_COUNT))
-    })
-  )
-  .check(z.maxLength(MAX_ENTRY_COUNT));
+const entrySchema = v.object({
+  remoteKey: v.pipe(v.string(), v.regex(REMOTE_KEY_PATTERN)),
+  bytes: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(MAX_PHOTO_BYTE_COUNT))
+});
+const manifestSchema = v.pipe(v.array(entrySchema), v.maxLength(MAX_ENTRY_COUNT));
 
 /** Throws a `ManifestError` unless the whole text is valid. Unknown fields are ignored. */
 export function parseManifest(text: string): ManifestEntry[] {
-  const { data, error } = manifestSchema.safeParse(parseJson(text));
-  if (data) return data;
-  const [issue] = error.issues;
-  throw new ManifestError(`manifest has the issue ${issue?.code} at [${issue?.path.join('.')}]`);
+  const result = v.safeParse(manifestSchema, parseJson(text), { abortEarly: true });
+  if (result.success) return result.output;
+  const [issue] = result.issues;
+  throw new ManifestError(`manifest has the issue ${issue.type} at [${v.getDotPath(issue) ?? ''}]`);
 }
 
 function parseJson(text: string): unknown {

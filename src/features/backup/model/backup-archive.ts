@@ -1,5 +1,5 @@
 import { strFromU8 } from 'fflate';
-import type { ZodMiniType } from 'zod/mini';
+import { parse, type GenericSchema } from 'valibot';
 
 import type { FileReader } from '@/shared/services';
 
@@ -42,10 +42,14 @@ export async function openBackupArchive(reader: FileReader, fileByteCount: numbe
     return entry;
   }
 
-  async function readJson<Value>(name: string, schema: ZodMiniType<Value>, code: BackupErrorCode) {
+  async function readJson<Value>(
+    name: string,
+    schema: GenericSchema<Value>,
+    code: BackupErrorCode
+  ) {
     const bytes = await readZipEntry(reader, getEntry(name));
     try {
-      return schema.parse(JSON.parse(strFromU8(bytes)));
+      return parse(schema, JSON.parse(strFromU8(bytes)), { abortEarly: true });
     } catch (error) {
       throw new BackupError(code, `entry "${name}" is invalid: ${String(error)}`);
     }

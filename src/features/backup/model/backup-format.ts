@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { findNoteTextError } from '@/entities/note/model';
 import { findNameError } from '@/entities/poi/model';
@@ -20,41 +20,46 @@ export const BACKUP_LIMITS = {
 export const getPhotoEntryName = (fileName: string) => `photos/${fileName}`;
 export const getTrackEntryName = (trackIndex: number) => `tracks/${trackIndex}.json`;
 
-const id = z.string().check(z.minLength(1));
-const optionalId = z.nullable(id);
-const time = z.int().check(z.gte(-8.64e15), z.lte(8.64e15));
-const lat = z.number().check(z.gte(-90), z.lte(90));
-const lon = z.number().check(z.gte(-180), z.lte(180));
-const name = z.string().check(
-  z.minLength(1),
-  z.refine((text) => findNameError(text) !== 'tooLong')
+const integer = v.pipe(v.number(), v.safeInteger());
+const id = v.pipe(v.string(), v.minLength(1));
+const optionalId = v.nullable(id);
+const time = v.pipe(integer, v.minValue(-8.64e15), v.maxValue(8.64e15));
+const lat = v.pipe(v.number(), v.minValue(-90), v.maxValue(90));
+const lon = v.pipe(v.number(), v.minValue(-180), v.maxValue(180));
+const name = v.pipe(
+  v.string(),
+  v.minLength(1),
+  v.check((text) => findNameError(text) !== 'tooLong')
 );
-const noteText = z.string().check(z.refine((text) => findNoteTextError(text) !== 'tooLong'));
-const accuracyM = z.nullable(z.number());
-const optionalPosition = { lat: z.nullable(lat), lon: z.nullable(lon) };
+const noteText = v.pipe(
+  v.string(),
+  v.check((text) => findNoteTextError(text) !== 'tooLong')
+);
+const accuracyM = v.nullable(v.number());
+const optionalPosition = { lat: v.nullable(lat), lon: v.nullable(lon) };
 const ownerLinks = { speciesId: optionalId, poiId: optionalId, sessionId: optionalId };
 const editTimes = { createdAt: time, updatedAt: time };
 
-export const manifestSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int() });
+export const manifestSchema = v.object({ format: v.literal(FORMAT_NAME), version: integer });
 
-export const recordsSchema = z.object({
-  pois: z.array(
-    z.object({
+export const recordsSchema = v.object({
+  pois: v.array(
+    v.object({
       id,
-      kind: z.enum(['find', 'car', 'start']),
+      kind: v.picklist(['find', 'car', 'start']),
       name,
       lat,
       lon,
       accuracyM,
-      speciesIds: z.array(id),
+      speciesIds: v.array(id),
       ...editTimes
     })
   ),
-  identificationSessions: z.array(
-    z.object({
+  identificationSessions: v.array(
+    v.object({
       id,
-      answers: z.record(z.string(), z.string()),
-      topResults: z.array(z.object({ speciesId: id, score: z.number() })),
+      answers: v.record(v.string(), v.string()),
+      topResults: v.array(v.object({ speciesId: id, score: v.number() })),
       chosenSpeciesId: optionalId,
       poiId: optionalId,
       ...optionalPosition,
@@ -62,44 +67,44 @@ export const recordsSchema = z.object({
       ...editTimes
     })
   ),
-  notes: z.array(z.object({ id, ...ownerLinks, text: noteText, ...editTimes })),
-  userPhotos: z.array(
-    z.object({
+  notes: v.array(v.object({ id, ...ownerLinks, text: noteText, ...editTimes })),
+  userPhotos: v.array(
+    v.object({
       id,
       ...ownerLinks,
-      fileUri: z.string(),
+      fileUri: v.string(),
       takenAt: time,
       updatedAt: time,
       ...optionalPosition
     })
   ),
-  favourites: z.array(z.object({ speciesId: id, addedAt: time })),
-  tracks: z.array(
-    z.object({
+  favourites: v.array(v.object({ speciesId: id, addedAt: time })),
+  tracks: v.array(
+    v.object({
       id,
       name,
       startPoiId: optionalId,
-      distanceM: z.number(),
+      distanceM: v.number(),
       startedAt: time,
       endedAt: time,
       updatedAt: time
     })
   ),
-  quizResults: z.array(
-    z.object({
+  quizResults: v.array(
+    v.object({
       id,
-      level: z.int().check(z.gte(1), z.lte(5)),
-      score: z.int().check(z.gte(0), z.lte(10)),
-      correctSpeciesIds: z.array(id),
-      missedSpeciesIds: z.array(id),
+      level: v.pipe(integer, v.minValue(1), v.maxValue(5)),
+      score: v.pipe(integer, v.minValue(0), v.maxValue(10)),
+      correctSpeciesIds: v.array(id),
+      missedSpeciesIds: v.array(id),
       playedAt: time
     })
   )
 });
 
-export const segmentsSchema = z.array(z.array(z.object({ timestamp: z.nullable(time), lat, lon })));
+export const segmentsSchema = v.array(v.array(v.object({ timestamp: v.nullable(time), lat, lon })));
 
-export type BackupRecords = z.infer<typeof recordsSchema>;
+export type BackupRecords = v.InferOutput<typeof recordsSchema>;
 
 /** The merge would drop one of two rows with one id, and deleting a photo deletes its file. */
 export function assertUniqueKeys({ favourites: _favourites, ...tables }: BackupRecords): void {
