@@ -24,7 +24,7 @@ test.each([0, -1, 1.5, '1', 20_000_001])('rejects the bytes %j', (bytes) => {
 test('rejects more than 30,000 entries', () => {
   const text = JSON.stringify(Array(30_001).fill({ remoteKey: 'a', bytes: 1 }));
 
-  expect(() => parseManifest(text)).toThrow('too_big');
+  expect(() => parseManifest(text)).toThrow('max_length');
 });
 
 test('damaged input gives safe entries or a ManifestError', () => {
