@@ -5,5 +5,5 @@ export {
   sortByDistance,
   WALKING_SPEED_M_PER_S
 } from './poi';
-export type { NamedPoint, NewPoi, Poi, PoiKind } from './poi';
+export type { NamedPoint, NewPoi, Poi } from './poi';
 export { findPoi, insertPois, listPois, updatePoi } from '../api/poi-repository';
