@@ -10,6 +10,7 @@ import { runExpo } from './run-expo';
 /** Exports the dev entry for the browser in production mode and serves it on the loopback address. */
 export function startPreviewServer(edition: Edition, port: number): Server {
   const outputDirectory = resolve('generated/preview', edition);
-  runExpo(edition, ['export', 'dev', '--platform', 'web', '--output-dir', outputDirectory]);
+  // The Expo CLI accepts the project root only as the last argument.
+  runExpo(edition, ['export', '--platform', 'web', '--output-dir', outputDirectory, 'dev']);
   return createServer(sirv(outputDirectory, { dotfiles: true })).listen(port, '127.0.0.1');
 }
