@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
@@ -7,7 +8,13 @@ const NOTCH_GAP = 6;
 const SHOULDER_WIDTH = 12;
 
 /** The rounded bar, with a notch around the raised centre button. */
-export function TabBarBackground({ width, buttonSize }: { width: number; buttonSize: number }) {
+export const TabBarBackground = memo(function TabBarBackground({
+  width,
+  buttonSize
+}: {
+  width: number;
+  buttonSize: number;
+}) {
   const colors = useColors();
   const top = sizes.tabBarRise;
   const bottom = top + sizes.tabBarHeight;
@@ -41,10 +48,10 @@ export function TabBarBackground({ width, buttonSize }: { width: number; buttonS
       <Path d={outline} fill={colors.brand} />
     </Svg>
   );
-}
+});
 
 /** Fades out the content that scrolls under the bar. */
-export function TabBarFade({ height }: { height: number }) {
+export const TabBarFade = memo(function TabBarFade({ height }: { height: number }) {
   const { background } = useColors();
   return (
     <Svg width="100%" height={height} style={styles.background}>
@@ -57,7 +64,7 @@ export function TabBarFade({ height }: { height: number }) {
       <Rect width="100%" height="100%" fill="url(#tabBarFade)" />
     </Svg>
   );
-}
+});
 
 const styles = StyleSheet.create({
   background: { position: 'absolute', left: 0, bottom: 0, pointerEvents: 'none' }

@@ -1,11 +1,9 @@
-export type * from './file-store';
+export * from './file-store';
 export type * from './location-provider';
 export type * from './network-monitor';
 export type * from './orientation-sensors';
-export type * from './photo-source';
+export * from './photo-source';
 export type * from './pickers';
 export type * from './tile-databases';
 export type * from './types';
-export { TRANSFER_DIRECTORY } from './file-store';
 export { ManifestError, MAX_MANIFEST_BYTE_COUNT } from './photo-manifest';
-export { getPhotoFileName, PARTIAL_DOWNLOAD_DIRECTORY } from './photo-source';

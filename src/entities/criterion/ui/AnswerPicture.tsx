@@ -9,7 +9,12 @@ export function AnswerPicture({ answer }: { answer: Answer }) {
   const styles = useStyles();
   const { getImage } = useDependencies();
   return (
-    <Image source={getImage(answer.exampleImage)} accessibilityLabel="" style={styles.picture} />
+    <Image
+      source={getImage(answer.exampleImage)}
+      recyclingKey={answer.exampleImage}
+      accessibilityLabel=""
+      style={styles.picture}
+    />
   );
 }
 

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { useEffect, useState } from 'react';
+import { useDeferredValue } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { AnswerPicture, useAnswerLabels } from '@/entities/criterion';
@@ -8,10 +8,12 @@ import { useLanguage } from '@/shared/i18n';
 import { createStylesHook, radii, sizes, spacing } from '@/shared/theme';
 import { AppText, Card, Icon } from '@/shared/ui';
 
-/** The second tap of a double tap would otherwise answer the next question unseen. */
-const DOUBLE_TAP_GUARD_MS = 250;
+import { DoubleTapGuard } from './DoubleTapGuard';
+
 const MIN_TILE_WIDTH = 136;
 const MAX_COLUMN_COUNT = 3;
+/** The tiles that a phone shows without scrolling; the others follow in a deferred render. */
+const FIRST_RENDER_TILE_COUNT = 6;
 
 interface AnswerGridProps {
   criterion: Criterion;
@@ -24,25 +26,23 @@ export function AnswerGrid({ criterion, selectedAnswerId, onAnswer }: AnswerGrid
   const language = useLanguage();
   const { getAnswerLabel } = useAnswerLabels();
   const tileWidth = useTileWidth();
-  const [enabledCriterionId, setEnabledCriterionId] = useState<string>();
-
-  useEffect(() => {
-    const timer = setTimeout(() => setEnabledCriterionId(criterion.id), DOUBLE_TAP_GUARD_MS);
-    return () => clearTimeout(timer);
-  }, [criterion.id]);
+  const isComplete = useDeferredValue(criterion) === criterion;
+  const answers = criterion.answers.slice(0, isComplete ? undefined : FIRST_RENDER_TILE_COUNT);
 
   return (
-    <View
+    <DoubleTapGuard
+      resetKey={criterion.id}
       testID={`question-${criterion.id}`}
       role="radiogroup"
       aria-label={criterion.question[language]}
-      style={[styles.grid, enabledCriterionId !== criterion.id && styles.guarded]}
+      style={styles.grid}
     >
-      {criterion.answers.map((answer) => {
+      {answers.map((answer, index) => {
         const isSelected = answer.id === selectedAnswerId;
         return (
           <Card
-            key={answer.id}
+            // The index as key reuses the previous question's views.
+            key={index}
             testID={`answer-${answer.id}`}
             role="radio"
             aria-checked={isSelected}
@@ -65,7 +65,7 @@ export function AnswerGrid({ criterion, selectedAnswerId, onAnswer }: AnswerGrid
           </Card>
         );
       })}
-    </View>
+    </DoubleTapGuard>
   );
 }
 
@@ -81,7 +81,6 @@ function useTileWidth(): number {
 
 const useStyles = createStylesHook((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  guarded: { pointerEvents: 'none' },
   selected: { borderColor: colors.accent, borderWidth: 2 },
   caption: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.md },
   checkMark: {

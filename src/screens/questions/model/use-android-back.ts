@@ -1,16 +1,17 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { BackHandler } from 'react-native';
 
 /** Sends Android's back button to `onBack`; while that is undefined the system handles it. */
 export function useAndroidBack(onBack: (() => void) | undefined): void {
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (!isFocused || !onBack) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isFocused, onBack]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!onBack) return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onBack])
+  );
 }

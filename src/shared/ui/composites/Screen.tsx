@@ -1,9 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { use, useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook, sizes, spacing } from '@/shared/theme';
+
+import { useIsNarrowLayout } from './use-is-narrow-layout';
+
+/** In a narrow layout, a footer taller than this share of the window scrolls with the content. */
+const MAX_FIXED_FOOTER_RATIO = 1 / 3;
 
 /** Height that the home bar and, on a tab screen, the floating tab bar cover at the bottom. */
 export function useBottomClearance(): number {
@@ -16,7 +21,7 @@ export function useBottomClearance(): number {
 
 interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
-  /** Stays visible under the content, above the keyboard and the tab bar. */
+  /** Stays visible under the content, above the keyboard and the tab bar, if it leaves room. */
   footer?: ReactNode;
   /** False for a screen with its own list, which then applies padding and `useBottomClearance`. */
   isScrollable?: boolean;
@@ -36,25 +41,45 @@ export function Screen({
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const bottomClearance = useBottomClearance();
-  const paddingBottom = spacing.lg + (footer ? 0 : bottomClearance);
+  const maxFixedFooterHeight = useWindowDimensions().height * MAX_FIXED_FOOTER_RATIO;
+  const canFooterScroll = useIsNarrowLayout() && isScrollable;
+  const [footerHeight, setFooterHeight] = useState(0);
+  const isFooterInline = canFooterScroll && footerHeight > maxFixedFooterHeight;
+  const paddingBottom = footer ? spacing.lg : spacing.lg + bottomClearance;
+
+  const scrollView = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (scrollKey !== undefined) scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollKey]);
+
+  const footerView = footer && (
+    <View
+      style={[styles.footer, isFooterInline && styles.inline, { paddingBottom: bottomClearance }]}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A covered screen can report a height of 0.
+        if (canFooterScroll && layout.height > 0) setFooterHeight(layout.height);
+      }}
+    >
+      {footer}
+    </View>
+  );
   return (
     <KeyboardAvoidingView testID={testID} behavior="padding" style={styles.screen}>
       <View style={[styles.column, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
         {header}
         {isScrollable ? (
           <ScrollView
-            key={scrollKey}
+            ref={scrollView}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom }]}
           >
             {children}
+            {isFooterInline && footerView}
           </ScrollView>
         ) : (
           <View style={styles.fixedContent}>{children}</View>
         )}
-        {footer && (
-          <View style={[styles.footer, { paddingBottom: bottomClearance }]}>{footer}</View>
-        )}
+        {!isFooterInline && footerView}
       </View>
     </KeyboardAvoidingView>
   );
@@ -71,5 +96,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingTop: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.border
-  }
+  },
+  // Cancels the content's padding, so that the footer has the same height in both positions.
+  inline: { marginTop: 'auto', marginHorizontal: -spacing.lg, marginBottom: -spacing.lg }
 }));

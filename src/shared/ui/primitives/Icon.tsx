@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import { memo, type ComponentType } from 'react';
 
 import { useColors, type ColorName } from '@/shared/theme';
 
@@ -11,7 +11,12 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-export function Icon({ glyph: Glyph, size = 20, color = 'textPrimary', isFilled }: IconProps) {
+export const Icon = memo(function Icon({
+  glyph: Glyph,
+  size = 20,
+  color = 'textPrimary',
+  isFilled
+}: IconProps) {
   const strokeColor = useColors()[color];
   return <Glyph size={size} color={strokeColor} fill={isFilled ? strokeColor : 'none'} />;
-}
+});
