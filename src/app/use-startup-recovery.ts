@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { cleanUpImport } from '@/features/backup';
-import { completeDeletion } from '@/features/data-deletion';
+import { purgeDeletedData } from '@/features/data-deletion';
 import { usePhotoRecovery } from '@/features/photo-capture';
 import { useDependencies } from '@/shared/store';
 
@@ -11,7 +11,7 @@ export function useStartupRecovery(): void {
   const recoverPhotos = usePhotoRecovery();
   // In sequence: a pending deletion would remove a recovered photo whose row is not written yet.
   const runRecovery = useEffectEvent(async () => {
-    await completeDeletion(dependencies).catch(() => undefined);
+    await purgeDeletedData(dependencies).catch(() => undefined);
     await cleanUpImport(dependencies).catch(() => undefined);
     await recoverPhotos();
   });

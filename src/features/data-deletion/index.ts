@@ -1,2 +1,2 @@
-export { completeDeletion } from './api/delete-personal-data';
+export { purgeDeletedData } from './state/use-data-deletion';
 export { DeleteAllButton } from './ui/DeleteAllButton';

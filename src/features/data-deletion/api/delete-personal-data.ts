@@ -22,13 +22,14 @@ export function deleteRecords({ database }: Storage): Promise<void> {
   });
 }
 
-/** Removes the files and the log of a committed deletion, also one that was interrupted. */
-export async function completeDeletion({ database, services }: Storage): Promise<void> {
-  if (!(await database.read((orm) => readStoredValue(orm, PENDING_DELETION_KEY)))) return;
+/** Removes the files and the log of a committed deletion. Returns false when none is pending. */
+export async function completeDeletion({ database, services }: Storage): Promise<boolean> {
+  if (!(await database.read((orm) => readStoredValue(orm, PENDING_DELETION_KEY)))) return false;
   await services.fileStore.deleteDirectory(TRANSFER_DIRECTORY);
   await deleteUnreferencedPhotos({ database, services });
   await database.truncateLog();
   await database.write((orm) => deleteStoredValue(orm, PENDING_DELETION_KEY));
+  return true;
 }
 
 /** After a failed attempt the user may have added photos, which a retry must keep. */

@@ -5,10 +5,16 @@ import {
   personalDataDeleted,
   RECORD_TAGS,
   useAppDispatch,
-  useDependencies
+  useDependencies,
+  type Dependencies
 } from '@/shared/store';
 
 import { completeDeletion, deleteRecords } from '../api/delete-personal-data';
+
+/** Also clears the image cache, which can hold copies of the user's photos. */
+export async function purgeDeletedData(dependencies: Dependencies): Promise<void> {
+  if (await completeDeletion(dependencies)) await Image.clearDiskCache();
+}
 
 export function useDataDeletion(): () => Promise<void> {
   const dependencies = useDependencies();
@@ -16,10 +22,8 @@ export function useDataDeletion(): () => Promise<void> {
   return async () => {
     await deleteRecords(dependencies);
     dispatch(personalDataDeleted());
-    await completeDeletion(dependencies).finally(() =>
+    await purgeDeletedData(dependencies).finally(() =>
       dispatch(baseApi.util.invalidateTags([...RECORD_TAGS]))
     );
-    // The image cache can hold copies of the user's photos.
-    await Image.clearDiskCache();
   };
 }
