@@ -1,6 +1,7 @@
 import { addScaled, normalizeVector, smoothStep, type Vector3 } from '../core/math';
 import { createCamera, projectPositions, type Camera } from '../render/camera';
 import { createGridMesh, type Mesh } from '../render/mesh';
+import type { GroundPatch } from './ground';
 
 export const KEY_DIRECTION = normalizeVector([-0.68, 0.5, 0.54]);
 
@@ -28,6 +29,11 @@ export function createShadowCatcher(
       };
     }
   );
+}
+
+/** The shadow catcher of a habit scene, which extends beyond the litter of its patch. */
+export function createGroundShadowCatcher({ radiusX, radiusZ }: GroundPatch): Mesh {
+  return createShadowCatcher([0, 0, 0], [radiusX * 1.45, 0, 0], [0, 0, radiusZ * 1.5], 0.7);
 }
 
 /** Centres the visible part of meshes and scales it to fillRatio of the frame. */

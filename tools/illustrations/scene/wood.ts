@@ -23,11 +23,11 @@ export interface Wood {
   getSurfacePoint(fraction: number, angle: number): Vector3;
 }
 
-/** Builds an upright trunk with cut ends and maps it to world space through transform. */
+/** Builds an upright trunk with cut ends and maps it to world space through transformPoint. */
 function createTrunk(
   options: WoodOptions,
   flare: number,
-  transform: (point: Vector3) => Vector3,
+  transformPoint: (point: Vector3) => Vector3,
   random: Random
 ): Wood {
   const { radius, length, mossiness = 0.4 } = options;
@@ -62,7 +62,7 @@ function createTrunk(
     (u, v) => {
       const point = getLocalPoint(1 - v, (u - 0.5) * TAU);
       return {
-        position: transform(point),
+        position: transformPoint(point),
         attributes: [point[0], point[1] + noiseOffset, point[2], u, v]
       };
     }
@@ -73,23 +73,23 @@ function createTrunk(
       const radiusFraction = fraction === 1 ? v : 1 - v;
       const point = getLocalPoint(fraction, (u - 0.5) * TAU, radiusFraction);
       return {
-        position: transform(point),
+        position: transformPoint(point),
         attributes: [point[0], noiseOffset, point[2], u, radiusFraction]
       };
     })
   );
   return {
     meshes: [bark, ...ends],
-    getSurfacePoint: (fraction, angle) => transform(getLocalPoint(fraction, angle))
+    getSurfacePoint: (fraction, angle) => transformPoint(getLocalPoint(fraction, angle))
   };
 }
 
 /** A log that lies along the x axis; a positive yaw, in radians, turns its left end towards the camera. */
 export function createLog(options: WoodOptions & { yaw?: number }, random: Random): Wood {
   const { position, radius, length, yaw = 0.35 } = options;
-  const transform = ([x, y, z]: Vector3) =>
+  const transformPoint = ([x, y, z]: Vector3) =>
     addScaled(position, rotateVector([y - length / 2, radius * 0.9 - x, z], 0, 0, yaw), 1);
-  const { meshes, getSurfacePoint } = createTrunk(options, 0, transform, random);
+  const { meshes, getSurfacePoint } = createTrunk(options, 0, transformPoint, random);
   return { meshes, getSurfacePoint: (fraction, angle) => getSurfacePoint(fraction, -angle) };
 }
 

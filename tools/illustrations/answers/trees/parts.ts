@@ -40,7 +40,7 @@ export function createLeaf(
 ): Mesh {
   const shape = LEAF_SHAPES[kind];
   const rise = sampleRange(random, 0.03, 0.16);
-  const transform = ([x, y, z]: Vector3) =>
+  const transformPoint = ([x, y, z]: Vector3) =>
     addScaled(
       origin,
       rotateVector(
@@ -52,7 +52,7 @@ export function createLeaf(
       length
     );
   return createBladeMesh(
-    { shape, color: shape.livingColor, length, isLiving: true, transform },
+    { shape, color: shape.livingColor, length, isLiving: true, transformPoint },
     random
   );
 }

@@ -89,14 +89,14 @@ export function placeGroup(
     const slot = { ...layoutSlot, age, x: side * layoutSlot.x, lean: side * layoutSlot.lean };
     const position: Vector3 = [slot.x * spacing, 0, slot.z * spacing];
     const jitter = sampleRange(random, -0.06, 0.06);
-    const place = (pose: Pose): PlacedSpecimen => {
+    const createSpecimen = (pose: Pose): PlacedSpecimen => {
       const shape = createShape(morphology, pose, createRandom(`${seed}:${index}`));
       return { pose, shape, solid: createSolid(shape, layout.isJoined ? JOINED_FRACTION : 0) };
     };
     const candidates = slot.isLying
-      ? [place(createLyingPose(morphology, slot, position))]
+      ? [createSpecimen(createLyingPose(morphology, slot, position))]
       : (layout.isJoined ? JOINED_LEAN_FACTORS : [1]).map((factor) =>
-          place(
+          createSpecimen(
             createStandingPose(morphology, { ...slot, lean: slot.lean * factor }, position, jitter)
           )
         );
@@ -108,7 +108,7 @@ export function placeGroup(
       0,
       (slot.z * size) / 100
     ];
-    const placed = place({
+    const placed = createSpecimen({
       ...pose,
       position: addScaled(pose.position, findClearOffset(solid, obstacles, step), 1)
     });

@@ -4,7 +4,7 @@ import type { BoleteMorphology } from '../../morphology/bolete';
 import { transformMesh } from '../../render/mesh';
 import type { Scene } from '../../render/renderer';
 import type { Sphere } from '../../scene/collision';
-import { createShadowCatcher, fitCamera, KEY_DIRECTION } from '../../scene/framing';
+import { createGroundShadowCatcher, fitCamera, KEY_DIRECTION } from '../../scene/framing';
 import type { GroundPatch } from '../../scene/ground';
 import { getLitterKinds } from '../../scene/habitat';
 import { createLitter } from '../../scene/litter';
@@ -68,12 +68,7 @@ export function createHabitScene(request: SceneRequest<BoleteMorphology>): Scene
   return {
     meshes,
     camera,
-    shadowCatcher: createShadowCatcher(
-      [0, 0, 0],
-      [patch.radiusX * 1.45, 0, 0],
-      [0, 0, patch.radiusZ * 1.5],
-      0.7
-    ),
+    shadowCatcher: createGroundShadowCatcher(patch),
     rig: {
       keyDirection: KEY_DIRECTION,
       center: [0, size * 0.4, 0],

@@ -23,40 +23,40 @@ export interface Layout {
   host?: 'stump' | 'earthball';
 }
 
-const slot = (age: number, x: number, z: number, lean: number, capPitch: number): Slot => ({
+const createSlot = (age: number, x: number, z: number, lean: number, capPitch: number): Slot => ({
   age,
   x,
   z,
   lean,
   capPitch
 });
-const lyingSlot = (age: number, x: number, z: number): Slot => ({
-  ...slot(age, x, z, 0, 0),
+const createLyingSlot = (age: number, x: number, z: number): Slot => ({
+  ...createSlot(age, x, z, 0, 0),
   isLying: true
 });
 
 const STANDING_LAYOUTS: Layout[] = [
   {
     slots: [
-      slot(1, 0, -0.2, 0.1, -0.36),
-      slot(0.42, 1.15, 0.45, 0.34, 0.14),
-      slot(0, -0.85, 0.5, -0.3, 0)
+      createSlot(1, 0, -0.2, 0.1, -0.36),
+      createSlot(0.42, 1.15, 0.45, 0.34, 0.14),
+      createSlot(0, -0.85, 0.5, -0.3, 0)
     ]
   },
-  { slots: [slot(1, -0.5, -0.1, -0.16, -0.4), slot(0.62, 0.8, 0.35, 0.3, 0.24)] },
+  { slots: [createSlot(1, -0.5, -0.1, -0.16, -0.4), createSlot(0.62, 0.8, 0.35, 0.3, 0.24)] },
   {
     slots: [
-      slot(1, -0.7, -0.1, -0.1, -0.38),
-      slot(0.55, 0.4, 0.1, 0.2, 0.2),
-      slot(0.02, 1.2, 0.85, 0.3, 0.1)
+      createSlot(1, -0.7, -0.1, -0.1, -0.38),
+      createSlot(0.55, 0.4, 0.1, 0.2, 0.2),
+      createSlot(0.02, 1.2, 0.85, 0.3, 0.1)
     ]
   },
   {
     slots: [
-      slot(1, 0.1, 0, 0.08, -0.36),
-      slot(0.52, -1.1, 0.25, -0.32, 0.2),
-      slot(0.2, 1.25, 0.1, 0.3, 0.1),
-      slot(0, 0.55, 0.95, 0.12, 0.1)
+      createSlot(1, 0.1, 0, 0.08, -0.36),
+      createSlot(0.52, -1.1, 0.25, -0.32, 0.2),
+      createSlot(0.2, 1.25, 0.1, 0.3, 0.1),
+      createSlot(0, 0.55, 0.95, 0.12, 0.1)
     ]
   }
 ];
@@ -64,45 +64,45 @@ const STANDING_LAYOUTS: Layout[] = [
 const LYING_LAYOUTS: Layout[] = [
   {
     slots: [
-      slot(1, -0.3, -0.2, 0.1, -0.16),
-      lyingSlot(0.72, 0.1, 0.9),
-      slot(0.1, -1, 0.65, -0.3, 0)
+      createSlot(1, -0.3, -0.2, 0.1, -0.16),
+      createLyingSlot(0.72, 0.1, 0.9),
+      createSlot(0.1, -1, 0.65, -0.3, 0)
     ]
   },
-  { slots: [slot(0.9, -0.6, -0.1, -0.12, 0.12), lyingSlot(0.85, -0.1, 0.9)] },
+  { slots: [createSlot(0.9, -0.6, -0.1, -0.12, 0.12), createLyingSlot(0.85, -0.1, 0.9)] },
   {
     slots: [
-      slot(0.85, -0.35, -0.5, 0.06, 0.06),
-      lyingSlot(0.85, -0.05, 1),
-      slot(0.2, -0.85, 0.75, -0.26, 0.08)
+      createSlot(0.85, -0.35, -0.5, 0.06, 0.06),
+      createLyingSlot(0.85, -0.05, 1),
+      createSlot(0.2, -0.85, 0.75, -0.26, 0.08)
     ]
   }
 ];
 
-const SOLITARY_LAYOUT: Layout = { slots: [slot(0.85, 0, 0, 0.06, -0.2)] };
+const SOLITARY_LAYOUT: Layout = { slots: [createSlot(0.85, 0, 0, 0.06, -0.2)] };
 
 const TUFT_LAYOUT: Layout = {
   isJoined: true,
   slots: [
-    slot(1, 0, -0.1, 0.04, -0.36),
-    slot(0.55, 0.3, 0.12, 0.6, 0.16),
-    slot(0.35, -0.3, 0.12, -0.6, 0.1),
-    slot(0, 0.12, 0.42, 0.25, 0.3)
+    createSlot(1, 0, -0.1, 0.04, -0.36),
+    createSlot(0.55, 0.3, 0.12, 0.6, 0.16),
+    createSlot(0.35, -0.3, 0.12, -0.6, 0.1),
+    createSlot(0, 0.12, 0.42, 0.25, 0.3)
   ]
 };
 
 const STUMP_LAYOUT: Layout = {
   host: 'stump',
-  slots: [slot(1, 0.5, 0.75, 0.2, -0.36), slot(0.3, -0.85, 0.8, -0.25, 0.2)]
+  slots: [createSlot(1, 0.5, 0.75, 0.2, -0.36), createSlot(0.3, -0.85, 0.8, -0.25, 0.2)]
 };
 
 const EARTHBALL_LAYOUT: Layout = {
   host: 'earthball',
   isJoined: true,
   slots: [
-    slot(1, 0.95, 0.1, 0.6, -0.34),
-    slot(0.6, -0.95, 0.2, -0.6, 0.16),
-    slot(0.02, -0.5, 1.05, -0.35, 0.25)
+    createSlot(1, 0.95, 0.1, 0.6, -0.34),
+    createSlot(0.6, -0.95, 0.2, -0.6, 0.16),
+    createSlot(0.02, -0.5, 1.05, -0.35, 0.25)
   ]
 };
 

@@ -1,8 +1,9 @@
 import { blendColor, mixColors, parseColor, type Color } from '../../core/color';
 import { interpolateLinear, sampleRange, smoothStep } from '../../core/math';
+import { mergeMeshes } from '../../render/merge-meshes';
 import type { Material, Mesh } from '../../render/mesh';
 import { offsetCurve } from './cap-profile';
-import { createTissueMaterial, mergeMeshes, type PartContext } from './part';
+import { createTissueMaterial, type PartContext } from './part';
 import { createFlapMesh, createProjectionMesh } from './projections';
 
 const VEIL_COLOR = parseColor('#efe9da');

@@ -2,7 +2,7 @@ import type { Random } from '../../core/math';
 import type { Traits } from '../../morphology/parts';
 import type { Mesh } from '../../render/mesh';
 import type { Scene } from '../../render/renderer';
-import { createShadowCatcher, fitCamera, KEY_DIRECTION } from '../../scene/framing';
+import { createGroundShadowCatcher, fitCamera, KEY_DIRECTION } from '../../scene/framing';
 import type { GroundPatch } from '../../scene/ground';
 import { getLitterKinds } from '../../scene/habitat';
 import { createLitter } from '../../scene/litter';
@@ -100,12 +100,7 @@ export function createHabitScene(
   return {
     meshes,
     camera,
-    shadowCatcher: createShadowCatcher(
-      [0, 0, 0],
-      [patch.radiusX * 1.45, 0, 0],
-      [0, 0, patch.radiusZ * 1.5],
-      0.7
-    ),
+    shadowCatcher: createGroundShadowCatcher(patch),
     rig: {
       keyDirection: KEY_DIRECTION,
       center: [0, MODEL_SIZE * 0.45, 0],

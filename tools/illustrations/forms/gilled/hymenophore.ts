@@ -1,10 +1,11 @@
 import { adjustDensity, copyColor, parseColor, scaleColor, type Color } from '../../core/color';
 import { sampleRange, smoothStep } from '../../core/math';
+import { mergeMeshes } from '../../render/merge-meshes';
 import type { Material, Mesh } from '../../render/mesh';
 import { offsetCurve } from './cap-profile';
 import { getHymenophoreColor } from './gill-material';
 import { createGillMesh, getGillPoint } from './gills';
-import { createTissueMaterial, mergeMeshes, type PartContext } from './part';
+import { createTissueMaterial, type PartContext } from './part';
 import { createProjectionMesh } from './projections';
 
 const SPINE_COUNT = 1300;
@@ -63,9 +64,9 @@ function createLatexDrops({ specimen }: PartContext, color: Color): Mesh[] {
   };
   return LATEX_DROPS.map(([inward, angle, size]) => {
     const radius = specimen.capRadius * 0.048 * size;
-    const edgePoint = (position: number) => getGillPoint(specimen, position, 0.9);
-    const base = specimen.getCapPosition(edgePoint(inward), angle);
-    const tip = specimen.getCapPosition(offsetCurve(edgePoint, inward, radius * 1.25), angle);
+    const getEdgePoint = (position: number) => getGillPoint(specimen, position, 0.9);
+    const base = specimen.getCapPosition(getEdgePoint(inward), angle);
+    const tip = specimen.getCapPosition(offsetCurve(getEdgePoint, inward, radius * 1.25), angle);
     return createProjectionMesh({ kind: 'drop', base, tip, radius, material });
   });
 }

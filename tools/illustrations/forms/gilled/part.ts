@@ -2,7 +2,7 @@ import { adjustDensity, blendColor, copyColor, parseColor, type Color } from '..
 import { smoothStep, type Random } from '../../core/math';
 import { sampleFractalNoise } from '../../core/noise';
 import type { AngleMapping } from '../../fungus/shape';
-import type { Material, Mesh } from '../../render/mesh';
+import type { Material } from '../../render/mesh';
 import type { Specimen } from './specimen';
 
 /** Input of every function that creates the meshes of one part of a specimen. */
@@ -43,38 +43,4 @@ export function createTissueMaterial(color: Color): Material {
     surface.height = 0.015 * grain;
     surface.translucency = 1.5;
   };
-}
-
-/** Joins meshes that share a material, since the renderer addresses at most 2,048 meshes. */
-export function mergeMeshes(meshes: Mesh[]): Mesh[] {
-  if (meshes.length === 0) return [];
-  const joinValues = (key: 'positions' | 'normals' | 'attributes') => {
-    const joined = new Float32Array(meshes.reduce((sum, mesh) => sum + mesh[key].length, 0));
-    let offset = 0;
-    for (const mesh of meshes) {
-      joined.set(mesh[key], offset);
-      offset += mesh[key].length;
-    }
-    return joined;
-  };
-  const joinIndices = (key: 'indices' | 'occluderIndices') => {
-    const joined: number[] = [];
-    let firstVertex = 0;
-    for (const mesh of meshes) {
-      for (const index of mesh[key]) joined.push(index + firstVertex);
-      firstVertex += mesh.positions.length / 3;
-    }
-    return Uint32Array.from(joined);
-  };
-  return [
-    {
-      ...meshes[0],
-      positions: joinValues('positions'),
-      normals: joinValues('normals'),
-      attributes: joinValues('attributes'),
-      indices: joinIndices('indices'),
-      occluderIndices: joinIndices('occluderIndices'),
-      rowLength: 0
-    }
-  ];
 }

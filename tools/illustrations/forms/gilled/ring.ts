@@ -7,8 +7,9 @@ import {
   smoothStep
 } from '../../core/math';
 import { sampleFractalNoise, sampleNoise, sampleSmoothNoise } from '../../core/noise';
+import { mergeMeshes } from '../../render/merge-meshes';
 import { createGridMesh, type Material, type Mesh } from '../../render/mesh';
-import { createTissueMaterial, mergeMeshes, type PartContext } from './part';
+import { createTissueMaterial, type PartContext } from './part';
 import type { Specimen } from './specimen';
 
 /** Cross-sections from the upper attachment, in ring units: distance from the stipe and drop. */

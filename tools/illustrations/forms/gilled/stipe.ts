@@ -1,8 +1,9 @@
 import { parseColor } from '../../core/color';
 import { interpolateLinear, sampleRange, smoothStep } from '../../core/math';
 import { sampleSmoothNoise } from '../../core/noise';
+import { mergeMeshes } from '../../render/merge-meshes';
 import { createGridMesh, type Mesh } from '../../render/mesh';
-import { createTissueMaterial, mergeMeshes, type PartContext } from './part';
+import { createTissueMaterial, type PartContext } from './part';
 import { createFlapMesh } from './projections';
 import { getRingY } from './ring';
 import { createStipeMaterial } from './stipe-material';

@@ -1,11 +1,11 @@
 import { adjustDensity, blendColor, copyColor, parseColor } from '../../core/color';
 import { smoothStep, TAU, type Random, type Vector3 } from '../../core/math';
 import { sampleFractalNoise, sampleNoise, sampleSmoothNoise } from '../../core/noise';
+import { mergeMeshes } from '../../render/merge-meshes';
 import { createGridMesh, type Material, type Mesh } from '../../render/mesh';
 import { createLog } from '../../scene/wood';
 import type { BaseLocator } from './layouts';
 import type { Model } from './model';
-import { mergeMeshes } from './part';
 
 export interface Substrate {
   locateBase: BaseLocator;

@@ -2,8 +2,9 @@ import { adjustDensity, copyColor, parseColor, type Color } from '../../core/col
 import { sampleRange, sampleSpline, smoothStep } from '../../core/math';
 import { sampleFractalNoise, sampleSmoothNoise } from '../../core/noise';
 import { applySoil } from '../../materials/soil';
+import { mergeMeshes } from '../../render/merge-meshes';
 import { createGridMesh, type Material, type Mesh } from '../../render/mesh';
-import { createTissueMaterial, mergeMeshes, type PartContext } from './part';
+import { createTissueMaterial, type PartContext } from './part';
 import { createProjectionMesh } from './projections';
 import { getBulbHeight } from './stipe-profile';
 

@@ -6,8 +6,9 @@ import {
   type Random,
   type Vector3
 } from '../../core/math';
+import { mergeMeshes } from '../../render/merge-meshes';
 import type { Material, Mesh } from '../../render/mesh';
-import { mergeMeshes, placeMeshes } from './placement';
+import { placeMeshes } from './placement';
 import { createSolidMeshes, createVertex } from './solid';
 import { createTubeSurface, getEndFactor } from './tube';
 import { computeDot, getDistance, mixVectors, scaleVector, subtractVectors } from './vectors';

@@ -1,7 +1,7 @@
 import { createRandom, normalizeVector, rotateVector, type Random } from '../../core/math';
 import { createCamera } from '../../render/camera';
 import type { Scene } from '../../render/renderer';
-import { createShadowCatcher, fitCamera, KEY_DIRECTION } from '../../scene/framing';
+import { createGroundShadowCatcher, fitCamera, KEY_DIRECTION } from '../../scene/framing';
 import { getLitterKinds } from '../../scene/habitat';
 import { createLitter } from '../../scene/litter';
 import type { SceneRequest } from '../scene-request';
@@ -60,12 +60,7 @@ function createHabitScene(
   return {
     meshes,
     camera,
-    shadowCatcher: createShadowCatcher(
-      [0, 0, 0],
-      [radiusX * 1.45, 0, 0],
-      [0, 0, radiusZ * 1.5],
-      0.7
-    ),
+    shadowCatcher: createGroundShadowCatcher(patch),
     rig: { keyDirection: KEY_DIRECTION, center: [0, maximum[1] * 0.4, 0], radius: size * 0.9 },
     focus: {
       distance: camera.distance - maximum[2] * 0.5,

@@ -1,6 +1,6 @@
 import { addScaled, TAU, type Random, type Vector3 } from '../../core/math';
+import { mergeMeshes } from '../../render/merge-meshes';
 import { createGridMesh, type Material, type Mesh } from '../../render/mesh';
-import { mergeMeshes } from './placement';
 import { createVertex } from './solid';
 import { createTangents } from './vectors';
 

@@ -8,7 +8,7 @@ import {
   type Vector3
 } from '../../core/math';
 import type { StinkhornMorphology } from '../../morphology/other-forms';
-import type { Mesh } from '../../render/mesh';
+import type { Material, Mesh } from '../../render/mesh';
 import type { SpecimenOptions } from '../solid/model';
 import { createVertex } from '../solid/solid';
 import { getEndFactor } from '../solid/tube';
@@ -16,18 +16,22 @@ import { createCurve, mixVectors, revolvePoint } from '../solid/vectors';
 import { createLatticeEdges } from './lattice';
 import { createReceptacleMaterial, createTubeMeshes } from './receptacle';
 
+function createClathrusMaterial(
+  morphology: StinkhornMorphology,
+  size: number,
+  seed: number
+): Material {
+  const { color, eggColor } = morphology;
+  return createReceptacleMaterial(morphology, [eggColor, color, color], size, seed);
+}
+
 export function createCageMeshes(
   morphology: StinkhornMorphology,
   { seed }: SpecimenOptions
 ): Mesh[] {
-  const { width, height, color, eggColor } = morphology;
+  const { width, height } = morphology;
   const random = createRandom(`stinkhorn:${seed}`);
-  const material = createReceptacleMaterial(
-    morphology,
-    [eggColor, color, color],
-    width * 0.55,
-    seed
-  );
+  const material = createClathrusMaterial(morphology, width * 0.55, seed);
   return createLatticeEdges(20, random).flatMap(([start, end]) => {
     const getCenter = (t: number): Vector3 => {
       const [x, y, z] = normalizeVector(mixVectors(start, end, 1.24 * t - 0.12));
@@ -61,14 +65,9 @@ export function createArmMeshes(
   morphology: StinkhornMorphology,
   { seed }: SpecimenOptions
 ): Mesh[] {
-  const { width, height, color, eggColor } = morphology;
+  const { width, height } = morphology;
   const random = createRandom(`stinkhorn:${seed}`);
-  const material = createReceptacleMaterial(
-    morphology,
-    [eggColor, color, color],
-    width * 0.3,
-    seed
-  );
+  const material = createClathrusMaterial(morphology, width * 0.3, seed);
   return Array.from({ length: 5 }, (_, index) => {
     const bearing = (index / 5) * TAU + seed + sampleRange(random, -0.15, 0.15);
     const droop = sampleRange(random, 0.25, 0.75);
