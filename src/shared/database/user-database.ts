@@ -37,7 +37,7 @@ function createUserDatabase(opener: DatabaseOpener): UserDatabase {
   let queueTail: Promise<unknown> = Promise.resolve();
 
   // The first operation opens the file. After a failure the next operation tries again.
-  function enqueue<Result>(
+  function enqueueOperation<Result>(
     operation: (connection: SqlConnection, orm: Orm) => PromiseLike<Result>
   ): Promise<Result> {
     const result = queueTail.then(async () => {
@@ -49,11 +49,13 @@ function createUserDatabase(opener: DatabaseOpener): UserDatabase {
   }
 
   return {
-    read: (operation) => enqueue((_connection, orm) => operation(orm)),
+    read: (operation) => enqueueOperation((_connection, orm) => operation(orm)),
     write: (operation) =>
-      enqueue((connection, orm) => runInTransaction(connection, async () => operation(orm))),
+      enqueueOperation((connection, orm) =>
+        runInTransaction(connection, async () => operation(orm))
+      ),
     truncateLog: () =>
-      enqueue((connection) => connection.executeScript('PRAGMA wal_checkpoint(TRUNCATE)'))
+      enqueueOperation((connection) => connection.executeScript('PRAGMA wal_checkpoint(TRUNCATE)'))
   };
 }
 

@@ -13,6 +13,7 @@ export {
   type CoordinateFormat
 } from './format-coordinates';
 export { getDestinationPoint, getDistanceMeters, getInitialBearing } from './great-circle';
+export { METERS_PER_FOOT, METERS_PER_MILE } from './length-units';
 export {
   getMetersPerMercatorUnit,
   projectToMercator,

@@ -1,7 +1,7 @@
+import { METERS_PER_FOOT, METERS_PER_MILE } from '@/shared/geo';
+
 import type { Units } from './settings-slice';
 
-const METERS_PER_FOOT = 0.3048;
-const METERS_PER_MILE = 1609.344;
 const NO_BREAK_SPACE = '\u00a0';
 
 const SCALES = {

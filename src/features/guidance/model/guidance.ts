@@ -10,8 +10,8 @@ const MIN_ARRIVAL_RADIUS_M = 15;
 const MAX_ARRIVAL_RADIUS_M = 30;
 const MAX_WALKING_DISTANCE_M = 50_000;
 const NEARBY_RADIUS_M = 300;
-const OUTING_RADIUS_M = 5000;
-const OUTING_DURATION_MS = 24 * 3_600_000;
+const RETURN_POI_RADIUS_M = 5000;
+const MAX_RETURN_POI_AGE_MS = 24 * 3_600_000;
 const RELATIVE_DIRECTIONS = ['ahead', 'right', 'behind', 'left'] as const;
 
 export function getGuidance(position: Coordinates & { accuracyM: number }, target: Coordinates) {
@@ -42,7 +42,7 @@ export function getRelativeDirection(heading: number, bearing: number) {
 /** The newest start point and car of the current outing. `pois` are newest first. */
 export function findReturnPoints(pois: Poi[], time: number, activeStartPoiId?: string | null) {
   const isCurrent = (poi: Poi) =>
-    poi.id === activeStartPoiId || time - poi.createdAt <= OUTING_DURATION_MS;
+    poi.id === activeStartPoiId || time - poi.createdAt <= MAX_RETURN_POI_AGE_MS;
   return (['start', 'car'] as const).flatMap((kind) => {
     const poi = pois.find((candidate) => candidate.kind === kind && isCurrent(candidate));
     return poi ? [{ kind, poi }] : [];
@@ -52,5 +52,5 @@ export function findReturnPoints(pois: Poi[], time: number, activeStartPoiId?: s
 export function shouldOfferCarMarking(position: Coordinates, pois: Poi[], returnPois: Poi[]) {
   const hasPointWithin = (points: Poi[], radiusM: number) =>
     points.some((point) => getDistanceMeters(position, point) <= radiusM);
-  return !hasPointWithin(returnPois, OUTING_RADIUS_M) && !hasPointWithin(pois, NEARBY_RADIUS_M);
+  return !hasPointWithin(returnPois, RETURN_POI_RADIUS_M) && !hasPointWithin(pois, NEARBY_RADIUS_M);
 }
