@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { getOnTop, tapOnTop } from './support/app';
-import { openNavigate, simulate } from './support/navigate';
+import { openNavigate, pressSimulatorControls } from './support/navigate';
 
 /** Degrees clockwise from the top of the screen, in [0, 360). */
 function getArrowAngle(page: Page) {
@@ -16,7 +16,7 @@ test('walks a loop in the forest, marks a find, and returns to the start', async
   await tapOnTop(page, 'start-track');
   await expect(page.getByTestId('back-to-start')).toBeVisible();
 
-  await simulate(page, 'walk-out');
+  await pressSimulatorControls(page, 'walk-out');
   await tapOnTop(page, 'mark-here');
   await page.getByTestId('poi-name').fill('Ceps');
   await tapOnTop(page, 'save-poi');
@@ -25,7 +25,7 @@ test('walks a loop in the forest, marks a find, and returns to the start', async
   await expect(page.getByTestId('guidance-distance')).toHaveText('620 m');
   await expect(page.getByTestId('guidance-bearing')).toHaveText('235° SW');
 
-  await simulate(page, 'walk-back');
+  await pressSimulatorControls(page, 'walk-back');
   await expect(page.getByTestId('guidance-arrived')).toBeVisible();
   await tapOnTop(page, 'stop-track');
   await tapOnTop(page, 'confirm-button');
@@ -40,9 +40,9 @@ test('the arrow keeps pointing at the car while the phone turns', async ({ page 
   await tapOnTop(page, 'save-poi');
   await expect(page.getByTestId('guidance-arrived')).toBeVisible();
 
-  await simulate(page, 'walk-ahead');
+  await pressSimulatorControls(page, 'walk-ahead');
   await expect.poll(() => getArrowAngle(page)).toBe(180);
-  await simulate(page, 'turn', 'turn');
+  await pressSimulatorControls(page, 'turn', 'turn');
 
   await expect.poll(() => getArrowAngle(page)).toBe(90);
 });

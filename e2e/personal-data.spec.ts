@@ -1,14 +1,8 @@
 import { expect, test, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { getOnTop, openApp, tapOnTop } from './support/app';
-
-async function openCepSheet(page: Page) {
-  await openApp(page);
-  await tapOnTop(page, 'tab-Encyclopedia');
-  await page.getByRole('searchbox').fill('Boletus edulis');
-  await tapOnTop(page, 'species-boletus-edulis');
-}
+import { getOnTop, tapOnTop } from './support/app';
+import { openSpeciesSheet } from './support/encyclopedia';
 
 async function reloadIntoTab(page: Page, tabName: string) {
   await page.reload();
@@ -16,8 +10,8 @@ async function reloadIntoTab(page: Page, tabName: string) {
   await tapOnTop(page, `records-${tabName}`);
 }
 
-test('check 6: a favourite is listed after a reload', async ({ page }) => {
-  await openCepSheet(page);
+test('spec check 6: a favourite is listed after a reload', async ({ page }) => {
+  await openSpeciesSheet(page, 'Boletus edulis');
   await tapOnTop(page, 'favourite-button');
   await expect(getOnTop(page, 'favourite-button')).toHaveAccessibleName('Remove from favourites');
 
@@ -27,7 +21,7 @@ test('check 6: a favourite is listed after a reload', async ({ page }) => {
 });
 
 test('a note is found without its accents after a reload', async ({ page }) => {
-  await openCepSheet(page);
+  await openSpeciesSheet(page, 'Boletus edulis');
   await tapOnTop(page, 'add-note');
   await page.getByTestId('note-input').fill('Près de l’ÉTANG 🍄');
   await tapOnTop(page, 'save-note');
@@ -44,7 +38,7 @@ test('a note is found without its accents after a reload', async ({ page }) => {
 test('a photo from the library loads after a reload', async ({ page }) => {
   const create = { width: 64, height: 48, channels: 3, background: 'brown' } as const;
   const buffer = await sharp({ create }).png().toBuffer();
-  await openCepSheet(page);
+  await openSpeciesSheet(page, 'Boletus edulis');
   await tapOnTop(page, 'add-photo');
   const fileChooser = page.waitForEvent('filechooser');
   await tapOnTop(page, 'photo-source-library');

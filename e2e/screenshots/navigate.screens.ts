@@ -2,7 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { openApp, showResultsFor, tapOnTop } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
-import { grantLocation, simulate } from '../support/navigate';
+import { grantLocation, pressSimulatorControls } from '../support/navigate';
 import { loadDataSet } from '../support/sample-data';
 
 const CEP_ANSWERS = { hymenophore: 'pores', 'pore-color': 'white', 'stipe-ornament': 'reticulum' };
@@ -23,7 +23,7 @@ test('a walk', async ({ page }) => {
   await captureScreen(page, 'navigate-walk-1-map');
   await tapOnTop(page, 'start-track');
   await expect(page.getByTestId('back-to-start')).toBeVisible();
-  await simulate(page, 'walk-out');
+  await pressSimulatorControls(page, 'walk-out');
   await tapAndCapture(page, 'back-to-start', 'walk-2-guidance');
   await tapAndCapture(page, 'segment-compass', 'walk-3-compass');
   await tapAndCapture(page, 'mark-here', 'walk-4-mark');
@@ -42,18 +42,18 @@ test('location and sensor states', async ({ page }) => {
   await openApp(page);
   await tapAndCapture(page, 'tab-Navigate', 'state-not-asked');
   for (const access of ['denied', 'approximate', 'servicesDisabled']) {
-    await simulate(page, access);
+    await pressSimulatorControls(page, access);
     await expect(page.getByTestId(`location-${access}`)).toBeVisible();
     await captureScreen(page, `navigate-state-${access}`);
   }
-  await simulate(page, 'no-fix', 'granted', 'magnet');
+  await pressSimulatorControls(page, 'no-fix', 'granted', 'magnet');
   await expect(page.getByTestId('compass-calibration')).toBeVisible();
   await captureScreen(page, 'navigate-state-no-fix');
 
-  await simulate(page, 'magnet', 'weak-fix', 'foreground-only');
+  await pressSimulatorControls(page, 'magnet', 'weak-fix', 'foreground-only');
   await tapOnTop(page, 'start-track');
   await tapAndCapture(page, 'back-to-start', 'state-weak');
-  await simulate(page, 'wait', 'outside', 'no-magnetometer', 'no-fix', 'wait');
+  await pressSimulatorControls(page, 'wait', 'outside', 'no-magnetometer', 'no-fix', 'wait');
   await tapOnTop(page, 'tab-Identify');
   await tapAndCapture(page, 'tab-Navigate', 'state-outside-stale');
 
@@ -67,7 +67,7 @@ test('location and sensor states', async ({ page }) => {
 
 test('places and walks in My Data', async ({ page }) => {
   await openWithSampleData(page);
-  await simulate(page, 'granted');
+  await pressSimulatorControls(page, 'granted');
   await tapOnTop(page, 'tab-MyData');
   await tapAndCapture(page, 'records-places', 'data-places');
   await tapAndCapture(page, 'poi-card', 'data-place');
@@ -81,7 +81,7 @@ test('places and walks in My Data', async ({ page }) => {
 
 test('positions in an identification', async ({ page }) => {
   await openWithSampleData(page);
-  await simulate(page, 'granted');
+  await pressSimulatorControls(page, 'granted');
   await showResultsFor(page, CEP_ANSWERS);
   await page.getByTestId('nearby-finds-hint').scrollIntoViewIfNeeded();
   await tapAndCapture(page, 'save-identification', 'data-nearby');

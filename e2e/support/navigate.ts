@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { openApp, tapOnTop } from './app';
 
 /** Presses the controls of the simulator in order, waiting for each to finish. */
-export async function simulate(page: Page, ...controlNames: string[]) {
+export async function pressSimulatorControls(page: Page, ...controlNames: string[]) {
   await page.getByTestId('simulator-handle').click();
   for (const controlName of controlNames) {
     const control = page.getByTestId(`simulator-${controlName}`);

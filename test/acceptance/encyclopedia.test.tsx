@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { showResultsFor } from '../support/identify-actions';
-import { pressByTestId, pressByText, renderApp } from '../support/render-app';
+import { enterText, pressByTestId, pressByText, renderApp } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
 
 async function openEncyclopedia(options?: Parameters<typeof renderApp>[0]) {
@@ -10,12 +10,8 @@ async function openEncyclopedia(options?: Parameters<typeof renderApp>[0]) {
   return app;
 }
 
-async function typeText(testId: string, text: string) {
-  await act(async () => fireEvent.changeText(screen.getByTestId(testId), text));
-}
-
 async function openCepSheet() {
-  await typeText('species-search', 'Boletus edulis');
+  await enterText('species-search', 'Boletus edulis');
   await pressByTestId('species-boletus-edulis');
   await screen.findByTestId('common-names-it');
 }
@@ -30,18 +26,18 @@ function getListedCount(): number {
   return Number(screen.getByText(/^\d+ species$/).props.children.split(' ')[0]);
 }
 
-test('check 5: "cep" finds the Cep, and one character does not filter', async () => {
+test('spec check 5: "cep" finds the Cep, and one character does not filter', async () => {
   const { content } = await openEncyclopedia();
 
-  await typeText('species-search', 'c');
+  await enterText('species-search', 'c');
   expect(getListedCount()).toBe(content.species.length);
 
-  await typeText('species-search', 'cep');
+  await enterText('species-search', 'cep');
   expect(getCardIds()).toContain('boletus-edulis');
   expect(getListedCount()).toBeLessThan(content.species.length / 2);
 });
 
-test('check 11: French changes the interface and descriptions, and other names remain', async () => {
+test('spec check 11: French changes the interface and descriptions, and other names remain', async () => {
   const { content } = await openEncyclopedia();
   const { description } = content.species.find(({ id }) => id === 'boletus-edulis');
   await openCepSheet();
@@ -64,7 +60,7 @@ test('check 11: French changes the interface and descriptions, and other names r
 test('a misspelled synonym gets a suggestion, whose result shows the synonym', async () => {
   await openEncyclopedia();
 
-  await typeText('species-search', 'Boletus badiuz');
+  await enterText('species-search', 'Boletus badiuz');
   await pressByText('Boletus badius');
 
   expect(screen.getByTestId('species-imleria-badia')).toHaveTextContent(/Synonym: Boletus badius/);
@@ -73,7 +69,7 @@ test('a misspelled synonym gets a suggestion, whose result shows the synonym', a
 test('"In season" uses the month of the clock', async () => {
   const clock = { getTime: () => new Date(2027, 1, 15).getTime() };
   await openEncyclopedia({ services: { ...createTestServices(), clock } });
-  await typeText('species-search', 'Boletus edulis');
+  await enterText('species-search', 'Boletus edulis');
 
   await pressByTestId('filter-in-season');
   expect(screen.queryByTestId('species-boletus-edulis')).toBeNull();
@@ -89,7 +85,7 @@ test('the favourites filter lists a species marked on its sheet', async () => {
   await openCepSheet();
   await pressByTestId('favourite-button');
   await pressByTestId('back-button');
-  await typeText('species-search', '');
+  await enterText('species-search', '');
 
   await pressByTestId('filter-favourites');
 
@@ -103,7 +99,7 @@ test('Compare opens from a look-alike and replaces a side through the picker', a
   await pressByTestId('compare-look-alike-tylopilus-felleus');
 
   await pressByTestId('change-tylopilus-felleus');
-  await typeText('species-picker-search', 'Rubroboletus satanas');
+  await enterText('species-picker-search', 'Rubroboletus satanas');
   await pressByTestId('pick-rubroboletus-satanas');
 
   const comparison = within(screen.getByTestId('compare-screen'));
@@ -117,7 +113,7 @@ test('a sheet says when only an expert can separate a look-alike', async () => {
   const species = content.species.find(({ lookAlikes }) =>
     lookAlikes.some(({ isExpertOnly }) => isExpertOnly)
   );
-  await typeText('species-search', species.sciName);
+  await enterText('species-search', species.sciName);
 
   await pressByTestId(`species-${species.id}`);
 

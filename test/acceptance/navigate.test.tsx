@@ -18,7 +18,7 @@ import { pressByTestId, pressByText } from '../support/render-app';
 
 const readPois = (services) => getUserDatabase(services).read(listPois);
 
-test('check 8: 50 m from a marked point, the distance reads 50 m and the arrow points back', async () => {
+test('spec check 8: 50 m from a marked point, the distance reads 50 m and the arrow points back', async () => {
   const { services } = await openNavigate();
   await pressByTestId('mark-here');
   await savePoiForm();
@@ -30,7 +30,7 @@ test('check 8: 50 m from a marked point, the distance reads 50 m and the arrow p
   expect(screen.getByLabelText('Behind you')).toBeOnTheScreen();
 });
 
-test('check 9: a denied permission shows an explanation and a link to the settings', async () => {
+test('spec check 9: a denied permission shows an explanation and a link to the settings', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   await openNavigate(createServicesWithAccess('denied'));
 

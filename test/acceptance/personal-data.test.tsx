@@ -1,11 +1,12 @@
 import { cpSync } from 'node:fs';
 
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { getUserDatabase, schema, writeStoredValue } from '@/shared/database';
 
+import { openSpeciesSheet } from '../support/encyclopedia-actions';
 import { insertNote, insertSession } from '../support/record-factory';
-import { pressByTestId, pressByText, renderApp } from '../support/render-app';
+import { enterText, pressByTestId, pressByText, renderApp } from '../support/render-app';
 import { createTemporaryDirectory } from '../support/temporary-directory';
 import { writePickedImage } from '../support/test-pickers';
 import { createTestServices } from '../support/test-services';
@@ -14,17 +15,6 @@ import { createSampleStorage } from '../support/user-records';
 async function openMyData(tabName: string) {
   await pressByTestId('tab-MyData');
   await pressByTestId(`records-${tabName}`);
-}
-
-async function enterText(testId: string, text: string) {
-  const input = await screen.findByTestId(testId);
-  await act(async () => fireEvent.changeText(input, text));
-}
-
-async function openCepSheet() {
-  await pressByTestId('tab-Encyclopedia');
-  await enterText('species-search', 'Boletus edulis');
-  await pressByTestId('species-boletus-edulis');
 }
 
 async function addPhoto(source: 'camera' | 'library') {
@@ -44,7 +34,7 @@ async function renderWithSession(fields: object) {
   return within(await screen.findByTestId('saved-identification-screen'));
 }
 
-test('check 1: on a fresh install every tab of My Data shows its empty state', async () => {
+test('spec check 1: on a fresh install every tab of My Data shows its empty state', async () => {
   await renderApp();
 
   for (const tabName of ['sessions', 'notes', 'photos', 'places', 'favourites']) {
@@ -53,9 +43,9 @@ test('check 1: on a fresh install every tab of My Data shows its empty state', a
   }
 });
 
-test('check 6: a favourite is listed after a restart', async () => {
+test('spec check 6: a favourite is listed after a restart', async () => {
   const { restartApp } = await renderApp();
-  await openCepSheet();
+  await openSpeciesSheet('Boletus edulis');
   await pressByTestId('favourite-button');
 
   await restartApp();
@@ -179,7 +169,7 @@ describe('photos', () => {
   test('a photo taken while Android destroys the activity is attached at the next start', async () => {
     const { services, restartApp } = await renderApp();
     services.imagePicker.selectImages = jest.fn(() => new Promise(() => {}));
-    await openCepSheet();
+    await openSpeciesSheet('Boletus edulis');
     await pressByTestId('add-photo');
     // `pressByTestId` would await the handler, which never settles here.
     fireEvent.press(await screen.findByTestId('photo-source-camera'));
@@ -247,7 +237,7 @@ describe('a saved identification', () => {
   });
 });
 
-test('check 12: "Delete all personal data" empties every list and keeps the content', async () => {
+test('spec check 12: "Delete all personal data" empties every list and keeps the content', async () => {
   await renderApp({ services: (await createSampleStorage()).services });
   await pressByTestId('settings-button');
 
@@ -260,6 +250,6 @@ test('check 12: "Delete all personal data" empties every list and keeps the cont
     await openMyData(tabName);
     expect(await screen.findByTestId(`${tabName}-empty`)).toBeOnTheScreen();
   }
-  await openCepSheet();
+  await openSpeciesSheet('Boletus edulis');
   expect(await screen.findByTestId('species-sheet-screen')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { openSpeciesSheet } from '../support/encyclopedia-actions';
 import { pressByTestId, renderApp } from '../support/render-app';
 import { createTestServices } from '../support/test-services';
 
@@ -7,11 +8,7 @@ const HD_DIRECTORY = 'document/hd-photos';
 const PARTIAL_DIRECTORY = 'cache/partial-downloads';
 
 async function openCepSheet() {
-  await pressByTestId('tab-Encyclopedia');
-  await act(async () =>
-    fireEvent.changeText(screen.getByTestId('species-search'), 'Boletus edulis')
-  );
-  await pressByTestId('species-boletus-edulis');
+  await openSpeciesSheet('Boletus edulis');
   await screen.findByTestId('download-species');
 }
 
@@ -50,7 +47,7 @@ const BUNDLED_STATES = [
   ['pores', false]
 ];
 
-test('check 7: in airplane mode the download is disabled and bundled pictures open', async () => {
+test('spec check 7: in airplane mode the download is disabled and bundled pictures open', async () => {
   const services = createTestServices();
   services.networkMonitor.connectionType.setValue('offline');
   await renderApp({ services });

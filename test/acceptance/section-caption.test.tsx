@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressByTestId, renderApp } from '../support/render-app';
+import { openSpeciesSheet } from '../support/encyclopedia-actions';
+import { renderApp } from '../support/render-app';
 
 test.each([
   ['Boletus edulis', 'boletus-edulis', 'Freshly cut on the left, some minutes later on the right'],
@@ -9,10 +10,8 @@ test.each([
   ['Scleroderma citrinum', 'scleroderma-citrinum', 'Cut in half']
 ])('captions the section of %s by its form', async (sciName, speciesId, expectedCaption) => {
   await renderApp({ edition: 'full' });
-  await pressByTestId('tab-Encyclopedia');
-  await act(async () => fireEvent.changeText(screen.getByTestId('species-search'), sciName));
 
-  await pressByTestId(`species-${speciesId}`);
+  await openSpeciesSheet(sciName);
 
   const pictures = (await screen.findByTestId('picture-carousel')).props.data;
   expect(pictures.find(({ id }) => id === `${speciesId}-section`).caption).toBe(expectedCaption);

@@ -58,3 +58,8 @@ export async function pressByText(text: string | RegExp) {
   const element = await screen.findByText(text);
   await act(async () => fireEvent.press(element));
 }
+
+export async function enterText(testId: string, text: string) {
+  const input = await screen.findByTestId(testId);
+  await act(async () => fireEvent.changeText(input, text));
+}
