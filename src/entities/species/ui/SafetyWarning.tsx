@@ -4,13 +4,14 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
 import { createStylesHook, radii, spacing } from '@/shared/theme';
-import { AppText, Column, Icon, Touchable } from '@/shared/ui';
+import { AppText, Column, Icon, Touchable, useIsNarrowLayout } from '@/shared/ui';
 
 /** The warning on every result and sheet. It opens "Feeling unwell?". */
 export function SafetyWarning() {
   const { t } = useTranslation('safety');
   const styles = useStyles();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   return (
     <Touchable
       testID="safety-warning"
@@ -29,7 +30,7 @@ export function SafetyWarning() {
           </AppText>
         </AppText>
       </Column>
-      <Icon glyph={ChevronRight} size={18} color="warning" />
+      {!isNarrow && <Icon glyph={ChevronRight} size={18} color="warning" />}
     </Touchable>
   );
 }

@@ -35,6 +35,8 @@ export function CopyableCoordinates({ coordinates, isLarge }: CopyableCoordinate
       <AppText
         variant={isLarge ? 'display' : 'body'}
         color={isLarge ? 'textPrimary' : 'textSecondary'}
+        // At 34 dp one axis already fills the width of a 320 dp screen.
+        maxFontSizeMultiplier={isLarge ? 1 : 2}
         style={[styles.text, isLarge && styles.largeText]}
       >
         {isLarge ? text.replace(' · ', '\n') : text}

@@ -8,7 +8,7 @@ import { getBestScore, type QuizResult } from '@/entities/quiz-result';
 import { SpeciesThumbnail } from '@/entities/species';
 import { useCatalog } from '@/shared/store';
 import { spacing } from '@/shared/theme';
-import { AppText, Badge, Card, Column } from '@/shared/ui';
+import { AppText, Badge, Card, Column, useIsNarrowLayout } from '@/shared/ui';
 
 import { isLevelUnlocked, PASSING_SCORE, ROUND_LENGTH, type QuizLevel } from '../model';
 import { useStartRound } from '../state/use-start-round';
@@ -25,6 +25,7 @@ export function LevelCard({ level, results }: { level: QuizLevel; results: QuizR
   const { t } = useTranslation('quiz');
   const catalog = useCatalog();
   const startRound = useStartRound();
+  const isNarrow = useIsNarrowLayout();
   const isUnlocked = isLevelUnlocked(results, level);
   const score = getBestScore(results, level);
   const total = ROUND_LENGTH;
@@ -56,12 +57,14 @@ export function LevelCard({ level, results }: { level: QuizLevel; results: QuizR
         </AppText>
         <Badge {...getBadgeProps()} />
       </Column>
-      <Column style={styles.pictureFrame}>
-        <SpeciesThumbnail
-          species={catalog.getSpecies(COVER_SPECIES_IDS[level])}
-          style={[styles.picture, !isUnlocked && styles.lockedPicture]}
-        />
-      </Column>
+      {!isNarrow && (
+        <Column style={styles.pictureFrame}>
+          <SpeciesThumbnail
+            species={catalog.getSpecies(COVER_SPECIES_IDS[level])}
+            style={[styles.picture, !isUnlocked && styles.lockedPicture]}
+          />
+        </Column>
+      )}
     </Card>
   );
 }

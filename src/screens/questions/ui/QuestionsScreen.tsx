@@ -13,7 +13,17 @@ import {
 } from '@/features/identification';
 import type { Criterion } from '@/shared/content';
 import { useLanguage } from '@/shared/i18n';
-import { AppText, Button, ButtonRow, Chip, Column, ContentState, Row, Screen } from '@/shared/ui';
+import {
+  AppText,
+  Button,
+  ButtonRow,
+  Chip,
+  Column,
+  ContentState,
+  Row,
+  Screen,
+  useIsNarrowLayout
+} from '@/shared/ui';
 
 import { useAndroidBack } from '../model/use-android-back';
 import { ClosestSoFar } from './ClosestSoFar';
@@ -93,6 +103,7 @@ function QuestionTitle({ criterion }: { criterion: Criterion }) {
   const { t } = useTranslation('identify');
   const language = useLanguage();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   return (
     <Column gap="xs">
       <Row isWrapping>
@@ -100,7 +111,7 @@ function QuestionTitle({ criterion }: { criterion: Criterion }) {
           role="heading"
           aria-live="polite"
           variant="title"
-          style={{ flex: 1, minWidth: 160 }}
+          style={{ flex: 1, minWidth: isNarrow ? '100%' : 160 }}
         >
           {criterion.question[language]}
         </AppText>

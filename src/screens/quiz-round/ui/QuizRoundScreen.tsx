@@ -14,7 +14,14 @@ import {
   type QuizRound
 } from '@/features/quiz';
 import { useAppDispatch } from '@/shared/store';
-import { BackButton, Button, ConfirmationSheet, HeaderBar, Screen } from '@/shared/ui';
+import {
+  BackButton,
+  Button,
+  ConfirmationSheet,
+  HeaderBar,
+  Screen,
+  useIsNarrowLayout
+} from '@/shared/ui';
 
 import { RoundSummary } from './RoundSummary';
 
@@ -27,6 +34,8 @@ function Round({ round }: { round: QuizRound }) {
   const { t } = useTranslation('quiz');
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  // Under large text the feedback would fill the screen, so it scrolls and only the button is fixed.
+  const isNarrow = useIsNarrowLayout();
   const { isComplete, hasSaveFailed, saveResult } = useRoundSaving(round);
   const [leaveAction, setLeaveAction] = useState<NavigationAction>();
   usePreventRemove(!isComplete, ({ data }) => setLeaveAction(data.action));
@@ -42,9 +51,12 @@ function Round({ round }: { round: QuizRound }) {
       <RoundProgress round={round} />
     </HeaderBar>
   );
-  const footer = question.chosenSpeciesId !== undefined && (
+  const feedback = question.chosenSpeciesId !== undefined && (
+    <QuizFeedback item={question.item} chosenSpeciesId={question.chosenSpeciesId} />
+  );
+  const footer = feedback && (
     <>
-      <QuizFeedback item={question.item} chosenSpeciesId={question.chosenSpeciesId} />
+      {!isNarrow && feedback}
       <Button
         testID="next-quiz-question"
         label={t(isComplete ? 'showScore' : 'next')}
@@ -56,6 +68,7 @@ function Round({ round }: { round: QuizRound }) {
     <Screen testID="quiz-round-screen" scrollKey={question.item.id} header={header} footer={footer}>
       <QuizClue item={question.item} />
       <QuizChoices question={question} />
+      {isNarrow && feedback}
       <ConfirmationSheet
         isOpen={leaveAction !== undefined}
         isDestructive

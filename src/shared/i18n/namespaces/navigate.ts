@@ -173,7 +173,7 @@ export const navigate = defineMessages({
           'Pour marquer des lieux et y revenir, autorisez-la pour Boletarium dans les réglages du téléphone.'
       },
       approximate: {
-        title: 'Votre position n’est qu’approximative',
+        title: 'Votre position est approximative',
         message:
           'L’écart peut atteindre des kilomètres. Activez la position exacte pour Boletarium dans les réglages.'
       },

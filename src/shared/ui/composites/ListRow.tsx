@@ -9,6 +9,7 @@ import { Card } from '../primitives/Card';
 import { Icon, type IconGlyph } from '../primitives/Icon';
 import { Column } from '../primitives/Stack';
 import { Touchable, type TouchableProps } from '../primitives/Touchable';
+import { useIsNarrowLayout } from './use-is-narrow-layout';
 
 interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   title: string;
@@ -21,9 +22,11 @@ interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
 
 export function ListRow({ title, subtitle, icon, color, trailing, ...rest }: ListRowProps) {
   const styles = useStyles();
+  // The icon is decorative, and a narrow layout needs its width for long words.
+  const isNarrow = useIsNarrowLayout();
   const content = (
     <>
-      {icon && <Icon glyph={icon} color={color ?? 'accent'} />}
+      {icon && !isNarrow && <Icon glyph={icon} color={color ?? 'accent'} />}
       <Column isFlexible>
         <AppText variant="bodyStrong" color={color}>
           {title}

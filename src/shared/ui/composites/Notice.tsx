@@ -6,6 +6,7 @@ import { radii, spacing, toneColors, useColors, type Tone } from '@/shared/theme
 import { AppText } from '../primitives/AppText';
 import { Icon, type IconGlyph } from '../primitives/Icon';
 import { Column, Row } from '../primitives/Stack';
+import { useIsNarrowLayout } from './use-is-narrow-layout';
 
 interface NoticeProps extends PropsWithChildren {
   tone: Tone;
@@ -19,11 +20,14 @@ interface NoticeProps extends PropsWithChildren {
 export function Notice({ tone, icon, title, message, testID, children }: NoticeProps) {
   const colors = useColors();
   const { text, fill } = toneColors[tone];
+  // Beside the text, the icon would leave too little width for long words.
+  const isNarrow = useIsNarrowLayout();
+  const Layout = isNarrow ? Column : Row;
   return (
     <View testID={testID} style={[styles.notice, { backgroundColor: colors[fill] }]}>
-      <Row gap="md">
+      <Layout gap={isNarrow ? 'xs' : 'md'}>
         <Icon glyph={icon} color={text} />
-        <Column isFlexible>
+        <Column isFlexible={!isNarrow}>
           <AppText variant="bodyStrong" color={text}>
             {title}
           </AppText>
@@ -33,7 +37,7 @@ export function Notice({ tone, icon, title, message, testID, children }: NoticeP
             </AppText>
           )}
         </Column>
-      </Row>
+      </Layout>
       {children}
     </View>
   );

@@ -24,6 +24,9 @@ export function useSnackbar(): ShowSnackbar {
   return use(SnackbarContext);
 }
 
+/** A message and its action share one row, which overflows 320 dp above this font scale. */
+const MAX_ACTION_FONT_SCALE = 1.5;
+
 export function SnackbarProvider({ children }: PropsWithChildren) {
   const [message, setMessage] = useState<{ id: number; text: string; action?: SnackbarAction }>();
   const showSnackbar = useCallback<ShowSnackbar>((text, action) => {
@@ -52,7 +55,13 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
               key={message.id}
               visible
               duration={DURATION_MS}
-              action={message.action}
+              action={
+                message.action && {
+                  ...message.action,
+                  maxFontSizeMultiplier: MAX_ACTION_FONT_SCALE
+                }
+              }
+              maxFontSizeMultiplier={message.action ? MAX_ACTION_FONT_SCALE : 2}
               onDismiss={() => setMessage((current) => (current === message ? undefined : current))}
               wrapperStyle={modalCount > 0 ? { top } : styles.wrapper}
               style={styles.snackbar}
