@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Columns2 from 'lucide-react-native/icons/columns-2';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -7,20 +9,33 @@ import {
   ExpertOnlyNotice,
   getDisplayName,
   SpeciesNames,
-  SpeciesThumbnail,
+  ThumbnailRow,
   useOpenSpeciesSheet
 } from '@/entities/species';
 import type { LookAlike } from '@/shared/content';
 import { useLanguage } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 import { spacing } from '@/shared/theme';
-import { AppText, Button, Card, Column, Row, Section, Touchable } from '@/shared/ui';
+import { AppText, Button, Card, Section, Touchable } from '@/shared/ui';
 
 import type { SheetSectionProps } from './sheet-section-props';
+
+const COLLAPSED_LOOK_ALIKE_COUNT = 5;
 
 export function LookAlikesSection({ species, isEdibleBadgeHidden }: SheetSectionProps) {
   const { t } = useTranslation('sheet');
   const navigation = useNavigation();
+  const catalog = useCatalog();
+  const [isExpanded, setIsExpanded] = useState(false);
+  // The list is sorted by danger. Deadly species and the first expert-only warning always show.
+  const firstExpertOnlyIndex = species.lookAlikes.findIndex(({ isExpertOnly }) => isExpertOnly);
+  const visibleLookAlikes = species.lookAlikes.filter(
+    ({ speciesId }, index) =>
+      isExpanded ||
+      index < COLLAPSED_LOOK_ALIKE_COUNT ||
+      index === firstExpertOnlyIndex ||
+      catalog.getSpecies(speciesId).edibility === 'deadly'
+  );
   // During an unconfirmed identification the statement would read as reassurance.
   const isNoToxicLookAlikeShown = species.hasNoKnownToxicLookAlike && !isEdibleBadgeHidden;
   return (
@@ -29,7 +44,7 @@ export function LookAlikesSection({ species, isEdibleBadgeHidden }: SheetSection
       {!isNoToxicLookAlikeShown && species.lookAlikes.length === 0 && (
         <AppText color="textSecondary">{t('noLookAlike')}</AppText>
       )}
-      {species.lookAlikes.map((lookAlike) => (
+      {visibleLookAlikes.map((lookAlike) => (
         <LookAlikeCard
           key={lookAlike.speciesId}
           species={species}
@@ -37,6 +52,15 @@ export function LookAlikesSection({ species, isEdibleBadgeHidden }: SheetSection
           isEdibleBadgeHidden={isEdibleBadgeHidden}
         />
       ))}
+      {visibleLookAlikes.length < species.lookAlikes.length && (
+        <Button
+          testID="show-all-look-alikes"
+          variant="secondary"
+          icon={ChevronDown}
+          label={t('showAllLookAlikes', { total: species.lookAlikes.length })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
       <Button
         testID="compare-with-another"
         variant="plain"
@@ -68,13 +92,10 @@ function LookAlikeCard({
         onPress={() => openSpeciesSheet({ speciesId: otherSpecies.id, isEdibleBadgeHidden })}
         style={{ gap: spacing.sm }}
       >
-        <Row gap="md">
-          <SpeciesThumbnail species={otherSpecies} />
-          <Column isFlexible gap="xs">
-            <SpeciesNames species={otherSpecies} />
-            <EdibilityBadge species={otherSpecies} isEdibleBadgeHidden={isEdibleBadgeHidden} />
-          </Column>
-        </Row>
+        <ThumbnailRow species={otherSpecies}>
+          <SpeciesNames species={otherSpecies} />
+          <EdibilityBadge species={otherSpecies} isEdibleBadgeHidden={isEdibleBadgeHidden} />
+        </ThumbnailRow>
         <AppText>{lookAlike.distinguishingFeature[language]}</AppText>
       </Touchable>
       {lookAlike.isExpertOnly && <ExpertOnlyNotice />}

@@ -37,7 +37,7 @@ export function SheetDetails({ species, isEdibleBadgeHidden }: SheetSectionProps
       <TraitsSection species={species} />
       {species.forestNote && (
         <Section title={t('forestNote')}>
-          <AppText>{species.forestNote[language]}</AppText>
+          <AppText testID="forest-note">{species.forestNote[language]}</AppText>
         </Section>
       )}
       <ClassificationSection species={species} />
