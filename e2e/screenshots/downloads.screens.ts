@@ -1,10 +1,10 @@
 import { test, type Page } from '@playwright/test';
 
-import { getOnTop, openApp, tapOnTop } from '../support/app';
+import { getOnTop, openApp, scrollToCenter, tapOnTop } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
 import { downloadSpeciesPhotos } from '../support/downloads';
 import { openSpeciesSheet } from '../support/encyclopedia';
-import { simulate } from '../support/navigate';
+import { pressSimulatorControls } from '../support/navigate';
 
 const SNACKBAR_DURATION_MS = 6000;
 const THIRD_PICTURE_URL = /boletus-edulis-pores.*\.jpg/;
@@ -14,7 +14,7 @@ async function waitForSnackbarToClose(page: Page) {
 }
 
 async function captureElement(page: Page, testId: string, name: string) {
-  await getOnTop(page, testId).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await scrollToCenter(page, testId);
   await captureScreen(page, `downloads-${name}`);
 }
 
@@ -30,11 +30,11 @@ test('the download of one species', async ({ page }) => {
   await tapOnTop(page, 'start-download');
   await requested;
   await captureElement(page, 'download-progress', '3-progress');
-  await simulate(page, 'network-offline');
+  await pressSimulatorControls(page, 'network-offline');
   await captureElement(page, 'download-species', '4-offline');
 
   await page.unroute(THIRD_PICTURE_URL);
-  await simulate(page, 'network-wifi');
+  await pressSimulatorControls(page, 'network-wifi');
   await downloadSpeciesPhotos(page);
   await getOnTop(page, 'picture-carousel').evaluate((list) => {
     list.scrollLeft = 4 * list.clientWidth;
@@ -56,7 +56,7 @@ test('the downloads in Settings', async ({ page }) => {
   await tapOnTop(page, 'start-download');
   await requested;
   await captureElement(page, 'download-progress', 'settings-2-progress');
-  await simulate(page, 'network-cellular');
+  await pressSimulatorControls(page, 'network-cellular');
   await captureElement(page, 'download-everything', 'settings-3-interrupted');
   await waitForSnackbarToClose(page);
   await tapOnTop(page, 'remove-downloads');

@@ -1,12 +1,8 @@
-import { test, type Page } from '@playwright/test';
+import { test } from '@playwright/test';
 
-import { getOnTop, openApp, showResultsFor, tapOnTop } from '../support/app';
+import { openApp, scrollToCenter, showResultsFor, tapOnTop } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
 import { openEncyclopedia, openSpeciesSheet } from '../support/encyclopedia';
-
-async function scrollToCenter(page: Page, testId: string) {
-  await getOnTop(page, testId).evaluate((element) => element.scrollIntoView({ block: 'center' }));
-}
 
 test('list, search and filters', async ({ page }) => {
   await openEncyclopedia(page);
@@ -41,6 +37,8 @@ test('sheet and viewer', async ({ page }) => {
   await captureScreen(page, 'sheet-look-alikes');
   await scrollToCenter(page, 'season-chart');
   await captureScreen(page, 'sheet-season');
+  await scrollToCenter(page, 'forest-note');
+  await captureScreen(page, 'sheet-forest-note');
   await scrollToCenter(page, 'common-names-en');
   await captureScreen(page, 'sheet-names');
 });

@@ -5,7 +5,7 @@ import { test, type Page } from '@playwright/test';
 import { getOnTop, openApp, tapOnTop } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
 import { createForestGpx, pickFile } from '../support/map';
-import { grantLocation, openNavigate, simulate } from '../support/navigate';
+import { grantLocation, openNavigate, pressSimulatorControls } from '../support/navigate';
 import { loadDataSet } from '../support/sample-data';
 
 async function scrollAndCapture(page: Page, testId: string, name: string) {
@@ -24,7 +24,7 @@ test('the map, its legend and the forest guide', async ({ page }) => {
   await captureScreen(page, 'map-01-forest');
   await grantLocation(page);
   await tapOnTop(page, 'start-track');
-  await simulate(page, 'walk-out');
+  await pressSimulatorControls(page, 'walk-out');
   await tapOnTop(page, 'back-to-start');
   await captureScreen(page, 'map-02-walk');
   await tapOnTop(page, 'map-legend');
@@ -45,7 +45,7 @@ test('GPX and map files', async ({ page }) => {
   await tapOnTop(page, 'close-sheet');
   await tapOnTop(page, 'back-button');
   // The zoom buttons are hidden when large text leaves little room for the map.
-  if (await page.getByTestId('map-zoom-out').isVisible()) await tapOnTop(page, 'map-zoom-out');
+  if (!test.info().project.metadata.fontScale) await tapOnTop(page, 'map-zoom-out');
   await captureScreen(page, 'map-08-clusters');
   await tapOnTop(page, 'map-legend');
   await tapOnTop(page, 'legend-maps');

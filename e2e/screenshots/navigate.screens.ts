@@ -20,6 +20,10 @@ async function tapAndCapture(page: Page, testId: string, name: string) {
 test('a walk', async ({ page }) => {
   await openWithSampleData(page);
   await grantLocation(page);
+  await page
+    .getByTestId(/^tile-1[3-5]-/)
+    .first()
+    .waitFor();
   await captureScreen(page, 'navigate-walk-1-map');
   await tapOnTop(page, 'start-track');
   await expect(page.getByTestId('back-to-start')).toBeVisible();

@@ -16,6 +16,10 @@ export async function tapOnTop(page: Page, testId: string) {
   await getOnTop(page, testId).click();
 }
 
+export async function scrollToCenter(page: Page, testId: string) {
+  await getOnTop(page, testId).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
 /** Answers through the list of all questions, then opens Results. */
 export async function showResultsFor(page: Page, answers: Record<string, string>) {
   await tapOnTop(page, 'all-criteria');

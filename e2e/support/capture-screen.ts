@@ -24,20 +24,28 @@ export async function captureScreen(page: Page, name: string) {
 }
 
 /** A browser has no system font scale, so this enlarges each text element as a phone would. */
-function scaleText(fontScale: number) {
+async function scaleText(fontScale: number) {
   // The caps that the app sets through maxFontSizeMultiplier, by font size.
-  const maxScales = { 28: 1.3, 22: 1.5, 11: 1, 10: 1 };
+  const maxScales = { 34: 1, 28: 1.3, 22: 1.5, 11: 1, 10: 1 };
   const selector = 'div[dir]:not([data-scaled]), h1:not([data-scaled]), span:not([data-scaled])';
-  const elements = [...document.querySelectorAll<HTMLElement>(selector)];
-  const sizes = elements.map((element) => {
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    return [parseFloat(fontSize), parseFloat(lineHeight)];
-  });
-  elements.forEach((element, index) => {
-    const [fontSize, lineHeight] = sizes[index];
-    const scale = maxScales[fontSize] ?? fontScale;
-    element.dataset.scaled = '';
-    element.style.fontSize = `${fontSize * scale}px`;
-    element.style.lineHeight = `${lineHeight * scale}px`;
-  });
+  const scaleNewElements = () => {
+    const elements = [...document.querySelectorAll<HTMLElement>(selector)];
+    const sizes = elements.map((element) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return [parseFloat(fontSize), parseFloat(lineHeight)];
+    });
+    elements.forEach((element, index) => {
+      const [fontSize, lineHeight] = sizes[index];
+      const scale = maxScales[fontSize] ?? fontScale;
+      element.dataset.scaled = '';
+      element.style.fontSize = `${fontSize * scale}px`;
+      element.style.lineHeight = `${lineHeight * scale}px`;
+    });
+  };
+  // A component can remount in response to its new size, as a footer that becomes inline does.
+  const observer = new MutationObserver(scaleNewElements);
+  observer.observe(document.body, { childList: true, subtree: true });
+  scaleNewElements();
+  await new Promise((resolve) => setTimeout(resolve, 300));
+  observer.disconnect();
 }
