@@ -6,7 +6,7 @@ family: Boletaceae
 order: Boletales
 synonyms: [Boletus bulbosus, Boletus esculentus, Boletus persoonii]
 commonNames:
-  en: ["Cep", "Penny Bun", "King Bolete"]
+  en: ["Cep", "Penny Bun", "King Bolete", "Porcini"]
   fr: [Cèpe de Bordeaux, Cèpe du Périgord]
   it: [Porcino]
   de: [Steinpilz, Herrenpilz]

@@ -202,3 +202,14 @@ describe('filters', () => {
     expect(countSpeciesByGenus(catalog.species)[0]).toEqual({ genus: 'Boletus', speciesCount: 2 });
   });
 });
+
+test('ranks a compound name first when it is typed as two words', () => {
+  const speciesList = [
+    createNamedSpecies('Amanita citrina', { en: ['False Death Cap'] }),
+    createNamedSpecies('Amanita phalloides', { en: ['Deathcap'] })
+  ];
+
+  const [first] = searchSpecies(speciesList, 'death cap', 'en');
+
+  expect(first.species.id).toBe('Amanita phalloides');
+});

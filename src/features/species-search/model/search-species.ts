@@ -27,6 +27,8 @@ export interface SearchResult {
 interface ParsedQuery {
   /** Normalised, with a space before each word, like `SearchEntry.forms`. */
   form: string;
+  /** `form` as one word, so that "death cap" matches "Deathcap". */
+  compoundForm: string;
   tokens: string[];
   /** Each token preceded by a space. */
   wordPrefixes: string[];
@@ -71,7 +73,12 @@ export function searchSpecies(
 function parseQuery(query: string): ParsedQuery {
   const text = normalizeQuery(query);
   const tokens = text.split(' ');
-  return { form: ` ${text}`, tokens, wordPrefixes: tokens.map((token) => ` ${token}`) };
+  return {
+    form: ` ${text}`,
+    compoundForm: ` ${tokens.join('')}`,
+    tokens,
+    wordPrefixes: tokens.map((token) => ` ${token}`)
+  };
 }
 
 function findBestMatch(entries: SearchEntry[], query: ParsedQuery) {
@@ -93,11 +100,13 @@ function findPartialMatch(entries: SearchEntry[], { wordPrefixes }: ParsedQuery)
 
 /** Returns Infinity when `entry` does not match. */
 function getMatchRank({ field, forms, words }: SearchEntry, query: ParsedQuery): number {
+  if (forms.includes(query.compoundForm)) return MATCH_RANKS.exact;
   if (query.wordPrefixes.every((wordPrefix) => words.includes(wordPrefix))) {
     if (forms.includes(query.form)) return MATCH_RANKS.exact;
     const isPrefix = forms.some((form) => form.startsWith(query.form));
     return isPrefix ? MATCH_RANKS.prefix : MATCH_RANKS.wordPrefixes;
   }
+  if (words.includes(query.compoundForm)) return MATCH_RANKS.wordPrefixes;
   // Compound names: "steinpilz" in "Sommersteinpilz", "boletus" in "Rubroboletus".
   const infix = query.form.slice(1);
   const isInfix = field !== 'summary' && infix.length >= MIN_INFIX_LENGTH && words.includes(infix);
