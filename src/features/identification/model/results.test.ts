@@ -97,6 +97,19 @@ describe('verdict', () => {
     expect(results.contradictedCriterion.id).toBe('net');
   });
 
+  test('has no edible badge while a question could still rule out a deadly species', () => {
+    const deadlyTraits = { cap: ['brown'], volva: ['present'] };
+    const catalog = createTestCatalog({
+      species: [
+        createVariant('a', { volva: ['absent'] }),
+        createVariant('b', deadlyTraits, { edibility: 'deadly' })
+      ],
+      criteria: [...criteria, createCriterion('volva', ['present', 'absent'])]
+    });
+
+    expect(getResults(catalog, MATCHING_ANSWERS).isEdibleBadgeHidden).toBe(true);
+  });
+
   test('ranks nothing for gills in the lite edition', () => {
     const results = getResultsOf([createVariant('a')], { hymenophore: 'gills' });
 

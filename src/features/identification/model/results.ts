@@ -10,6 +10,7 @@ import {
 } from './answers';
 import { findMostInformativeCriterion } from './information-gain';
 import { findNotRuledOut } from './not-ruled-out';
+import { planNextQuestion } from './question-selection';
 import {
   getTopCandidates,
   isPoorMatch,
@@ -69,7 +70,10 @@ export function getResults(catalog: Catalog, answers: Answers): Results {
     candidates,
     hiddenTieCount: countHiddenTies(ranking, candidates),
     notRuledOut: findNotRuledOut(catalog, ranking),
-    isEdibleBadgeHidden: verdict === 'noGoodMatch' || !unranked.isHymenophoreKnown,
+    isEdibleBadgeHidden:
+      verdict === 'noGoodMatch' ||
+      !unranked.isHymenophoreKnown ||
+      planNextQuestion(catalog, answers).isSafetyCheck,
     tieBreakCriterion:
       verdict === 'tie' ? findTieBreakCriterion(catalog, ranking, answers) : undefined,
     contradictedCriterion:
