@@ -3,7 +3,7 @@ import type { MercatorPoint } from '@/shared/geo';
 import { getWorldSize } from './viewport';
 
 /** In dp at an integer zoom. At the smallest scale of a level, 0.71, markers still do not overlap. */
-const CLUSTER_RADIUS = 80;
+const CLUSTER_RADIUS = 96;
 
 export interface Cluster<Point> extends MercatorPoint {
   /** The first member gives the cluster its position. */
