@@ -92,11 +92,17 @@ async function identifySpecimen(answers: Record<string, string | undefined>) {
   await pressByTestId('show-results');
 }
 
-test.each(Object.entries(SPECIMENS))('%s leads Results at 100%%', async (speciesId, answers) => {
-  await identifySpecimen(answers);
-
+test.each([
+  ['amanita-phalloides', 0],
+  ['cantharellus-cibarius', 0],
   // A typical parasol also fits Macrolepiota mastoidea, which precedes it alphabetically.
-  expect(getCandidateIds().slice(0, 2)).toContain(speciesId);
+  ['macrolepiota-procera', 1],
+  ['morchella-esculenta', 0],
+  ['fomitopsis-betulina', 0]
+])('%s scores 100%% at index %i of Results', async (speciesId, expectedIndex) => {
+  await identifySpecimen(SPECIMENS[speciesId]);
+
+  expect(getCandidateIds()[expectedIndex]).toBe(speciesId);
   expect(within(screen.getByTestId(`candidate-${speciesId}`)).getByText('100%')).toBeOnTheScreen();
 });
 
