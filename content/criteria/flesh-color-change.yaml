@@ -89,6 +89,22 @@ answers:
       fr: La chair se teinte de rose, de rouge orangé ou de vineux. Elle peut foncer ensuite.
     exampleSpeciesId: strobilomyces-strobilaceus
     swatchColor: '#d0817a'
+  - id: purple
+    label:
+      en: Turns violet
+      fr: Devient violette
+    hint:
+      en: Lilac to purple, not greyish
+      fr: De lilas à violet, sans gris
+    helpText:
+      en:
+        The flesh, or the milk on it, turns a clear lilac or violet. For the greyish violet of some
+        boletes, choose “Turns grey or black”.
+      fr:
+        La chair, ou le lait qui la couvre, devient franchement lilas ou violette. Pour le gris violacé
+        de certains bolets, choisissez « Grisonne ou noircit ».
+    exampleSpeciesId: lactarius-uvidus
+    swatchColor: '#946aa6'
   - id: gray-black
     label:
       en: Turns grey or black

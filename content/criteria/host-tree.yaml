@@ -134,14 +134,17 @@ answers:
       fr: Des aiguilles réunies à la base par deux, trois ou cinq, et des cônes durs.
   - id: spruce
     label:
-      en: Spruce or fir
-      fr: Épicéa ou sapin
+      en: Spruce, fir or Douglas fir
+      fr: Épicéa, sapin ou douglas
     hint:
       en: Short, single needles
       fr: Aiguilles courtes et isolées
     helpText:
-      en: Short needles fixed to the twig one by one, as on a Christmas tree.
-      fr: Des aiguilles courtes fixées une à une sur le rameau, comme sur un sapin de Noël.
+      en: Short needles fixed to the twig one by one, as on a Christmas tree. Douglas fir, with soft
+        needles and three-pointed tongues between its cone scales, counts too.
+      fr:
+        Des aiguilles courtes fixées une à une sur le rameau, comme sur un sapin de Noël. Le douglas, à
+        aiguilles souples et à cônes garnis de languettes à trois pointes, compte aussi.
   - id: larch
     label:
       en: Larch

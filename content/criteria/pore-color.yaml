@@ -107,6 +107,18 @@ answers:
       fr: Rose pâle ou rose sale. Approchez un papier blanc pour déceler une teinte légère.
     exampleSpeciesId: tylopilus-felleus
     swatchColor: '#dcaaa5'
+  - id: purple
+    label:
+      en: Violet
+      fr: Violets
+    hint:
+      en: Lilac to purple
+      fr: De lilas à violet
+    helpText:
+      en: Lilac or violet, often brightest near the edge and fading to brown with age.
+      fr: Lilas ou violets, souvent plus vifs près du bord et brunissant avec l’âge.
+    exampleSpeciesId: hirschioporus-abietinus
+    swatchColor: '#94689c'
   - id: gray
     label:
       en: Grey

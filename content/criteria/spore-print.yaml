@@ -77,6 +77,17 @@ answers:
       en: A dull, fleshy pink rather than a bright one.
       fr: Un rose chair terne plutôt qu’un rose vif.
     swatchColor: '#d39c8c'
+  - id: green
+    label:
+      en: Green
+      fr: Verte
+    hint:
+      en: Dull or greyish green
+      fr: Vert terne ou gris-vert
+    helpText:
+      en: Rare in Europe. A large parasol with a green print is poisonous.
+      fr: Rare en Europe. Une grande lépiote à sporée verte est toxique.
+    swatchColor: '#8a9670'
   - id: brown
     label:
       en: Brown

@@ -34,7 +34,6 @@ lookAlikes:
       en: "Rusty brown scales, gills that ripen blackish brown, and flesh that turns blood red."
       fr: "Des squames brun-roux, des lames devenant brun-noir et une chair virant au rouge sang."
   - id: chlorophyllum-molybdites
-    isExpertOnly: true
     distinguishingFeature:
       en: "Buff scales on white, gills that end up greenish, and green spores."
       fr: "Des écailles beiges sur fond blanc, des lames finalement verdâtres et une sporée verte."

@@ -19,8 +19,8 @@ edibilityNote:
   en: "Causes violent vomiting and diarrhoea, sometimes bloody, after 1 to 3 hours; hospital treatment is often needed."
   fr: "Provoque après 1 à 3 heures des vomissements violents et des diarrhées parfois sanglantes, qui imposent souvent l’hospitalisation."
 description:
-  en: "A large white parasol, 8 to 25 cm across, with buff scales gathered near the centre. The free gills stay white for a long time, then turn grey-green; the spore print is dull green, but young caps may give none. The smooth stem has a thick double ring, and its flesh may redden. This tropical lawn species forms rings in watered grass; in Europe it is rare, in the warmest regions and in greenhouses."
-  fr: "Grande lépiote blanche de 8 à 25 cm, à écailles beiges groupées vers le centre. Les lames, libres, restent longtemps blanches, puis deviennent gris-vert ; la sporée est vert terne, mais les jeunes chapeaux n’en donnent pas toujours. Le pied, lisse, porte un épais anneau double ; sa chair peut rougir. Cette espèce tropicale forme des cercles dans les pelouses arrosées ; en Europe, elle reste rare, dans les régions les plus chaudes et les serres."
+  en: "A large white parasol, 8 to 25 cm across, with buff scales gathered near the centre. The free gills stay white for a long time, then turn grey-green; the spore print is dull green, but that of a young cap may be absent or look whitish. The smooth stem has a thick double ring, and its flesh may redden. This tropical lawn species forms rings in watered grass; in Europe it is rare, in the warmest regions and in greenhouses."
+  fr: "Grande lépiote blanche de 8 à 25 cm, à écailles beiges groupées vers le centre. Les lames, libres, restent longtemps blanches, puis deviennent gris-vert ; la sporée est vert terne, mais celle d’un jeune chapeau peut manquer ou paraître blanchâtre. Le pied, lisse, porte un épais anneau double ; sa chair peut rougir. Cette espèce tropicale forme des cercles dans les pelouses arrosées ; en Europe, elle reste rare, dans les régions les plus chaudes et les serres."
 summary:
   en: ["Gills turning grey-green", "Green spore print", "Smooth stem with a thick ring"]
   fr: ["Lames devenant gris-vert", "Sporée verte", "Pied lisse à anneau épais"]
@@ -82,7 +82,7 @@ traits:
   stipe-width: [over-10, 3-to-10]
   stipe-surface: [smooth]
   smell: [mild]
-  spore-print: [white, yellow, brown]
+  spore-print: [green, white]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 16, colors: ['#e8dfca', '#f2eee2'], disc: '#a8865e', scales: '#bc9e78', scaleKind: coarse }

@@ -41,7 +41,7 @@ lookAlikes:
       fr: "Des lames et un pied qui s’empourprent au toucher."
 traits:
   hymenophore: [gills]
-  flesh-color-change: [none]
+  flesh-color-change: [purple, none]
   stipe-position: [central]
   stipe-ring: [cobweb, absent]
   substrate: [soil]

@@ -37,7 +37,7 @@ traits:
   flesh-texture: [leathery]
   cap-surface: [hairy, zoned]
   stipe-position: [lateral-or-absent]
-  pore-color: [pink, brown, gray]
+  pore-color: [purple, brown, gray, pink]
   pore-bruising: [none]
   pore-size: [fine, maze]
   flesh-color-change: [none]

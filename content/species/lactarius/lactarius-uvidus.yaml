@@ -46,7 +46,7 @@ traits:
   spore-print: [white]
   smell: [mild, fruity]
   cap-margin: [plain]
-  flesh-color-change: [none, pink-red, weak-blue]
+  flesh-color-change: [purple, none]
   flesh-color: [white, purple]
   stipe-position: [central]
   stipe-ring: [absent]

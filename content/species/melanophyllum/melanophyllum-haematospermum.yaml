@@ -58,7 +58,7 @@ traits:
   stipe-width: [under-3, 3-to-10]
   stipe-surface: [scaly, smooth]
   smell: [chemical, fruity, foul]
-  spore-print: [brown]
+  spore-print: [brown, green]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 2.4, colors: ['#746454', '#988a78'], features: [granular, fringed] }

@@ -30,6 +30,7 @@ const COLOR_CLASSES: Record<string, (color: Hsv) => boolean> = {
   orange: ({ hue, saturation }) => isInRange(hue, 8, 45) && saturation > 0.35,
   red: ({ hue, saturation }) => hue < 24 && saturation > 0.35,
   pink: ({ hue, value }) => hue < 35 && value > 0.5,
+  purple: ({ hue, saturation }) => (hue < -15 || hue > 250) && saturation > 0.1,
   brown: ({ hue, value }) => isInRange(hue, -20, 55) && value < 0.88,
   blue: ({ hue }) => hue > 75
 };

@@ -5,6 +5,7 @@ const SPORE_COLORS: Record<string, string> = {
   white: '#f1ebd8',
   yellow: '#deb455',
   pink: '#d69a82',
+  green: '#8a9670',
   brown: '#9a5a28',
   black: '#2c2028'
 };
