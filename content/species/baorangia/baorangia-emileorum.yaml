@@ -57,7 +57,7 @@ traits:
   cap-color: [red, pink, purple, light-brown]
   pore-color: [yellow, olive]
   pore-bruising: [blue]
-  stipe-ornament: [dots, plain]
+  stipe-ornament: [dots, plain, reticulum]
   host-tree: [oak, chestnut, beech, hornbeam]
   flesh-color-change: [weak-blue, strong-blue]
   flesh-color: [yellow, white]
@@ -74,13 +74,14 @@ traits:
   clustering: [single, tufted]
   flesh-texture: [fleshy]
   woodland-type: [broadleaf]
-  stipe-ornament-color: [red]
+  stipe-ornament-color: [red, yellow]
   flesh-change-zone: [everywhere, cap]
   stipe-thickness: [over-2]
   cap-bruising: [none, blue-black]
   region: [mediterranean, lowland]
   cap-shade: [deep]
   stipe-structure: [uniform]
+  reticulum-mesh: [fine]
 morphology:
   cap: { diameter: 12.5, heightRatio: 0.55, waviness: 1.35, colors: ['#8c3038', '#98363e', '#a43e46', '#ae4c50', '#b86060'], mottleColor: '#a86854', velvet: 0.75, wrinkles: 0.55 }
   hymenophore: { kind: pores, youngColor: '#ead858', color: '#dcc648', marginColor: '#e2d054', tubeColor: '#c8bc48', bruiseColor: '#456c78', poreSize: 0.08, angularity: 0.5, bulge: 0.02, isDecurrent: true }

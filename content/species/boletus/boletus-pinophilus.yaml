@@ -8,7 +8,7 @@ synonyms: [Boletus pinicola]
 commonNames:
   en: [Pine Bolete]
   fr: [Cèpe des pins, Bolet des pins, Bolet pinicole]
-  it: ["Porcino dei pini", "Boleto dei pini"]
+  it: ["Porcino dei pini", "Boleto dei pini", Porcino rosso]
   de: [Kiefern-Steinpilz]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]

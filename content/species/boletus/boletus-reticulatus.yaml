@@ -10,7 +10,7 @@ commonNames:
   fr: ["Cèpe d’été", "Bolet réticulé"]
   it: [Porcino estivo]
   de: [Sommersteinpilz, Eichensteinpilz]
-  es: []
+  es: [Boleto reticulado, Boleto de verano]
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, wikipedia-mycomorphbox]
 franceRecordCount: 1437
 fruitingMonths: [5, 6, 7, 8, 9, 10, 11]

@@ -20,29 +20,31 @@ edibilityNote:
   fr: "Les listes consultées n’évaluent pas ce bolet très rare. Ne le récoltez pas."
 description:
   en: >-
-    A very rare bolete, sulphur yellow all over, that grows in tufts on dead conifer wood. The thick, rounded cap
-    reaches 5 to 15 cm or more; it is finely felted, slightly sticky when wet, and develops ochre or rusty stains.
-    The tubes are short, with small yellow pores that bruise blue. The stout yellow stem has no net and is often
-    spindle-shaped, with yellow mycelium at its base. The firm yellow flesh turns blue when cut. It appears from
-    late summer to autumn on pine stumps and especially on old heaps of sawdust.
+    A very rare bolete, sulphur yellow all over, that grows in tufts on dead conifer wood. The thick, rounded
+    cap reaches 5 to 15 cm or more; it is finely felted, slightly sticky when wet, and develops ochre or rusty
+    stains. The tubes are short, with small yellow pores that bruise blue. The stout yellow stem has no net
+    and is often spindle-shaped, with yellow mycelium at its base. The firm, whitish to yellow flesh usually
+    turns blue when cut. It appears from late summer to autumn on pine stumps and especially on old heaps of
+    sawdust.
   fr: >-
-    Bolet rarissime, entièrement jaune soufre, venant en touffes sur le bois mort de conifères. Le chapeau, épais
-    et longtemps globuleux, mesure de 5 à 15 cm, parfois plus ; finement feutré, un peu visqueux à l’humidité, il
-    se macule d’ocre ou de roux. Tubes courts, à petits pores jaunes bleuissant au toucher. Pied robuste, jaune,
-    souvent fusiforme, sans réseau, à mycélium jaune. Chair ferme, jaune, bleuissant à la coupe. On le trouve de
-    la fin de l’été à l’automne sur les souches de pins et surtout sur les vieux tas de sciure.
+    Bolet rarissime, entièrement jaune soufre, venant en touffes sur le bois mort de conifères. Le chapeau,
+    épais et longtemps globuleux, mesure de 5 à 15 cm, parfois plus ; finement feutré, un peu visqueux à
+    l’humidité, il se macule d’ocre ou de roux. Tubes courts, à petits pores jaunes bleuissant au toucher.
+    Pied robuste, jaune, souvent fusiforme, sans réseau, à mycélium jaune. Chair ferme, blanchâtre à jaune,
+    bleuissant d’ordinaire à la coupe. On le trouve de la fin de l’été à l’automne sur les souches de pins et
+    surtout sur les vieux tas de sciure.
 summary:
   en: ["Sulphur yellow all over", "Tufts on conifer stumps or sawdust", "Pores and flesh that turn blue"]
   fr: ["Entièrement jaune soufre", "En touffes sur souches ou sciure de conifères", "Pores et chair bleuissants"]
 traits:
   hymenophore: [pores]
-  cap-color: [yellow]
+  cap-color: [yellow, white, light-brown]
   pore-color: [yellow, olive]
   pore-bruising: [blue]
   stipe-ornament: [plain]
   host-tree: [pine, spruce]
-  flesh-color-change: [weak-blue, strong-blue]
-  flesh-color: [yellow]
+  flesh-color-change: [weak-blue, strong-blue, none]
+  flesh-color: [yellow, white]
   pore-size: [fine]
   cap-surface: [dry, viscid, cracked]
   cap-diameter: [6-to-12, over-12, under-6]

@@ -63,7 +63,7 @@ traits:
   cap-diameter: [6-to-12, over-12]
   stipe-position: [central]
   stipe-ring: [absent]
-  stipe-color: [yellow]
+  stipe-color: [yellow, yellow-and-red]
   stipe-shape: [rooting, swollen, cylindrical]
   stipe-interior: [solid]
   stipe-base-flesh: [brown, same]

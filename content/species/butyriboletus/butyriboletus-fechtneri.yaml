@@ -8,7 +8,7 @@ synonyms: [Boletus fechtneri, Boletus pallescens]
 commonNames:
   en: [Pale Bolete]
   fr: ["Bolet de Fechtner", "Bolet argenté"]
-  it: []
+  it: [Boleto dal piede dorato]
   de: [Silber-Röhrling, Sommer-Röhrling]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas]
@@ -45,7 +45,7 @@ lookAlikes:
       fr: "Un chapeau gris argenté à beige pâle."
 traits:
   hymenophore: [pores]
-  cap-color: [gray, white, light-brown]
+  cap-color: [gray, white, light-brown, pink]
   pore-color: [yellow, olive]
   pore-bruising: [blue]
   stipe-ornament: [reticulum]
@@ -62,7 +62,7 @@ traits:
   stipe-interior: [solid]
   stipe-base-flesh: [wine-red, brown, same]
   substrate: [soil]
-  clustering: [single]
+  clustering: [single, tufted]
   flesh-texture: [fleshy]
   woodland-type: [broadleaf, conifer]
   stipe-ornament-color: [yellow]

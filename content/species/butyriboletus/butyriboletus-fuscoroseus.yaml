@@ -24,15 +24,15 @@ description:
     reddish brown or brownish purple. The fine pores are bright yellow and bruise blue. The yellow stem
     carries a fine net and usually a pink-red belt on its lower half. The pale yellow flesh turns sky blue in
     the cap, above the tubes especially, and is pinkish in the stem base. The smell is faint and pleasant. It
-    grows with oak, less often beech, in warm broadleaved woods and old parkland on chalky soils, from summer
+    grows with oak, less often beech, in warm broadleaved woods and old parkland, often on chalky soils, from summer
     to autumn.
   fr: >-
     Longtemps appelé Boletus pseudoregius, ce bolet a un chapeau de 6 à 16 cm, finement feutré, vieux rose,
     brun-rouge ou brun purpurin. Pores fins, jaune vif, bleuissant au toucher. Le pied, jaune et finement
     réticulé, présente d’ordinaire une zone rose-rouge dans sa moitié inférieure. La chair, jaune pâle, vire
     au bleu ciel dans le chapeau, surtout au-dessus des tubes, et se teinte de rose à la base du pied. Odeur
-    faible, agréable. Sous les chênes, plus rarement les hêtres, dans les bois chauds et les vieux parcs sur
-    calcaire, en été et en automne.
+    faible, agréable. Sous les chênes, plus rarement les hêtres, dans les bois chauds et les vieux parcs,
+    souvent sur calcaire, en été et en automne.
 summary:
   en: ["Dull pink to reddish-brown cap", "Yellow pores that bruise blue", "Yellow netted stem with a red belt", "Flesh blue in the cap, pink in the stem base"]
   fr: ["Chapeau vieux rose à brun-rouge", "Pores jaunes bleuissants", "Pied jaune réticulé, à zone rouge", "Chair bleue dans le chapeau, rosée à la base du pied"]
@@ -54,7 +54,7 @@ traits:
   flesh-color-change: [weak-blue, strong-blue]
   flesh-color: [yellow, white]
   pore-size: [fine]
-  cap-surface: [dry]
+  cap-surface: [dry, cracked]
   cap-diameter: [6-to-12, over-12]
   stipe-position: [central]
   stipe-ring: [absent]

@@ -23,15 +23,16 @@ description:
     The dull cap, 5 to 15 cm across, is pale grey to clay or olive-beige, dry and suede-like, sometimes
     cracking. The fine pores are lemon yellow, then olive, and bruise blue-green. The stem provides the
     colour: yellow at the top and carmine red below, it is covered by a distinct net that is whitish above and
-    pinker lower down. The cream flesh turns pale blue when cut and has a rather sour smell. It grows on acid
-    soils with spruce, fir and beech, less often oak, and is frequent in the mountains but scarce in the
-    lowlands, from summer to autumn.
+    pinker lower down. The red can fade away with age. The cream flesh turns pale blue when cut and has a
+    rather sour smell. It grows mainly on acid soils with spruce, fir and beech, less often oak, and is
+    frequent in the mountains but scarce in the lowlands, from summer to autumn.
   fr: >-
     Chapeau de 5 à 15 cm, terne, gris pâle à argilacé ou beige olivâtre, sec et feutré, parfois craquelé.
     Pores fins, jaune citron puis olivâtres, tachés de bleu-vert au toucher. Tout l’éclat est dans le pied,
     jaune au sommet, rouge carmin au-dessous, orné d’un réseau bien net, blanchâtre en haut et plus rosé vers
-    le bas. Chair crème, bleu pâle à la coupe, d’odeur un peu acide. Acidophile, il vient sous épicéas, sapins
-    et hêtres, plus rarement sous chênes ; fréquent en montagne, il se raréfie en plaine. Été et automne.
+    le bas. Le rouge peut s’effacer avec l’âge. Chair crème, bleu pâle à la coupe, d’odeur un peu acide.
+    Acidophile, il vient sous épicéas, sapins et hêtres, plus rarement sous chênes ; fréquent en montagne, il
+    se raréfie en plaine. Été et automne.
 summary:
   en: ["Pale grey-beige cap", "Yellow pores that bruise blue", "Carmine stem, yellow at the top, with a pale net"]
   fr: ["Chapeau gris-beige pâle", "Pores jaunes bleuissants", "Pied carmin à sommet jaune et réseau clair"]
@@ -48,8 +49,8 @@ lookAlikes:
       en: "A yellow stem with only a pink-red belt, on chalky soil. Doubtful specimens need an expert."
       fr: "Un pied jaune à simple zone rose-rouge, sur calcaire. Dans le doute, l’avis d’un expert s’impose."
     reverseFeature:
-      en: "A stem that is carmine down to the base, on acid soil."
-      fr: "Un pied carmin jusqu’à la base, sur sol acide."
+      en: "A stem that is carmine down to the base unless faded, usually on acid soil."
+      fr: "Un pied carmin jusqu’à la base s’il n’est pas décoloré, d’ordinaire sur sol acide."
     isExpertOnly: true
   - id: xerocomellus-chrysenteron
     distinguishingFeature:
@@ -72,6 +73,7 @@ lookAlikes:
     reverseFeature:
       en: "A pale grey-beige cap, and a carmine stem with a pale net."
       fr: "Un chapeau gris-beige pâle et un pied carmin à réseau clair."
+    isExpertOnly: true
   - id: suillellus-luridus
     distinguishingFeature:
       en: "Orange-red pores, a coarse dark red net, and usually a red line above the tubes."
@@ -87,6 +89,14 @@ lookAlikes:
     reverseFeature:
       en: "A thick layer of yellow tubes that turn blue, and a red, netted stem."
       fr: "Une épaisse couche de tubes jaunes bleuissants et un pied rouge réticulé."
+  - id: butyriboletus-appendiculatus
+    distinguishingFeature:
+      en: "A warm brown cap, yellower flesh, and a yellow, rooting stem with at most a few red patches."
+      fr: "Un chapeau d’un brun chaud, une chair plus jaune et un pied jaune, radicant, tout au plus taché de rouge."
+    reverseFeature:
+      en: "A pale grey-beige cap, and a carmine stem whose red can fade with age."
+      fr: "Un chapeau gris-beige pâle et un pied carmin dont le rouge peut s’effacer avec l’âge."
+    isExpertOnly: true
 traits:
   hymenophore: [pores]
   cap-color: [gray, light-brown, white, olive]
@@ -101,7 +111,7 @@ traits:
   cap-diameter: [6-to-12, over-12, under-6]
   stipe-position: [central]
   stipe-ring: [absent]
-  stipe-color: [yellow-and-red, red]
+  stipe-color: [yellow-and-red, red, yellow, brown]
   stipe-shape: [swollen, cylindrical]
   stipe-interior: [solid]
   stipe-base-flesh: [same, wine-red, brown]

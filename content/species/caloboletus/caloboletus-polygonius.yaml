@@ -20,17 +20,19 @@ edibilityNote:
   fr: "Il n’est évalué par aucune des listes consultées. Ses plus proches parents sont amers et causent des troubles digestifs ; ne le consommez pas."
 description:
   en: >-
-    This rare bolete looks like a Bitter Beech Bolete without a net, and was long treated as a form of that species.
-    The dry cap is greyish to pale brown. It may crack into the polygonal plates that gave the species its name, but
-    this depends on the weather and proves nothing. The pores are yellow and bruise blue. The stem, usually less stout
-    than its relative’s, is yellow above and red below, and finely dotted instead of netted. The pale flesh turns blue
-    when cut. It is reported mainly from mountain conifer woods, in summer and autumn.
+    This rare bolete looks like a Bitter Beech Bolete without a net, and some lists still treat such specimens
+    as a form of that species. The dry cap is greyish to pale brown. It may crack into the polygonal plates
+    that gave the species its name, but this depends on the weather and proves nothing. The pores are yellow
+    and bruise blue. The stem, usually less stout than its relative’s, is yellow above and red below, and
+    finely dotted instead of netted. The pale flesh turns blue when cut. The few French records are from
+    summer and autumn.
   fr: >-
-    Ce bolet rare évoque un bolet à beau pied sans réseau, dont il a longtemps été tenu pour une simple forme. Le
-    chapeau, sec, est grisâtre à brun pâle. Il se fragmente parfois en plaques polygonales, d’où son nom, mais ce
-    caractère dépend du temps et ne prouve rien. Les pores, jaunes, bleuissent au toucher. Le pied, d’ordinaire moins
-    trapu que chez son voisin, jaune en haut et rouge en bas, est finement ponctué et non réticulé. La chair, pâle,
-    bleuit à la coupe. Il est surtout signalé sous les conifères de montagne, en été et en automne.
+    Ce bolet rare évoque un bolet à beau pied sans réseau, et certaines listes ne voient encore dans de telles
+    récoltes qu’une forme de ce dernier. Le chapeau, sec, est grisâtre à brun pâle. Il se fragmente parfois en
+    plaques polygonales, d’où son nom, mais ce caractère dépend du temps et ne prouve rien. Les pores, jaunes,
+    bleuissent au toucher. Le pied, d’ordinaire moins trapu que chez son voisin, jaune en haut et rouge en
+    bas, est finement ponctué et non réticulé. La chair, pâle, bleuit à la coupe. Les rares récoltes
+    françaises datent de l’été et de l’automne.
 summary:
   en: ["Greyish to pale brown cap, sometimes cracked", "Yellow pores that bruise blue", "Dotted yellow and red stem, without a net"]
   fr: ["Chapeau grisâtre à brun pâle, parfois craquelé", "Pores jaunes bleuissants", "Pied jaune et rouge, ponctué, sans réseau"]

@@ -109,7 +109,7 @@ traits:
   stipe-position: [central]
   stipe-ring: [absent]
   stipe-color: [yellow, white, yellow-and-red]
-  stipe-shape: [rooting, swollen]
+  stipe-shape: [rooting, swollen, cylindrical]
   stipe-interior: [solid]
   stipe-base-flesh: [same, brown]
   substrate: [soil]

@@ -8,7 +8,7 @@ synonyms: [Polyporus squamosus]
 commonNames:
   en: [Dryad’s Saddle]
   fr: [Polypore écailleux]
-  it: []
+  it: [Poliporo squamoso]
   de: [Schuppiger Porling, Schuppiger Schwarzfuß-Porling, Schuppiger Stiel-Porling]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]

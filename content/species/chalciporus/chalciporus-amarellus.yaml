@@ -46,7 +46,7 @@ lookAlikes:
 traits:
   hymenophore: [pores]
   cap-color: [light-brown, yellow, pink]
-  pore-color: [pink, red, brown, orange]
+  pore-color: [pink, red, brown, orange, yellow]
   pore-bruising: [none, brown]
   stipe-ornament: [plain]
   host-tree: [pine, spruce]

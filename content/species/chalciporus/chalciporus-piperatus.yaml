@@ -51,13 +51,13 @@ lookAlikes:
       fr: "Des pores rouille et une base de pied jaune de chrome."
 traits:
   hymenophore: [pores]
-  cap-color: [light-brown, orange, yellow]
+  cap-color: [light-brown, orange, yellow, red]
   pore-color: [brown, orange, red]
   pore-bruising: [none, brown]
   stipe-ornament: [plain]
   host-tree: [spruce, pine, birch, beech, oak, larch]
   flesh-color-change: [none]
-  flesh-color: [yellow, orange-red]
+  flesh-color: [yellow, orange-red, white]
   pore-size: [wide, fine]
   cap-surface: [dry, viscid, cracked]
   cap-diameter: [under-6, 6-to-12]

@@ -47,8 +47,8 @@ lookAlikes:
       en: "A cracked cap, and bluing that takes minutes, mostly in the stem."
       fr: "Un chapeau craquelé et un bleuissement lent, surtout dans le pied."
     reverseFeature:
-      en: "An uncracked cap, and instant blue-black stains on every part."
-      fr: "Un chapeau non craquelé et des taches bleu-noir immédiates sur toutes les parties."
+      en: "A cap that seldom cracks, and instant blue-black stains on every part."
+      fr: "Un chapeau rarement craquelé et des taches bleu-noir immédiates sur toutes les parties."
   - id: neoboletus-erythropus
     distinguishingFeature:
       en: "Red pores and a stout stem densely dotted with red."
@@ -66,7 +66,7 @@ traits:
   flesh-color-change: [strong-blue]
   flesh-color: [yellow]
   pore-size: [fine, wide]
-  cap-surface: [dry, viscid]
+  cap-surface: [dry, viscid, cracked]
   cap-diameter: [6-to-12, under-6]
   stipe-color: [yellow-and-red, yellow, brown]
   stipe-shape: [cylindrical, rooting]

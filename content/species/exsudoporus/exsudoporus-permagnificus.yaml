@@ -47,14 +47,14 @@ lookAlikes:
       fr: "Un chapeau rouge sang, des gouttes dorées sur les jeunes pores et une pousse en touffes."
   - id: rubroboletus-dupainii
     distinguishingFeature:
-      en: "A dotted stem with no net, growing singly on limestone."
-      fr: "Un pied ponctué, sans réseau, et une pousse isolée sur calcaire."
+      en: "A dotted stem with little or no net, growing singly on limestone."
+      fr: "Un pied ponctué, peu ou pas réticulé, et une pousse isolée sur calcaire."
     reverseFeature:
       en: "A netted stem and golden droplets, in tufts on acid soil."
       fr: "Un pied réticulé et des gouttes dorées, en touffes sur sol acide."
 traits:
   hymenophore: [pores]
-  cap-color: [red, orange, pink]
+  cap-color: [red, orange, pink, purple]
   pore-color: [red, orange, yellow]
   pore-bruising: [blue]
   stipe-ornament: [reticulum]

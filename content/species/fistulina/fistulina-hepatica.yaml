@@ -39,7 +39,7 @@ traits:
   cap-color: [red, orange, pink, dark-brown]
   pore-color: [white, yellow, pink, red, brown]
   pore-bruising: [brown]
-  host-tree: [oak, chestnut]
+  host-tree: [oak, chestnut, other-broadleaf]
   flesh-color-change: [none, pink-red]
   flesh-color: [orange-red]
   pore-size: [fine]

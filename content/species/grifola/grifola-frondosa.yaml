@@ -8,7 +8,7 @@ synonyms: [Polyporus frondosus]
 commonNames:
   en: [Hen of the Woods]
   fr: [Polypore en touffes, Poule des bois]
-  it: []
+  it: [Griffone, Poliporo frondoso]
   de: [Klapperschwamm, Gemeiner Klapperschwamm, Laubporling]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]

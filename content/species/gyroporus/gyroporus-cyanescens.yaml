@@ -50,7 +50,7 @@ traits:
   pore-bruising: [blue]
   stipe-ornament: [plain]
   host-tree: [birch, beech, oak, pine, chestnut, spruce]
-  flesh-color-change: [strong-blue]
+  flesh-color-change: [strong-blue, weak-blue]
   flesh-color: [white]
   pore-size: [fine]
   cap-surface: [dry, scaly]

@@ -57,7 +57,7 @@ traits:
   flesh-texture: [fleshy]
   woodland-type: [broadleaf]
   stipe-ornament-color: [yellow, white, brown, red]
-  stipe-thickness: [over-2]
+  stipe-thickness: [over-2, under-2]
   cap-bruising: [none]
   region: [lowland, mediterranean, mountain-or-north]
   cap-shade: [deep, pale]

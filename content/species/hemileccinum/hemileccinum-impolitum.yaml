@@ -32,7 +32,7 @@ description:
     chair, blanchâtre à jaune pâle, ne bleuit pas et dégage à la base du pied une odeur iodée caractéristique.
     Espèce thermophile des chênaies claires et des parcs, sur sol argileux ou calcaire, en été et en automne.
 summary:
-  en: ["Pale clay-coloured cap", "Yellow pores and flesh that never turn blue", "Rough stem without a net, smelling of iodine at the base"]
+  en: ["Pale clay-coloured cap", "Yellow pores and flesh that do not turn blue", "Rough stem without a net, smelling of iodine at the base"]
   fr: ["Chapeau argilacé pâle", "Pores jaunes et chair ne bleuissant pas", "Pied rugueux sans réseau, à odeur iodée à la base"]
 lookAlikes:
   - id: hemileccinum-depilatum
@@ -49,14 +49,14 @@ traits:
   pore-bruising: [none]
   stipe-ornament: [plain, dots, scabers]
   host-tree: [oak, beech, hornbeam, chestnut]
-  flesh-color-change: [none]
+  flesh-color-change: [none, pink-red]
   flesh-color: [white, yellow]
   pore-size: [fine]
   cap-surface: [dry, cracked]
   cap-diameter: [6-to-12, over-12, under-6]
-  stipe-color: [yellow, yellow-and-red, white]
+  stipe-color: [yellow, yellow-and-red, white, brown]
   stipe-shape: [swollen, cylindrical]
-  stipe-base-flesh: [same, yellow]
+  stipe-base-flesh: [same, yellow, brown]
   stipe-position: [central]
   stipe-ring: [absent]
   stipe-interior: [solid]

@@ -55,7 +55,7 @@ traits:
   cap-surface: [dry, cracked]
   cap-diameter: [under-6, 6-to-12]
   stipe-color: [yellow-and-red, yellow, brown]
-  stipe-shape: [cylindrical]
+  stipe-shape: [cylindrical, swollen]
   stipe-base-flesh: [brown, same, orange]
   stipe-position: [central]
   stipe-ring: [absent]

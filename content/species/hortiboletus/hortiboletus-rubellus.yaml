@@ -58,7 +58,7 @@ traits:
   cap-diameter: [under-6, 6-to-12]
   stipe-color: [yellow-and-red, red, yellow]
   stipe-shape: [cylindrical, rooting]
-  stipe-base-flesh: [orange]
+  stipe-base-flesh: [orange, same]
   stipe-position: [central]
   stipe-ring: [absent]
   stipe-interior: [solid]

@@ -62,7 +62,7 @@ lookAlikes:
       fr: "Un chapeau bleu-noir au toucher et une chair virant au bleu d’encre."
 traits:
   hymenophore: [pores]
-  cap-color: [pink, purple, red, yellow, orange, light-brown]
+  cap-color: [pink, purple, red, yellow, orange, light-brown, gray]
   pore-color: [red, orange, yellow]
   pore-bruising: [blue]
   stipe-ornament: [reticulum]
@@ -70,7 +70,7 @@ traits:
   flesh-color-change: [strong-blue]
   flesh-color: [yellow]
   pore-size: [fine]
-  cap-surface: [dry, viscid]
+  cap-surface: [dry, viscid, cracked]
   cap-diameter: [over-12, 6-to-12]
   stipe-position: [central]
   stipe-ring: [absent]

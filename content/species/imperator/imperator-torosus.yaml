@@ -14,7 +14,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist]
 franceRecordCount: 147
-fruitingMonths: [7, 8, 9, 10]
+fruitingMonths: [6, 7, 8, 9, 10]
 edibility: toxic
 edibilityNote:
   en: "Causes stomach and gut upsets, particularly raw, and is suspected of reacting with alcohol. It is very rare and should be left."
@@ -81,7 +81,7 @@ traits:
   cap-diameter: [over-12, 6-to-12]
   stipe-position: [central]
   stipe-ring: [absent]
-  stipe-color: [yellow, yellow-and-red, red]
+  stipe-color: [yellow, yellow-and-red, red, brown]
   stipe-shape: [swollen]
   stipe-interior: [solid]
   stipe-base-flesh: [wine-red, same]

@@ -10,7 +10,7 @@ commonNames:
   fr: [Polypore soufré]
   it: [Poliporo sulfureo]
   de: [Schwefelporling, Gemeiner Schwefelporling]
-  es: []
+  es: [Pollo del bosque]
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 1028
 fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11]
@@ -37,7 +37,7 @@ summary:
   fr: ["Grandes consoles orange et jaunes, étagées", "Pores très fins, jaune soufre", "Chair pâle et juteuse, crayeuse avec l’âge"]
 traits:
   hymenophore: [pores]
-  cap-color: [orange, yellow, white]
+  cap-color: [orange, yellow, white, light-brown]
   pore-color: [yellow, white]
   pore-bruising: [none]
   host-tree: [oak, chestnut, other-broadleaf, poplar, beech, alder, larch, spruce]

@@ -66,7 +66,7 @@ traits:
   stipe-position: [central]
   stipe-ring: [absent]
   stipe-color: [yellow, yellow-and-red, brown]
-  stipe-shape: [rooting, swollen]
+  stipe-shape: [rooting, swollen, cylindrical]
   stipe-interior: [solid]
   stipe-base-flesh: [same, brown, wine-red]
   substrate: [soil]

@@ -9,7 +9,7 @@ synonyms: [Leccinum lepidum]
 commonNames:
   en: ["Neat Bolete"]
   fr: [Bolet des chênes verts, Bolet joli des chênes verts]
-  it: []
+  it: [Leccino]
   de: []
   es: [Boleto agradable]
 references: [dgfm-taxref, inaturalist, uib-bolets, wikipedia-mycomorphbox]

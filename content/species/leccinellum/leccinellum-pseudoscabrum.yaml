@@ -21,17 +21,19 @@ edibilityNote:
   fr: "Comestible après une cuisson complète ; cru ou mal cuit, il cause des troubles digestifs. Le chapeau mollit vite et noircit à la poêle : seuls les jeunes ont un intérêt."
 description:
   en: >-
-    The cap of this early bolete, 4–12 cm wide, is characteristically dented and wrinkled as if hammered, olive-brown
-    to dark grey-brown, and often cracks with age. The fine pores are cream to greyish ochre and darken where touched.
-    The slender, dingy white stem has grey-brown to black scales, often in rows, and blackens on handling. Cut flesh
-    turns from whitish to pinkish violet, then nearly black, without blue-green at the base. The smell is faint. It is
-    common under hornbeam, less so under hazel, from early summer to autumn.
+    The cap of this early bolete, 4–12 cm wide, is characteristically dented and wrinkled as if hammered,
+    olive-brown to dark grey-brown, and often cracks with age. The fine pores are cream to greyish ochre and
+    darken where touched. The slender, dingy white stem has grey-brown to black scales, often in rows, and
+    blackens on handling. Cut flesh turns from whitish to pinkish violet, then nearly black, usually without
+    blue-green at the base. The smell is faint. It is common under hornbeam, less so under hazel, from early
+    summer to autumn.
   fr: >-
-    Bolet précoce au chapeau de 4 à 12 cm typiquement cabossé et ridé, comme martelé, brun olivâtre à gris-brun foncé,
-    souvent craquelé avec l’âge. Pores fins, crème à ocre grisâtre, fonçant au toucher. Le pied élancé, blanc sale,
-    porte des mèches gris-brun à noires, souvent alignées, et noircit à la manipulation. À la coupe, la chair
-    blanchâtre passe au rose violacé puis presque au noir, sans bleu-vert à la base. Odeur faible. Commun sous les
-    charmes, plus rare sous les noisetiers, du début de l’été à l’automne.
+    Bolet précoce au chapeau de 4 à 12 cm typiquement cabossé et ridé, comme martelé, brun olivâtre à
+    gris-brun foncé, souvent craquelé avec l’âge. Pores fins, crème à ocre grisâtre, fonçant au toucher. Le
+    pied élancé, blanc sale, porte des mèches gris-brun à noires, souvent alignées, et noircit à la
+    manipulation. À la coupe, la chair blanchâtre passe au rose violacé puis presque au noir, d’ordinaire sans
+    bleu-vert à la base. Odeur faible. Commun sous les charmes, plus rare sous les noisetiers, du début de
+    l’été à l’automne.
 summary:
   en: ["Dented, hammered-looking brown cap", "Flesh turning pinkish violet, then black", "With hornbeam or hazel"]
   fr: ["Chapeau brun cabossé, comme martelé", "Chair rose violacé puis noire", "Sous charmes ou noisetiers"]
@@ -55,12 +57,12 @@ traits:
   flesh-color: [white]
   pore-size: [fine]
   cap-surface: [dry, cracked, viscid]
-  cap-diameter: [6-to-12, under-6]
+  cap-diameter: [6-to-12, under-6, over-12]
   stipe-ring: [absent]
   stipe-color: [white, gray, brown]
   stipe-shape: [cylindrical, swollen]
   stipe-interior: [solid]
-  stipe-base-flesh: [same]
+  stipe-base-flesh: [same, blue-green]
   clustering: [single]
   stipe-position: [central]
   substrate: [soil]

@@ -48,7 +48,7 @@ traits:
   flesh-color-change: [gray-black, pink-red, weak-blue]
   flesh-color: [white]
   pore-size: [fine]
-  cap-surface: [dry, viscid]
+  cap-surface: [dry, viscid, cracked]
   cap-diameter: [6-to-12, over-12, under-6]
   stipe-ring: [absent]
   stipe-color: [white, brown]

@@ -9,7 +9,7 @@ synonyms: ["Leccinum quercinum"]
 commonNames:
   en: ["Orange Oak Bolete"]
   fr: [Bolet orangé, Bolet des chênes]
-  it: []
+  it: [Porcinello rosso]
   de: [Laubwald-Rotkappe, Eichen-Rotkappe]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
@@ -66,7 +66,7 @@ traits:
   pore-bruising: [brown]
   stipe-ornament: [scabers]
   host-tree: [oak, poplar, birch, beech, chestnut, other-broadleaf]
-  flesh-color-change: [gray-black, pink-red]
+  flesh-color-change: [gray-black, pink-red, weak-blue]
   flesh-color: [white]
   pore-size: [fine]
   cap-surface: [dry, viscid]
@@ -81,11 +81,12 @@ traits:
   substrate: [soil]
   flesh-texture: [fleshy]
   woodland-type: [broadleaf]
-  stipe-ornament-color: [red, brown]
+  stipe-ornament-color: [red, brown, black]
   stipe-thickness: [over-2, under-2]
   cap-bruising: [none]
   region: [lowland, mountain-or-north, mediterranean]
   cap-shade: [deep]
+  flesh-change-zone: [stipe]
 morphology:
   cap: { diameter: 13, heightRatio: 0.66, waviness: 0.5, colors: ['#96391f', '#a84725', '#b95c30'], mottleColor: '#bd6c3e', velvet: 0.5, wrinkles: 0.2, overhang: 0.4 }
   hymenophore: { kind: pores, youngColor: '#ece5d2', color: '#d8ccb0', marginColor: '#e2d8c2', tubeColor: '#cdc2a2', bruiseColor: '#8d7062', poreSize: 0.06, angularity: 0.1, bulge: 0.11 }

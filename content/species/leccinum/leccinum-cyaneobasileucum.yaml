@@ -60,7 +60,7 @@ traits:
   flesh-color: [white]
   pore-size: [fine]
   cap-surface: [dry, viscid]
-  cap-diameter: [6-to-12, under-6]
+  cap-diameter: [6-to-12, under-6, over-12]
   stipe-ring: [absent]
   stipe-color: [white, gray]
   stipe-shape: [cylindrical, swollen]

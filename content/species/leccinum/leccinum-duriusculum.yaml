@@ -39,8 +39,8 @@ hasNoKnownToxicLookAlike: true
 lookAlikes:
   - id: leccinellum-pseudoscabrum
     distinguishingFeature:
-      en: "A dented cap, softer flesh and no blue-green at the base; with hornbeam or hazel."
-      fr: "Un chapeau cabossé, une chair plus molle, pas de bleu-vert à la base ; sous charmes ou noisetiers."
+      en: "A dented cap, softer flesh and seldom any blue-green at the base; with hornbeam or hazel."
+      fr: "Un chapeau cabossé, une chair plus molle, rarement du bleu-vert à la base ; sous charmes ou noisetiers."
     reverseFeature:
       en: "An even cap, hard flesh and often a blue-green base; with poplars."
       fr: "Un chapeau uni, une chair dure et une base souvent bleu-vert ; sous peupliers."

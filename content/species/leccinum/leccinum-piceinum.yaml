@@ -56,7 +56,7 @@ traits:
   pore-bruising: [brown]
   stipe-ornament: [scabers]
   host-tree: [spruce]
-  flesh-color-change: [pink-red, gray-black]
+  flesh-color-change: [pink-red, gray-black, weak-blue]
   flesh-color: [white]
   pore-size: [fine]
   cap-surface: [dry, viscid]
@@ -76,6 +76,7 @@ traits:
   cap-bruising: [none]
   region: [mountain-or-north]
   cap-shade: [deep]
+  flesh-change-zone: [stipe]
 morphology:
   cap: { diameter: 10, heightRatio: 0.68, waviness: 0.45, colors: ['#944a26', '#a65a2e', '#b6703e'], mottleColor: '#b87846', velvet: 0.6, overhang: 0.3 }
   hymenophore: { kind: pores, youngColor: '#ddd5c0', color: '#cdc1a8', marginColor: '#d9cfb9', tubeColor: '#c6bba0', bruiseColor: '#866c5c', poreSize: 0.06, angularity: 0.1, bulge: 0.1 }

@@ -63,7 +63,7 @@ traits:
   cap-diameter: [under-6, 6-to-12]
   stipe-ring: [absent]
   stipe-color: [white, gray]
-  stipe-shape: [cylindrical]
+  stipe-shape: [cylindrical, swollen]
   stipe-interior: [solid]
   stipe-base-flesh: [same, blue-green]
   clustering: [single]

@@ -37,7 +37,7 @@ summary:
 lookAlikes: []
 traits:
   hymenophore: [pores]
-  cap-color: [dark-brown, gray, light-brown, black]
+  cap-color: [dark-brown, gray, light-brown, black, white]
   pore-color: [white, gray, brown]
   pore-bruising: [brown]
   stipe-ornament: [scabers]
@@ -46,7 +46,7 @@ traits:
   flesh-color: [white]
   pore-size: [fine]
   cap-surface: [dry, viscid]
-  cap-diameter: [6-to-12, under-6]
+  cap-diameter: [6-to-12, under-6, over-12]
   stipe-ring: [absent]
   stipe-color: [white, gray]
   stipe-shape: [cylindrical, swollen]
@@ -62,7 +62,7 @@ traits:
   stipe-thickness: [under-2, over-2]
   cap-bruising: [none]
   region: [lowland, mountain-or-north]
-  cap-shade: [deep]
+  cap-shade: [deep, pale]
 morphology:
   cap: { diameter: 8, heightRatio: 0.62, waviness: 0.55, colors: ['#3b342f', '#4b423a', '#665b4e'], mottleColor: '#b0a48c', velvet: 0.6, fibrils: 0.3 }
   hymenophore: { kind: pores, youngColor: '#ece8da', color: '#d8d0bc', marginColor: '#e2dccb', tubeColor: '#cfc7b2', bruiseColor: '#a8806c', poreSize: 0.06, angularity: 0.1, bulge: 0.16 }

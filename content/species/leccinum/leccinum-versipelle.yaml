@@ -53,7 +53,7 @@ lookAlikes:
       fr: "Un chapeau orangé à cuticule débordante et une chair noircissante."
 traits:
   hymenophore: [pores]
-  cap-color: [orange, yellow, light-brown, white]
+  cap-color: [orange, yellow, light-brown, white, red]
   pore-color: [gray, white, brown]
   pore-bruising: [brown]
   stipe-ornament: [scabers]
@@ -73,7 +73,7 @@ traits:
   substrate: [soil]
   flesh-texture: [fleshy]
   woodland-type: [broadleaf]
-  stipe-ornament-color: [black]
+  stipe-ornament-color: [black, white]
   flesh-change-zone: [stipe]
   stipe-thickness: [over-2, under-2]
   cap-bruising: [none]

@@ -51,7 +51,7 @@ traits:
   pore-bruising: [brown]
   stipe-ornament: [scabers]
   host-tree: [pine]
-  flesh-color-change: [pink-red, gray-black, none]
+  flesh-color-change: [pink-red, gray-black, none, weak-blue]
   flesh-color: [white]
   pore-size: [fine]
   cap-surface: [dry, viscid]
@@ -71,6 +71,7 @@ traits:
   cap-bruising: [none]
   region: [mountain-or-north, lowland]
   cap-shade: [deep]
+  flesh-change-zone: [stipe]
 morphology:
   cap: { diameter: 10, heightRatio: 0.66, waviness: 0.45, colors: ['#7c321e', '#903f24', '#a4522e'], mottleColor: '#a55c38', velvet: 0.6, overhang: 0.4 }
   hymenophore: { kind: pores, youngColor: '#ebe4d0', color: '#d5c9ae', marginColor: '#e0d6be', tubeColor: '#cabfa2', bruiseColor: '#8d6f5c', poreSize: 0.06, angularity: 0.1, bulge: 0.1 }

@@ -10,7 +10,7 @@ commonNames:
   fr: [Bolet à pied rouge]
   it: [Boleto dal piede rosso]
   de: [Flockenstieliger Hexenröhrling]
-  es: []
+  es: [Boleto de pie rojo]
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 2247
 fruitingMonths: [5, 6, 7, 8, 9, 10, 11]
@@ -62,7 +62,7 @@ traits:
   flesh-color-change: [strong-blue]
   flesh-color: [yellow]
   pore-size: [fine]
-  cap-surface: [dry]
+  cap-surface: [dry, viscid]
   cap-diameter: [6-to-12, over-12, under-6]
   stipe-position: [central]
   stipe-ring: [absent]

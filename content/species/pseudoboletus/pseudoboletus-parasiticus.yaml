@@ -47,7 +47,7 @@ lookAlikes:
 traits:
   hymenophore: [pores]
   cap-color: [olive, yellow, light-brown]
-  pore-color: [yellow, olive, brown, orange]
+  pore-color: [yellow, olive, brown, orange, red]
   pore-bruising: [none, brown]
   stipe-ornament: [plain, dots]
   host-tree: [oak, beech, birch, chestnut, pine, spruce]

@@ -57,7 +57,7 @@ traits:
   cap-surface: [dry, cracked]
   cap-diameter: [under-6, 6-to-12]
   stipe-color: [yellow-and-red, yellow, red, orange]
-  stipe-shape: [rooting, cylindrical]
+  stipe-shape: [rooting, cylindrical, swollen]
   stipe-base-flesh: [orange, yellow]
   stipe-position: [central]
   stipe-ring: [absent]

@@ -22,20 +22,20 @@ description:
   en: >-
     The scarlet to blood-red cap, 5 to 13 cm across, is slimy in rain and dries as shiny as lacquer, sometimes
     fading to yellowish in patches. The fine pores are red, more orange towards the edge, and bruise blue. The
-    rather short stem is yellow at the top and finely stippled with red lower down, with no true net. The
-    whitish to pale yellow flesh turns blue when cut and has a faint, pleasant smell. This rare, warmth-loving
-    species grows on limestone with oak, sometimes beech or sweet chestnut, mainly in southern Europe, in
-    summer and early autumn.
+    rather short stem is yellow at the top and finely stippled with red lower down, sometimes with a short net
+    just under the cap. The whitish to pale yellow flesh turns blue when cut and has a faint, pleasant smell.
+    This rare, warmth-loving species grows on limestone with oak, sometimes beech or sweet chestnut, mainly in
+    southern Europe, in summer and early autumn.
   fr: >-
     Remarquable par son chapeau de 5 à 13 cm, écarlate à rouge sang, visqueux par la pluie et brillant comme
     une laque par le sec, parfois décoloré de jaunâtre. Pores fins, rouges, plus orangés vers la marge,
-    bleuissants. Le pied, assez court, jaune au sommet, est finement pointillé de rouge plus bas, sans vrai
-    réseau. Chair blanchâtre à jaune pâle, bleuissant à la coupe, d’odeur faible et agréable. Espèce rare et
-    thermophile, surtout méridionale, des chênaies sur calcaire, parfois sous hêtres ou châtaigniers, en été
-    et au début de l’automne.
+    bleuissants. Le pied, assez court, jaune au sommet, est finement pointillé de rouge plus bas, avec parfois
+    un court réseau sous le chapeau. Chair blanchâtre à jaune pâle, bleuissant à la coupe, d’odeur faible et
+    agréable. Espèce rare et thermophile, surtout méridionale, des chênaies sur calcaire, parfois sous hêtres
+    ou châtaigniers, en été et au début de l’automne.
 summary:
-  en: ["Scarlet cap, sticky or shiny as lacquer", "Red pores", "Yellow stem dotted with red, without a net"]
-  fr: ["Chapeau écarlate, visqueux ou laqué", "Pores rouges", "Pied jaune pointillé de rouge, sans réseau"]
+  en: ["Scarlet cap, sticky or shiny as lacquer", "Red pores", "Yellow stem dotted with red, usually without a net"]
+  fr: ["Chapeau écarlate, visqueux ou laqué", "Pores rouges", "Pied jaune pointillé de rouge, d’ordinaire sans réseau"]
 lookAlikes:
   - id: neoboletus-erythropus
     distinguishingFeature:
@@ -52,12 +52,20 @@ lookAlikes:
       en: "A shiny scarlet cap, sticky when wet, and paler flesh."
       fr: "Un chapeau écarlate laqué, visqueux par temps humide, et une chair plus pâle."
     isExpertOnly: true
+  - id: suillellus-luridus
+    distinguishingFeature:
+      en: "A matt, usually olive to ochre cap, and a coarse net over most of the stem."
+      fr: "Un chapeau mat, d’ordinaire olivâtre à ochracé, et un gros réseau sur presque tout le pied."
+    reverseFeature:
+      en: "A shiny scarlet cap, and a dotted stem with at most a short net at the top."
+      fr: "Un chapeau écarlate laqué et un pied ponctué, tout au plus réticulé au sommet."
+    isExpertOnly: true
 traits:
   hymenophore: [pores]
   cap-color: [red, pink, orange, yellow]
   pore-color: [red, orange]
   pore-bruising: [blue]
-  stipe-ornament: [dots, plain]
+  stipe-ornament: [dots, plain, reticulum]
   host-tree: [oak, beech, chestnut, hornbeam]
   flesh-color-change: [weak-blue, strong-blue]
   flesh-color: [yellow, white]
@@ -82,6 +90,7 @@ traits:
   cap-shade: [deep]
   line-above-tubes: [none]
   stipe-structure: [uniform]
+  reticulum-mesh: [fine]
 morphology:
   cap: { diameter: 9.5, heightRatio: 0.6, waviness: 0.6, colors: ['#951a1e', '#a41e20', '#b22422', '#bc2e26', '#c4402c'], mottleColor: '#c45438', viscidity: 0.95, wrinkles: 0.15 }
   hymenophore: { kind: pores, youngColor: '#cf6a2c', color: '#a82a22', marginColor: '#cc6830', tubeColor: '#c4b548', bruiseColor: '#24384e', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

@@ -21,18 +21,20 @@ edibilityNote:
 description:
   en: >-
     The cap, 6 to 18 cm wide, starts off-white to milky coffee and gradually flushes old rose or wine-pink
-    from the edge. The fine pores pass from yellow to orange and red, and bruise blue. The club-shaped stem is
-    yellow-orange above and pinkish red below, with a fine red net on its upper part. The pale yellow flesh
-    turns a clear, moderate blue and is often reddish at the base. Its smell of roasted chicory or lovage
-    strengthens as it dries. It grows with oak, beech and sweet chestnut in warm woods and old parkland, on
-    neutral to acid soils, in summer and early autumn.
+    from the edge. The fine pores pass from yellow to orange and red, occasionally fade back to yellow, and
+    bruise blue. The club-shaped stem is yellow-orange above and pinkish red below, with a fine red net on its
+    upper part and often only red dots lower down. The pale yellow flesh turns a clear, moderate blue and is
+    often reddish at the base. Its smell of roasted chicory or lovage strengthens as it dries. It grows with
+    oak, beech and sweet chestnut in warm woods and old parkland, on neutral to acid soils, in summer and
+    early autumn.
   fr: >-
     Chapeau de 6 à 18 cm, d’abord blanc sale à café au lait, peu à peu envahi de vieux rose ou de vineux à
-    partir de la marge. Pores fins, jaunes, puis orangés et rouges, bleuissants. Pied en massue, jaune orangé
-    en haut, rose-rouge en bas, finement réticulé de rouge dans sa partie supérieure. Chair jaune pâle,
-    modérément bleuissante, souvent rougeâtre à la base. L’odeur de chicorée torréfiée ou de livèche
-    s’accentue à la dessiccation. Sous chênes, hêtres et châtaigniers, dans les bois chauds et les vieux
-    parcs, sur sol neutre à acide, en été et en début d’automne.
+    partir de la marge. Pores fins, jaunes, puis orangés et rouges, parfois décolorés en jaune, bleuissants.
+    Pied en massue, jaune orangé en haut, rose-rouge en bas, finement réticulé de rouge dans sa partie
+    supérieure, souvent seulement ponctué plus bas. Chair jaune pâle, modérément bleuissante, souvent
+    rougeâtre à la base. L’odeur de chicorée torréfiée ou de livèche s’accentue à la dessiccation. Sous
+    chênes, hêtres et châtaigniers, dans les bois chauds et les vieux parcs, sur sol neutre à acide, en été et
+    en début d’automne.
 summary:
   en: ["Milky-coffee cap that flushes old rose", "Orange to red pores", "Fine red net on the upper stem", "Smell of chicory"]
   fr: ["Chapeau café au lait envahi de vieux rose", "Pores orangés à rouges", "Fin réseau rouge en haut du pied", "Odeur de chicorée"]
@@ -64,15 +66,15 @@ lookAlikes:
       en: "A silvery cap, a yellow net, and pores that never turn red."
       fr: "Un chapeau argenté, un réseau jaune et des pores jamais rouges."
     reverseFeature:
-      en: "A red net, and pores that are yellow only when very young, then red."
-      fr: "Un réseau rouge et des pores jaunes seulement au tout début, puis rouges."
+      en: "A red net, and pores that are usually orange to red, though they can be yellow at any age."
+      fr: "Un réseau rouge et des pores d’ordinaire orangés à rouges, mais parfois jaunes à tout âge."
   - id: butyriboletus-regius
     distinguishingFeature:
       en: "A yellow net, pores that never turn red, and flesh that hardly ever blues."
       fr: "Un réseau jaune, des pores jamais rouges et une chair presque immuable."
     reverseFeature:
-      en: "A red net, and pores that are yellow only when very young, then red."
-      fr: "Un réseau rouge et des pores jaunes seulement au tout début, puis rouges."
+      en: "A red net, and pores that are usually orange to red, though they can be yellow at any age."
+      fr: "Un réseau rouge et des pores d’ordinaire orangés à rouges, mais parfois jaunes à tout âge."
 traits:
   hymenophore: [pores]
   cap-color: [pink, gray, light-brown, white, red, purple, olive]

@@ -76,7 +76,7 @@ traits:
   flesh-color-change: [weak-blue, strong-blue]
   flesh-color: [yellow, white]
   pore-size: [fine]
-  cap-surface: [dry, viscid]
+  cap-surface: [dry, viscid, cracked]
   cap-diameter: [6-to-12, over-12]
   stipe-position: [central]
   stipe-ring: [absent]

@@ -10,7 +10,7 @@ commonNames:
   fr: [Bolet blafard]
   it: []
   de: [Netzstieliger Hexenröhrling]
-  es: []
+  es: [Boleto cetrino]
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, wikipedia-mycomorphbox]
 franceRecordCount: 1159
 fruitingMonths: [5, 6, 7, 8, 9, 10, 11]

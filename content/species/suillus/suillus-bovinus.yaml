@@ -10,7 +10,7 @@ commonNames:
   fr: [Bolet des bouviers]
   it: []
   de: [Kuhröhrling, Kuhpilz]
-  es: []
+  es: [Boleto bovino]
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 1024
 fruitingMonths: [8,9,10,11,12]

@@ -54,7 +54,7 @@ traits:
   flesh-color: [yellow, white]
   pore-size: [fine, wide]
   cap-surface: [viscid, dry, fibrous]
-  cap-diameter: [6-to-12, under-6]
+  cap-diameter: [6-to-12, under-6, over-12]
   stipe-ring: [absent]
   stipe-color: [yellow, brown, yellow-and-red]
   stipe-shape: [cylindrical]

@@ -13,7 +13,7 @@ commonNames:
   es: ["Boleto granulado"]
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 985
-fruitingMonths: [6, 7, 8, 9, 10, 11]
+fruitingMonths: [5, 6, 7, 8, 9, 10, 11]
 edibility: edible
 edibilityNote:
   en: "Edible young, peeled and well cooked, but often laxative, sometimes strongly so. Keep portions small."
@@ -47,7 +47,7 @@ traits:
   flesh-color: [yellow, white]
   pore-size: [fine]
   cap-surface: [viscid, dry]
-  cap-diameter: [6-to-12, under-6]
+  cap-diameter: [6-to-12, under-6, over-12]
   stipe-ring: [absent]
   stipe-color: [yellow, white, brown]
   stipe-shape: [cylindrical]

@@ -41,9 +41,9 @@ traits:
   cap-color: [yellow, orange, light-brown, red, dark-brown]
   pore-color: [yellow, olive, brown]
   pore-bruising: [brown]
-  stipe-ornament: [plain, reticulum]
+  stipe-ornament: [plain, reticulum, dots]
   host-tree: [larch]
-  flesh-color-change: [none, pink-red]
+  flesh-color-change: [none, pink-red, weak-blue]
   flesh-color: [yellow]
   pore-size: [fine]
   cap-surface: [viscid, dry]
@@ -65,6 +65,7 @@ traits:
   cap-shade: [deep]
   reticulum-mesh: [fine]
   stipe-structure: [uniform]
+  flesh-change-zone: [stipe]
 morphology:
   cap: { diameter: 8, heightRatio: 0.56, waviness: 0.5, colors: ['#cc7c22', '#dc9a2c', '#e8bc44'], mottleColor: '#e2aa3a', viscidity: 1 }
   hymenophore: { kind: pores, youngColor: '#f2e068', color: '#e8cc48', marginColor: '#eed858', tubeColor: '#dcc03c', bruiseColor: '#a87444', poreSize: 0.062, angularity: 0.5, bulge: 0.04 }

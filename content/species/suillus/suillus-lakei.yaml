@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, inaturalist, svampeatlas, wikipedia-mycomorphbox]
 franceRecordCount: 0
-fruitingMonths: [9,10,11]
+fruitingMonths: [8, 9, 10, 11]
 edibility: unknown
 edibilityNote:
   en: "Only one of the lists consulted rates this introduced species edible, which is too little to recommend it. Do not eat it."

@@ -8,7 +8,7 @@ synonyms: [Boletus fusipes]
 commonNames:
   en: ["Slippery White Bolete", "White Suillus"]
   fr: [Bolet ivoire, Bolet placide]
-  it: []
+  it: [Pinarolo bianco]
   de: [Elfenbeinröhrling]
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, fungid, inaturalist, svampeatlas, taxref-v18]

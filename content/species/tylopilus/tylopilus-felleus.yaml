@@ -10,7 +10,7 @@ commonNames:
   fr: ["Bolet amer", "Bolet de fiel", "Bolet chicotin"]
   it: ["Porcino del fiele"]
   de: [Gallenröhrling, Gemeiner Gallenröhrling]
-  es: []
+  es: [Boleto amargo]
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 670
 fruitingMonths: [6, 7, 8, 9, 10, 11]

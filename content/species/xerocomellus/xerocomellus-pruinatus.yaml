@@ -38,7 +38,7 @@ summary:
 hasNoKnownToxicLookAlike: true
 traits:
   hymenophore: [pores]
-  cap-color: [dark-brown, red, purple, olive, light-brown, black]
+  cap-color: [dark-brown, red, purple, olive, light-brown, black, pink]
   pore-color: [yellow, olive]
   pore-bruising: [blue, none]
   stipe-ornament: [plain, dots]

@@ -59,7 +59,7 @@ traits:
   host-tree: [other-broadleaf, alder, poplar, oak, birch, beech]
   flesh-color-change: [weak-blue, strong-blue]
   flesh-color: [yellow, white]
-  pore-size: [wide]
+  pore-size: [wide, fine]
   cap-surface: [cracked, dry]
   cap-diameter: [under-6, 6-to-12]
   stipe-color: [yellow-and-red, red, yellow]

@@ -44,7 +44,7 @@ traits:
   stipe-ornament: [reticulum, plain, dots]
   host-tree: [spruce, pine, beech, birch, oak, chestnut, other-broadleaf]
   flesh-color-change: [none, weak-blue]
-  flesh-color: [white]
+  flesh-color: [white, yellow]
   pore-size: [wide]
   cap-surface: [dry, cracked]
   cap-diameter: [6-to-12, under-6]

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-taxref, fongibase, inaturalist]
 franceRecordCount: 10
-fruitingMonths: [8, 9, 10]
+fruitingMonths: [7, 8, 9, 10]
 edibility: unknown
 edibilityNote:
   en: "Described only in 2007 and rarely recorded, it has no rating in the lists consulted. Do not eat it."

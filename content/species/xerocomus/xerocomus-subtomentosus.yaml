@@ -60,7 +60,7 @@ traits:
   flesh-color: [yellow, white]
   pore-size: [wide]
   cap-surface: [dry, cracked]
-  cap-diameter: [6-to-12, under-6]
+  cap-diameter: [6-to-12, under-6, over-12]
   stipe-color: [yellow, brown, yellow-and-red]
   stipe-shape: [cylindrical, rooting]
   stipe-base-flesh: [brown, same, orange]
