@@ -140,8 +140,8 @@ lookAlikes:
   - id: amanita-rubescens
     isExpertOnly: true
     distinguishingFeature:
-      en: "Wine-red stains in wounds, a grooved ring and a bare bulb with no sac."
-      fr: "Des blessures vineuses, un anneau strié et un bulbe nu, sans volve en sac."
+      en: "Wine-red stains in wounds and a bare bulb with no sac; a grooved ring does not rule out a deadly amanita."
+      fr: "Des blessures vineuses et un bulbe nu, sans volve en sac ; un anneau strié n’exclut pas une amanite mortelle."
     reverseFeature:
       en: "A streaked cap, flesh that never reddens and a sac at the base."
       fr: "Un chapeau vergeté, une chair immuable et une volve en sac."

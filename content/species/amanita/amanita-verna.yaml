@@ -13,14 +13,14 @@ commonNames:
   es: ["Oronja blanca"]
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 60
-fruitingMonths: [3,4,5,6,7]
+fruitingMonths: [3, 4, 5, 6, 7, 8, 9, 10]
 edibility: deadly
 edibilityNote:
   en: "As lethal as the death cap, cooked or raw. Amatoxin poisoning starts 6 to 24 hours after the meal and leads to liver failure: call emergency services at once."
   fr: "Aussi mortelle que l’amanite phalloïde, crue ou cuite. Le syndrome phalloïdien débute 6 à 24 heures après le repas et détruit le foie : appelez aussitôt les secours."
 description:
-  en: "This white spring species has a satiny cap of 4 to 10 cm, rounded and then flat, sometimes tinged ochre in the middle and without radial streaks. The gills remain white. The nearly smooth stem bears a thin skirt, which may be lost, and ends in a bulb wrapped in a sac, often deep in the soil. It has little smell. It grows with oak and chestnut, sometimes pine, chiefly in southern Europe."
-  fr: "Espèce blanche et printanière, à chapeau de 4 à 10 cm, satiné, hémisphérique puis plan, parfois ocracé au disque, non vergeté. Les lames restent blanches. Le pied, presque lisse, porte un anneau mince qui peut disparaître et se termine par un bulbe engainé d’une volve en sac, souvent profondément enfouie. Odeur faible. Sous chênes et châtaigniers, parfois sous les pins, surtout dans le sud de l’Europe."
+  en: "This white spring species has a satiny cap of 4 to 10 cm, rounded and then flat, sometimes tinged ochre in the middle and without radial streaks. The gills remain white. The nearly smooth stem bears a thin skirt, which may be lost, and ends in a bulb wrapped in a sac, often deep in the soil. It has little smell. It grows with oak and chestnut, sometimes pine, chiefly in southern Europe, and is occasionally reported in autumn."
+  fr: "Espèce blanche et printanière, à chapeau de 4 à 10 cm, satiné, hémisphérique puis plan, parfois ocracé au disque, non vergeté. Les lames restent blanches. Le pied, presque lisse, porte un anneau mince qui peut disparaître et se termine par un bulbe engainé d’une volve en sac, souvent profondément enfouie. Odeur faible. Sous chênes et châtaigniers, parfois sous les pins, surtout dans le sud de l’Europe ; parfois signalée en automne."
 summary:
   en: ["White cap and white gills", "Smooth stem with a thin skirt", "Buried sac", "Appears in spring"]
   fr: ["Chapeau et lames blancs", "Pied lisse à anneau mince", "Volve en sac enfouie", "Pousse au printemps"]
@@ -70,8 +70,8 @@ lookAlikes:
   - id: amanita-rubescens
     isExpertOnly: true
     distinguishingFeature:
-      en: "Wine-red stains in wounds, a grooved ring and a bare bulb with no sac."
-      fr: "Des blessures vineuses, un anneau strié et un bulbe nu, sans volve en sac."
+      en: "Wine-red stains in wounds and a bare bulb with no sac; a grooved ring does not rule out a deadly amanita."
+      fr: "Des blessures vineuses et un bulbe nu, sans volve en sac ; un anneau strié n’exclut pas une amanite mortelle."
     reverseFeature:
       en: "A bare white cap, flesh that never reddens and a buried sac."
       fr: "Un chapeau blanc et nu, une chair immuable et une volve en sac enfouie."
@@ -124,10 +124,10 @@ traits:
   gill-spacing: [crowded]
   latex: [none]
   volva: [sac, rimmed-bulb]
-  cap-shape: [convex, bell]
+  cap-shape: [convex, bell, funnel]
   cap-margin: [plain]
   stipe-width: [over-10, 3-to-10]
-  stipe-surface: [smooth, scaly]
+  stipe-surface: [smooth, scaly, banded]
   smell: [mild, foul, fruity]
   spore-print: [white]
 morphology:

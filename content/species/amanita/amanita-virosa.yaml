@@ -13,14 +13,14 @@ commonNames:
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 495
-fruitingMonths: [7, 8, 9, 10, 11]
+fruitingMonths: [6, 7, 8, 9, 10, 11]
 edibility: deadly
 edibilityNote:
   en: "One specimen can kill. Its amatoxins survive cooking and attack the liver, with the first vomiting only after 6 to 24 hours: call emergency services without waiting."
   fr: "Un seul exemplaire peut tuer. Ses amatoxines résistent à la cuisson et détruisent le foie ; les vomissements ne surviennent qu’après 6 à 24 heures : appelez les secours sans attendre."
 description:
-  en: "Pure white throughout, with a conical, often lopsided cap of 5 to 10 cm that is slightly sticky in rain and seldom opens flat. The gills never darken. The long stem is shaggy, and its fragile ring is often torn, stuck to the cap edge or missing. A sac encloses the bulb. The smell turns sickly with age. It favours damp, acid woods of spruce, birch and beech in summer and autumn."
-  fr: "Entièrement blanche, cette amanite a un chapeau de 5 à 10 cm, conique, souvent asymétrique, un peu visqueux par la pluie et rarement étalé. Les lames ne foncent jamais. Le pied, élancé et pelucheux, porte un anneau fragile, souvent déchiré, collé à la marge ou disparu. Bulbe enveloppé d’une volve en sac. Odeur vireuse avec l’âge. Bois humides et acides d’épicéas, de bouleaux et de hêtres, en été et en automne."
+  en: "White throughout, sometimes yellowing with age, with a conical, often lopsided cap of 5 to 10 cm that is slightly sticky in rain and seldom opens flat. The gills never darken. The long stem is shaggy, and its fragile ring is often torn, stuck to the cap edge or missing. A sac encloses the bulb. The smell turns sickly with age. It favours damp, acid woods of spruce, birch and beech in summer and autumn."
+  fr: "Entièrement blanche, parfois jaunie avec l’âge, cette amanite a un chapeau de 5 à 10 cm, conique, souvent asymétrique, un peu visqueux par la pluie et rarement étalé. Les lames ne foncent jamais. Le pied, élancé et pelucheux, porte un anneau fragile, souvent déchiré, collé à la marge ou disparu. Bulbe enveloppé d’une volve en sac. Odeur vireuse avec l’âge. Bois humides et acides d’épicéas, de bouleaux et de hêtres, en été et en automne."
 summary:
   en: ["All white, gills included", "Conical, lopsided cap", "Shaggy stem with a torn ring", "Sac at the base"]
   fr: ["Tout blanc, lames comprises", "Chapeau conique, asymétrique", "Pied pelucheux à anneau déchiré", "Volve en sac"]
@@ -70,8 +70,8 @@ lookAlikes:
   - id: amanita-rubescens
     isExpertOnly: true
     distinguishingFeature:
-      en: "Wine-red stains in wounds, a grooved ring and a bare bulb with no sac."
-      fr: "Des blessures vineuses, un anneau strié et un bulbe nu, sans volve en sac."
+      en: "Wine-red stains in wounds and a bare bulb with no sac; a grooved ring does not rule out a deadly amanita."
+      fr: "Des blessures vineuses et un bulbe nu, sans volve en sac ; un anneau strié n’exclut pas une amanite mortelle."
     reverseFeature:
       en: "A conical white cap, a shaggy stem and a sac at the base."
       fr: "Un chapeau blanc conique, un pied pelucheux et une volve en sac."
@@ -98,7 +98,7 @@ lookAlikes:
       fr: "Des lames toujours blanches et une volve en sac : déterrez le pied entier."
 traits:
   hymenophore: [gills]
-  cap-color: [white]
+  cap-color: [white, yellow]
   host-tree: [spruce, oak, beech, chestnut, hornbeam, birch, pine]
   flesh-color-change: [none]
   flesh-color: [white]
@@ -106,7 +106,7 @@ traits:
   cap-diameter: [6-to-12, over-12, under-6]
   stipe-position: [central]
   stipe-ring: [present, absent]
-  stipe-color: [white]
+  stipe-color: [white, yellow]
   stipe-shape: [swollen, cylindrical]
   stipe-interior: [solid, hollow]
   substrate: [soil]

@@ -19,19 +19,19 @@ edibilityNote:
   en: "Contains orellanine, which causes irreversible kidney failure even after cooking. Symptoms are delayed by 2 days to 3 weeks: seek emergency care at once after any suspect meal."
   fr: "Contient de l’orellanine, cause d’insuffisance rénale irréversible, même après cuisson. Les symptômes tardent de 2 jours à 3 semaines : consultez en urgence après tout repas suspect."
 description:
-  en: "Conical at first, the dry, tawny-orange cap spreads to 3 to 8 cm and usually keeps a sharp point. The gills are broad, thick and widely spaced, ochre then rusty. Pale yellow zigzag belts cross the orange-brown stem, which often thickens below. It smells of radish and grows from summer in wet, mossy spruce and pine woods with bilberry, often right among trumpet chanterelles."
-  fr: "D’abord conique, le chapeau de 3 à 8 cm, sec et fauve orangé, garde d’ordinaire un mamelon aigu. Lames larges, épaisses, espacées, ocre puis rouille. Des guirlandes jaune pâle zèbrent le pied roux, souvent épaissi en bas. Odeur de radis. Il pousse dès l’été dans les pessières et pinèdes humides à mousses et myrtilles, souvent au milieu des chanterelles en tube."
+  en: "Conical at first, the dry, tawny-orange cap spreads to 3 to 8 cm and usually keeps a sharp point. The gills are broad, thick and widely spaced, ochre then rusty. Pale yellow zigzag belts, sometimes faint, cross the orange-brown stem, which often thickens below. It smells of radish and grows from summer in wet, mossy spruce and pine woods with bilberry, often right among trumpet chanterelles."
+  fr: "D’abord conique, le chapeau de 3 à 8 cm, sec et fauve orangé, garde d’ordinaire un mamelon aigu. Lames larges, épaisses, espacées, ocre puis rouille. Des guirlandes jaune pâle, parfois discrètes, zèbrent le pied roux, souvent épaissi en bas. Odeur de radis. Il pousse dès l’été dans les pessières et pinèdes humides à mousses et myrtilles, souvent au milieu des chanterelles en tube."
 summary:
   en: ["Pointed, dry, tawny-orange cap", "Yellowish zigzag belts on the stem", "Widely spaced rusty gills", "In mossy, acid conifer woods"]
   fr: ["Chapeau pointu, sec, fauve orangé", "Guirlandes jaunâtres sur le pied", "Lames rouille espacées", "Sous conifères moussus, en sol acide"]
 lookAlikes:
   - id: cantharellus-tubaeformis
     distinguishingFeature:
-      en: "A pierced cap, greyish forked ridges and a hollow stem."
-      fr: "Un chapeau percé, des plis grisâtres fourchus et un pied creux."
+      en: "A pierced cap, and greyish forked ridges running down the stem."
+      fr: "Un chapeau percé et des plis grisâtres fourchus, décurrents."
     reverseFeature:
-      en: "A pointed cap, true rusty gills and a solid, belted stem."
-      fr: "Un chapeau pointu, de vraies lames rouille et un pied plein, zébré."
+      en: "An unpierced, usually pointed cap and true rusty gills; its stem can be hollow too."
+      fr: "Un chapeau non percé, souvent pointu, et de vraies lames rouille ; son pied peut être creux lui aussi."
   - id: craterellus-lutescens
     distinguishingFeature:
       en: "A hollow trumpet with a barely veined underside."
@@ -74,7 +74,7 @@ traits:
   stipe-position: [central]
   stipe-ring: [cobweb, absent]
   substrate: [soil]
-  clustering: [single]
+  clustering: [single, tufted]
   flesh-texture: [fleshy]
   gill-attachment: [attached]
   latex: [none]
@@ -87,8 +87,8 @@ traits:
   cap-surface: [dry, fibrous, scaly]
   cap-diameter: [under-6, 6-to-12]
   stipe-color: [orange, brown, yellow]
-  stipe-shape: [cylindrical, swollen]
-  stipe-interior: [solid]
+  stipe-shape: [cylindrical, swollen, rooting]
+  stipe-interior: [solid, hollow]
   gill-color: [brown, orange, yellow]
   gill-spacing: [distant]
   cap-shape: [umbonate, bell, convex]

@@ -13,34 +13,35 @@ commonNames:
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, uib-bolets, wikipedia-mycomorphbox]
 franceRecordCount: 2282
-fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11, 12]
+fruitingMonths: [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]
 edibility: deadly
 edibilityNote:
   en: "Contains the same amatoxins as the Death Cap: vomiting and diarrhoea start after 6 to 24 hours, then the liver fails. Cooking does not destroy them."
   fr: "Contient les amatoxines de l’amanite phalloïde : vomissements et diarrhées après 6 à 24 heures, puis atteinte du foie. La cuisson ne les détruit pas."
 description:
   en: >-
-    The honey to tawny cap, 1.5 to 6 cm wide, is greasy when wet and dries to pale ochre. The gills turn from ochre to rust. Below a thin ring, which often vanishes, the stem darkens and is streaked with silvery fibres, never scaly. The flesh smells of meal when crushed. It grows in groups or small tufts on dead conifer and broadleaf wood and on woodchips, chiefly in autumn.
+    The honey to tawny cap, 1.5 to 6 cm wide, is greasy when wet and dries to pale ochre, often in two tones. The gills turn from cream to rust. Below a thin ring, which often vanishes, the stem darkens and is streaked with silvery fibres, which can look like pale scales. The mealy smell may be absent. It grows in groups or small tufts on dead conifer and broadleaf wood and on woodchips, chiefly in autumn but also in winter.
   fr: >-
-    Chapeau de 1,5 à 6 cm, miel à fauve, lubrifié par temps humide, ocre pâle en séchant. Lames ocre puis rouille. Sous un anneau mince et souvent fugace, le pied brunit et se couvre de fibrilles argentées, sans aucune écaille. Odeur farineuse au froissement. En groupes ou petites touffes sur bois mort de conifères et de feuillus, et sur copeaux, surtout en automne.
+    Chapeau de 1,5 à 6 cm, miel à fauve, lubrifié par temps humide, ocre pâle et souvent bicolore en séchant. Lames crème puis rouille. Sous un anneau mince et souvent fugace, le pied brunit et se couvre de fibrilles argentées, qui peuvent imiter des écailles pâles. Odeur farineuse, parfois absente. En groupes ou petites touffes sur bois mort de conifères et de feuillus, et sur copeaux, surtout en automne, mais aussi en hiver.
 summary:
   en: ["Honey-brown cap that dries paler", "Silvery fibres below a fragile ring", "Rusty gills, on dead wood"]
   fr: ["Chapeau miel pâlissant au sec", "Fibrilles argentées sous un anneau fragile", "Lames rouille, sur bois mort"]
 lookAlikes:
   - id: kuehneromyces-mutabilis
+    isExpertOnly: true
     distinguishingFeature:
-      en: "Small scales below the ring and no mealy smell; both can share a stump, so every stem must be checked."
-      fr: "De petites écailles sous l’anneau et pas d’odeur farineuse ; les deux peuvent partager une souche, chaque pied doit être vérifié."
+      en: "Small brown scales that stand out below the ring; both can share a stump, so every stem must be checked."
+      fr: "De petites écailles brunes, dressées sous l’anneau ; les deux peuvent partager une souche, chaque pied doit être vérifié."
     reverseFeature:
-      en: "Silvery fibres and no scales below the ring, and a mealy smell."
-      fr: "Des fibrilles argentées, sans écailles sous l’anneau, et une odeur farineuse."
+      en: "Flat silvery fibres below the ring, which can look like scales; the mealy smell may be absent, and the cap can be two-toned too."
+      fr: "Des fibrilles argentées, plaquées sous l’anneau, pouvant imiter des écailles ; l’odeur farineuse peut manquer et le chapeau être bicolore lui aussi."
   - id: flammulina-velutipes
     distinguishingFeature:
       en: "A dark velvety stem that never has a ring, and white spores."
       fr: "Un pied sombre velouté, toujours sans anneau, et une sporée blanche."
     reverseFeature:
-      en: "A silvery-fibred stem with a ring or its trace, and rusty spores."
-      fr: "Un pied à fibrilles argentées, un anneau ou sa trace, et une sporée rouille."
+      en: "A silvery-fibred stem, a ring that often vanishes, and rusty spores; it also grows in winter."
+      fr: "Un pied à fibrilles argentées, un anneau souvent fugace et une sporée rouille ; elle pousse aussi en hiver."
   - id: armillaria-mellea
     distinguishingFeature:
       en: "A larger cap with tiny central scales, a thick ring and white spores."
@@ -60,8 +61,8 @@ lookAlikes:
       en: "Smoke-grey gills, no ring and purple-brown spores."
       fr: "Des lames gris fumée, pas d’anneau et une sporée brun violacé."
     reverseFeature:
-      en: "Ochre to rusty gills and a small ring."
-      fr: "Des lames ocre à rouille et un petit anneau."
+      en: "Cream to rusty gills, rusty spores and a small ring that often vanishes."
+      fr: "Des lames crème à rouille, une sporée rouille et un petit anneau souvent fugace."
   - id: psathyrella-piluliformis
     distinguishingFeature:
       en: "A white, ringless stem and gills that turn chocolate."
@@ -110,13 +111,13 @@ traits:
   substrate: [wood, soil]
   clustering: [single, tufted]
   flesh-texture: [fleshy]
-  gill-color: [brown, yellow]
+  gill-color: [brown, yellow, white]
   gill-attachment: [attached, decurrent]
   gill-spacing: [crowded, distant]
   cap-shape: [convex, umbonate, bell]
   cap-margin: [striate, plain]
   stipe-width: [3-to-10, under-3]
-  stipe-surface: [smooth]
+  stipe-surface: [smooth, scaly, banded]
   smell: [mealy, mild]
   spore-print: [brown]
 morphology:

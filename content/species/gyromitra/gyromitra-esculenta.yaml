@@ -51,11 +51,11 @@ lookAlikes:
       fr: "Une tête brun-rouge, à plis serrés, sur un pied plus étroit."
 traits:
   hymenophore: [smooth, pitted]
-  cap-color: [dark-brown, red, light-brown]
-  host-tree: [pine, spruce]
+  cap-color: [dark-brown, red, light-brown, orange, purple, black]
+  host-tree: [pine, spruce, birch]
   flesh-color: [white]
   cap-diameter: [6-to-12, under-6, over-12]
-  substrate: [soil, wood]
+  substrate: [soil, wood, burnt]
   clustering: [single, tufted]
   flesh-texture: [brittle, fleshy]
   growth-form: [lobed-head]

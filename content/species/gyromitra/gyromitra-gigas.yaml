@@ -53,8 +53,8 @@ lookAlikes:
     isExpertOnly: true
 traits:
   hymenophore: [smooth, pitted]
-  cap-color: [light-brown, yellow, dark-brown]
-  host-tree: [spruce, birch, pine, poplar, beech]
+  cap-color: [light-brown, yellow, dark-brown, red]
+  host-tree: [spruce, birch, pine, poplar, beech, other-broadleaf]
   flesh-color: [white]
   cap-diameter: [6-to-12, over-12, under-6]
   substrate: [soil, wood]

@@ -13,16 +13,16 @@ commonNames:
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, wikipedia-mycomorphbox]
 franceRecordCount: 136
-fruitingMonths: [4, 5, 6, 7, 8]
+fruitingMonths: [4, 5, 6, 7, 8, 9, 10]
 edibility: deadly
 edibilityNote:
   en: "Very rich in muscarine: heavy sweating, drooling and a slow pulse begin within 15 minutes to 2 hours. It has killed."
   fr: "Très riche en muscarine : sueurs profuses, salivation et pouls ralenti en 15 minutes à 2 heures. Il a causé des décès."
 description:
   en: >-
-    Ivory white when young, this sturdy fibrecap turns straw-coloured and slowly stains brick red with age or handling. The conical cap, 3 to 8 cm wide, is radially fibrous and splits as it spreads. Its gills pass from whitish to olive-brown, and the firm stem has no ring. It fruits from May to July on chalky soil under beech, lime and oak, often in park grass.
+    Ivory white when young, this sturdy fibrecap turns straw-coloured and slowly stains brick red with age or handling. The conical cap, 3 to 8 cm wide, is radially fibrous and splits as it spreads. Its gills pass from whitish or pink to olive-brown, and the firm stem has no ring. It fruits mainly from May to July on chalky soil under beech, lime and oak, often in park grass.
   fr: >-
-    Blanc ivoire dans la jeunesse, cet inocybe robuste devient paille et se tache lentement de rouge brique avec l’âge ou au toucher. Chapeau de 3 à 8 cm, conique, fibrilleux, se fendant en s’étalant. Lames blanchâtres puis brun olivâtre ; pied ferme, sans anneau. De mai à juillet sur sol calcaire, sous hêtres, tilleuls et chênes, souvent dans l’herbe des parcs.
+    Blanc ivoire dans la jeunesse, cet inocybe robuste devient paille et se tache lentement de rouge brique avec l’âge ou au toucher. Chapeau de 3 à 8 cm, conique, fibrilleux, se fendant en s’étalant. Lames blanchâtres ou rosées, puis brun olivâtre ; pied ferme, sans anneau. Surtout de mai à juillet, sur sol calcaire, sous hêtres, tilleuls et chênes, souvent dans l’herbe des parcs.
 summary:
   en: ["Ivory cap slowly staining brick red", "Conical, fibrous and splitting", "Late spring, on chalky soil"]
   fr: ["Chapeau ivoire se tachant de rouge brique", "Conique, fibrilleux et fendillé", "Fin du printemps, sur calcaire"]
@@ -32,16 +32,16 @@ lookAlikes:
       en: "A smooth, rounded cap, gills that stay white, a strong mealy smell and no reddening."
       fr: "Un chapeau lisse et arrondi, des lames restant blanches, une forte odeur de farine et aucun rougissement."
     reverseFeature:
-      en: "A conical, fibrous cap that reddens, and gills turning brown."
-      fr: "Un chapeau conique, fibrilleux et rougissant, et des lames brunissantes."
+      en: "A conical, fibrous cap, gills turning brown and no mealy smell; young ones are white and may not redden yet."
+      fr: "Un chapeau conique et fibrilleux, des lames brunissantes, pas d’odeur de farine ; les jeunes sont blancs et ne rougissent pas toujours."
   - id: agaricus-campestris
     isExpertOnly: true
     distinguishingFeature:
-      en: "A ring, and free gills passing from pink to chocolate."
-      fr: "Un anneau et des lames libres, roses puis chocolat."
+      en: "A rounded cap, free gills that end chocolate, and a thin ring that is often lost."
+      fr: "Un chapeau arrondi, des lames libres finissant chocolat et un anneau mince, souvent disparu."
     reverseFeature:
-      en: "No ring, a conical splitting cap and clay-brown gills."
-      fr: "Pas d’anneau, un chapeau conique fendillé et des lames argile."
+      en: "A conical, fibrous, splitting cap that slowly stains brick red; its gills can be pink too, but end olive-brown."
+      fr: "Un chapeau conique, fibrilleux, fendillé, lentement taché de rouge brique ; ses lames, parfois roses aussi, finissent brun olivâtre."
   - id: inocybe-whitei
     distinguishingFeature:
       en: "A smaller, silky cap, in autumn under conifers."

@@ -107,7 +107,7 @@ traits:
   gill-spacing: [crowded]
   latex: [none]
   volva: [none]
-  cap-shape: [umbonate, convex, bell]
+  cap-shape: [umbonate, convex, bell, funnel]
   cap-margin: [plain]
   stipe-width: [3-to-10, over-10]
   stipe-surface: [banded, scaly, smooth]

@@ -19,8 +19,8 @@ edibilityNote:
   en: "Contains amatoxins, which cause potentially fatal liver failure after a delay of 6 to 24 hours. Any ingestion is an emergency."
   fr: "Contient des amatoxines, cause d’une hépatite parfois mortelle après un délai de 6 à 24 heures. Toute ingestion est une urgence."
 description:
-  en: "A stocky dapperling of coastal dunes, with a cap of 2 to 6 cm whose dark centre breaks into purplish-brown scales on a pinkish ground. The gills are free and whitish. The stem, often half buried and caked in sand, darkens to wine-brown below a narrow ring. It appears in late autumn among marram grass on Atlantic and Mediterranean shores. A microscope confirms it."
-  fr: "Lépiote trapue des dunes littorales, à chapeau de 2 à 6 cm dont la calotte sombre se rompt en écailles brun lilas sur fond rosâtre. Lames libres, blanchâtres. Le pied, souvent à demi enfoui et enrobé de sable, devient brun vineux sous un anneau étroit. Elle paraît en fin d’automne parmi les oyats des côtes atlantiques et méditerranéennes. À confirmer au microscope."
+  en: "A stocky dapperling of coastal dunes, with a cap of 3 to 8 cm whose dark centre breaks into purplish-brown scales on a pinkish ground. The gills are free and whitish. The stem, often half buried and caked in sand, darkens to wine-brown below a narrow ring. It appears in late autumn among marram grass on Atlantic and Mediterranean shores. A microscope confirms it."
+  fr: "Lépiote trapue des dunes littorales, à chapeau de 3 à 8 cm dont la calotte sombre se rompt en écailles brun lilas sur fond rosâtre. Lames libres, blanchâtres. Le pied, souvent à demi enfoui et enrobé de sable, devient brun vineux sous un anneau étroit. Elle paraît en fin d’automne parmi les oyats des côtes atlantiques et méditerranéennes. À confirmer au microscope."
 summary:
   en: ["Purplish-brown scales", "Wine-brown lower stem", "In coastal sand"]
   fr: ["Écailles brun lilas", "Bas du pied brun vineux", "Dans le sable littoral"]

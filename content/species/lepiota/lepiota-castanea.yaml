@@ -39,23 +39,31 @@ lookAlikes:
     reverseFeature:
       en: "A small chestnut cap and a flecked stem with no true ring."
       fr: "Un petit chapeau châtain et un pied moucheté sans véritable anneau."
+  - id: chlorophyllum-olivieri
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A large, shaggy, grey-brown cap and a smooth stem with a movable double ring."
+      fr: "Un grand chapeau pelucheux gris-brun et un pied lisse à anneau double mobile."
+    reverseFeature:
+      en: "A cap of 4 cm at most with tiny chestnut scales, and a thin, flecked stem with no true ring."
+      fr: "Un chapeau de 4 cm au plus, à fines squames châtain, et un pied grêle, moucheté, sans véritable anneau."
 traits:
   hymenophore: [gills]
-  cap-color: [dark-brown, orange, light-brown, red]
+  cap-color: [dark-brown, orange, light-brown, red, white]
   host-tree: [oak, beech, chestnut, hornbeam, birch, other-broadleaf, poplar, alder, spruce, pine]
-  flesh-color-change: [none]
-  flesh-color: [white, yellow, brown]
+  flesh-color-change: [none, pink-red]
+  flesh-color: [white, yellow, brown, orange-red]
   cap-surface: [scaly, dry, cracked]
   cap-diameter: [under-6]
   stipe-position: [central]
   stipe-ring: [absent, cobweb, present]
-  stipe-color: [brown, orange, white]
+  stipe-color: [brown, orange, white, red]
   stipe-shape: [cylindrical, swollen]
   stipe-interior: [hollow, solid]
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
-  gill-color: [white, yellow, orange]
+  gill-color: [white, yellow, orange, brown]
   gill-attachment: [free]
   gill-spacing: [crowded]
   latex: [none]

@@ -19,8 +19,8 @@ edibilityNote:
   en: "Causes the same liver-destroying amatoxin poisoning as the death cap, after a delay of 6 to 24 hours. Call emergency services at once."
   fr: "Provoque un syndrome phalloïdien, avec destruction du foie, après un délai de 6 à 24 heures. Appelez immédiatement les secours."
 description:
-  en: "The cap, 2 to 6 cm across, is pinkish ochre to reddish brown, felty at first and then finely scaly. The gills are free and creamy white. The slim stem, tinted like the cap, has a small, fragile ring, and the flesh turns slightly pink in the air. It is a rare, mainly southern species of grassy places and open woods. The name has been used for several relatives that only a microscope separates."
-  fr: "Chapeau de 2 à 6 cm, ocre incarnat à brun rougeâtre, feutré puis finement écailleux. Lames libres, blanc crème. Le pied, grêle et subconcolore, porte un petit anneau fragile ; la chair rosit légèrement à l’air. Espèce rare, surtout méridionale, des lieux herbeux et des bois clairs. Ce nom a été appliqué à plusieurs lépiotes voisines que seul le microscope sépare."
+  en: "The cap, 2 to 6 cm across, is pinkish ochre to reddish brown, felty at first and then finely scaly. The gills are free and creamy white. The stem, sometimes stout and tinted like the cap, has a small, fragile ring, and the flesh turns slightly pink in the air. It is a rare, mainly southern species of grassy places and open woods. The name has been used for several relatives that only a microscope separates."
+  fr: "Chapeau de 2 à 6 cm, ocre incarnat à brun rougeâtre, feutré puis finement écailleux. Lames libres, blanc crème. Le pied, parfois robuste, subconcolore, porte un petit anneau fragile ; la chair rosit légèrement à l’air. Espèce rare, surtout méridionale, des lieux herbeux et des bois clairs. Ce nom a été appliqué à plusieurs lépiotes voisines que seul le microscope sépare."
 summary:
   en: ["Small pinkish-ochre, scaly cap", "Small, fragile ring", "Flesh turning slightly pink"]
   fr: ["Petit chapeau écailleux ocre incarnat", "Petit anneau fragile", "Chair un peu rosissante"]
@@ -46,24 +46,24 @@ lookAlikes:
       en: "A large, shaggy, grey-brown cap and a smooth stem with a movable double ring."
       fr: "Un grand chapeau gris-brun pelucheux et un pied lisse à anneau double mobile."
     reverseFeature:
-      en: "A small, pinkish-ochre cap and a thin stem with a fragile, fixed ring."
-      fr: "Un petit chapeau ocre incarnat et un pied grêle à anneau fragile et fixe."
+      en: "A small, pinkish-ochre cap and a short stem with a fragile, fixed ring."
+      fr: "Un petit chapeau ocre incarnat et un pied court à anneau fragile et fixe."
   - id: macrolepiota-excoriata
     isExpertOnly: true
     distinguishingFeature:
       en: "A cream cap with its skin torn in a star, and a smooth, whitish, ringed stem."
       fr: "Un chapeau crème excorié en étoile et un pied lisse, blanchâtre, annelé."
     reverseFeature:
-      en: "A small, pinkish-ochre cap and a thin stem with a fragile, fixed ring."
-      fr: "Un petit chapeau ocre incarnat et un pied grêle à anneau fragile et fixe."
+      en: "A small, pinkish-ochre cap and a short stem with a fragile, fixed ring."
+      fr: "Un petit chapeau ocre incarnat et un pied court à anneau fragile et fixe."
   - id: macrolepiota-mastoidea
     isExpertOnly: true
     distinguishingFeature:
       en: "A pointed brown nipple, and a tall, finely speckled stem with a movable ring."
       fr: "Un mamelon brun pointu et un long pied finement moucheté, à anneau mobile."
     reverseFeature:
-      en: "A small, pinkish-ochre cap and a thin stem with a fragile, fixed ring."
-      fr: "Un petit chapeau ocre incarnat et un pied grêle à anneau fragile et fixe."
+      en: "A small, pinkish-ochre cap and a short stem with a fragile, fixed ring."
+      fr: "Un petit chapeau ocre incarnat et un pied court à anneau fragile et fixe."
 traits:
   hymenophore: [gills]
   cap-color: [light-brown, pink, red, dark-brown, orange, white]
@@ -74,20 +74,20 @@ traits:
   cap-diameter: [under-6, 6-to-12]
   stipe-position: [central]
   stipe-ring: [present, absent, cobweb]
-  stipe-color: [white, red, brown]
-  stipe-shape: [cylindrical, swollen]
+  stipe-color: [white, red, brown, yellow]
+  stipe-shape: [cylindrical, swollen, rooting]
   stipe-interior: [hollow, solid]
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
-  gill-color: [white]
+  gill-color: [white, pink]
   gill-attachment: [free]
   gill-spacing: [crowded]
   latex: [none]
   volva: [none]
   cap-shape: [umbonate, convex, bell]
   cap-margin: [plain]
-  stipe-width: [3-to-10, under-3]
+  stipe-width: [3-to-10, under-3, over-10]
   stipe-surface: [smooth, scaly, banded]
   smell: [mild, fruity]
   spore-print: [white]

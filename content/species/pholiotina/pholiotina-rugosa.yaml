@@ -20,9 +20,9 @@ edibilityNote:
   fr: "Des amatoxines y ont été détectées. Elles détruisent le foie, les premiers troubles survenant 6 à 24 heures après le repas."
 description:
   en: >-
-    A slight mushroom with a tawny, conical then flattened cap of 1 to 2.5 cm, often wrinkled at the centre and lined at the edge. The thin stem darkens downwards and bears a thick little ring, grooved on top, that may slide or fall. The gills are rusty. It appears on rich soil, compost and woodchips in gardens and along paths. Only a microscope separates it from its relatives.
+    A slight mushroom with a tawny, conical then flattened cap of 1 to 2.5 cm, often wrinkled at the centre and lined at the edge. The thin stem darkens downwards and bears a thick little ring, grooved on top, that may slide or fall. The gills are rusty. It appears on rich soil, compost and woodchips in gardens, in lawns and along paths. Only a microscope separates it from its relatives.
   fr: >-
-    Espèce grêle à chapeau fauve de 1 à 2,5 cm, conique puis étalé, souvent ridé au centre et strié au bord. Le pied, brunissant vers le bas, porte un petit anneau épais, cannelé dessus, mobile et parfois caduc. Lames rouille. Sur terre riche, compost et copeaux, dans les jardins et au bord des chemins. Seul le microscope la sépare de ses voisines.
+    Espèce grêle à chapeau fauve de 1 à 2,5 cm, conique puis étalé, souvent ridé au centre et strié au bord. Le pied, brunissant vers le bas, porte un petit anneau épais, cannelé dessus, mobile et parfois caduc. Lames rouille. Sur terre riche, compost et copeaux, dans les jardins, les pelouses et au bord des chemins. Seul le microscope la sépare de ses voisines.
 summary:
   en: ["Small tawny cap with a wrinkled centre", "Loose, grooved ring on a thin stem", "Rusty gills"]
   fr: ["Petit chapeau fauve ridé au centre", "Anneau mobile cannelé sur un pied grêle", "Lames rouille"]
@@ -49,17 +49,17 @@ traits:
   volva: [none]
   cap-color: [light-brown, orange, dark-brown, yellow]
   host-tree: [beech, oak, birch, hornbeam, chestnut, poplar, alder, other-broadleaf, grassland, spruce, pine, larch]
-  flesh-color: [brown]
-  cap-surface: [dry]
+  flesh-color: [brown, white]
+  cap-surface: [dry, viscid]
   cap-diameter: [under-6]
   stipe-ring: [present, absent]
   stipe-color: [brown, white, yellow]
-  stipe-shape: [cylindrical]
+  stipe-shape: [cylindrical, swollen]
   stipe-interior: [hollow]
   substrate: [soil, wood]
-  clustering: [single]
+  clustering: [single, tufted]
   flesh-texture: [fleshy, brittle]
-  gill-color: [brown, yellow]
+  gill-color: [brown, yellow, white]
   gill-attachment: [attached]
   gill-spacing: [crowded, distant]
   cap-shape: [bell, umbonate, convex]
