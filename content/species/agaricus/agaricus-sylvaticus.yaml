@@ -78,5 +78,5 @@ morphology:
   form: gilled
   cap: { shape: convex, diameter: 7.5, colors: ['#b89470', '#dcc8ac'], disc: '#70482e', scales: '#8a5c3a' }
   hymenophore: { color: '#8e6a60', youngColor: '#d8bcb4', attachment: free, spacing: crowded }
-  stipe: { height: 9, width: 1.2, colors: ['#e8e0d2'], shape: bulb, ring: skirt }
+  stipe: { height: 9, width: 1.2, colors: ['#e8e0d2'], shape: club, ring: skirt }
   flesh: { change: '#cc5440' }

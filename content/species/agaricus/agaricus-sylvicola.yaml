@@ -71,4 +71,4 @@ morphology:
   form: gilled
   cap: { shape: convex, diameter: 8, colors: ['#ebdfb0', '#f2eee0'] }
   hymenophore: { color: '#a4867c', youngColor: '#e4d6d0', attachment: free, spacing: crowded }
-  stipe: { height: 9.5, width: 1.2, colors: ['#f0ece0'], shape: bulb, ring: skirt }
+  stipe: { height: 9.5, width: 1.2, colors: ['#f0ece0'], shape: club, ring: skirt }

@@ -63,6 +63,7 @@ traits:
   spore-print: [brown]
 morphology:
   form: gilled
+  ground: wood-chips
   cap: { shape: convex, diameter: 5.5, colors: ['#cdae78', '#e4d4b0'], features: [hygrophanous] }
   hymenophore: { color: '#a08a6c', attachment: notched, spacing: crowded }
   stipe: { height: 7.5, width: 0.8, colors: ['#eee8d8', '#dccdb0'], ring: skirt, ringColor: '#b8a080', mycelium: '#f2efe6' }

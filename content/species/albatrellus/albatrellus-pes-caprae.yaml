@@ -54,4 +54,4 @@ traits:
   region: [mountain-or-north, lowland, mediterranean]
   cap-shade: [deep]
   woodland-type: [conifer, broadleaf]
-morphology: { form: stipitate-polypore, shape: convex, width: 10, thickness: 1.6, colors: ['#5c3e28', '#7c5634'], waviness: 0.8, surface: scaly, scaleColor: '#46301f', stipe: { length: 4, width: 2.4, color: '#d4b468' }, hymenophore: { kind: pores, color: '#e8dcb0', poreSize: 0.16 }, flesh: { color: '#f1ecdc' } }
+morphology: { form: stipitate-polypore, shape: convex, width: 10, thickness: 1.6, eccentricity: 0.7, colors: ['#5c3e28', '#7c5634'], waviness: 0.8, surface: scaly, scaleColor: '#46301f', stipe: { length: 4, width: 2.4, color: '#d4b468' }, hymenophore: { kind: pores, color: '#e8dcb0', poreSize: 0.16 }, flesh: { color: '#f1ecdc' } }

@@ -53,4 +53,4 @@ traits:
   clustering: [tufted, single]
   flesh-texture: [brittle]
   growth-form: [cup]
-morphology: { form: cup, shape: saucer, width: 6, innerColor: '#e5701e', outerColor: '#e8a870', waviness: 0.9, flesh: { color: '#efd2ac' } }
+morphology: { form: cup, ground: bare-soil, shape: saucer, width: 6, innerColor: '#e5701e', outerColor: '#e8a870', waviness: 0.9, flesh: { color: '#efd2ac' } }

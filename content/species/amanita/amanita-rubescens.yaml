@@ -126,7 +126,7 @@ traits:
   spore-print: [white]
 morphology:
   form: gilled
-  cap: { shape: convex, diameter: 11, colors: ['#96624c', '#b58a70', '#cfb098'], warts: '#cfbcac' }
+  cap: { shape: convex, diameter: 11, colors: ['#96624c', '#b88c76', '#d6baa6'], warts: '#b0a098' }
   hymenophore: { color: '#f1ebde', spots: '#b87868', attachment: free, spacing: crowded }
   stipe: { height: 12, width: 2, colors: ['#efe6da', '#dcbcac', '#b98070'], shape: bulb, ring: skirt }
   flesh: { change: '#c98878', changeZone: base }

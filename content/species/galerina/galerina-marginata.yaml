@@ -124,5 +124,5 @@ morphology:
   form: gilled
   cap: { shape: convex, diameter: 3.5, colors: ['#a5662a', '#bd8236', '#d3a65c'], features: [hygrophanous, striate] }
   hymenophore: { color: '#b5833f', attachment: adnate, spacing: crowded }
-  stipe: { height: 5.5, width: 0.5, colors: ['#cdb07c', '#8a6238', '#533a24'], ring: band, ringColor: '#a0703a', fibrils: '#ddd5c2' }
+  stipe: { height: 5.5, width: 0.5, colors: ['#cdb07c', '#8a6238', '#533a24'], ring: band, ringColor: '#bfa070', fibrils: '#ddd5c2' }
   flesh: { color: '#c09c62' }

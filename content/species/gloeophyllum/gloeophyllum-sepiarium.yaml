@@ -58,4 +58,4 @@ traits:
   latex: [none]
   smell: [mild]
   spore-print: [white]
-morphology: { form: bracket, shape: thin, width: 7, thickness: 0.8, colors: ['#3c281e', '#74401f', '#a86428'], marginColor: '#e0ac48', zones: 0.8, surface: hairy, hymenophore: { kind: maze, color: '#b88444', poreSize: 0.12 }, flesh: { color: '#8c5428' } }
+morphology: { form: bracket, shape: thin, width: 7, thickness: 0.8, colors: ['#3c281e', '#74401f', '#a86428'], marginColor: '#e0ac48', zones: 0.8, surface: hairy, hymenophore: { kind: plates, color: '#b88444', poreSize: 0.16 }, flesh: { color: '#8c5428' } }

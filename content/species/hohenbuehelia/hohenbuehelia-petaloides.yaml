@@ -51,6 +51,7 @@ traits:
   smell: [mealy, mild]
 morphology:
   form: gilled
+  ground: wood-chips
   cap: { shape: fan, diameter: 6.5, colors: ['#8c6c48', '#a4845c', '#b89c78'], features: [inrolled] }
   hymenophore: { color: '#e8dec4', attachment: decurrent, spacing: crowded }
   stipe: { height: 2.5, width: 1.2, colors: ['#dcd0b8'] }

@@ -58,4 +58,4 @@ traits:
   latex: [none]
   smell: [mild]
   spore-print: [white]
-morphology: { form: bracket, shape: thin, width: 7, thickness: 1.2, colors: ['#8c9470', '#c4b898', '#a88c60', '#d8ceb4'], zones: 0.9, surface: hairy, hymenophore: { kind: maze, color: '#e2d4b0', poreSize: 0.16 }, flesh: { color: '#eee8d8' } }
+morphology: { form: bracket, shape: thin, width: 7, thickness: 1.2, colors: ['#8c9470', '#c4b898', '#a88c60', '#d8ceb4'], zones: 0.9, surface: hairy, hymenophore: { kind: plates, color: '#e2d4b0', poreSize: 0.2 }, flesh: { color: '#eee8d8' } }

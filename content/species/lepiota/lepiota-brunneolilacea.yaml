@@ -101,6 +101,7 @@ traits:
   spore-print: [white]
 morphology:
   form: gilled
+  ground: sand
   cap: { shape: convex, diameter: 4.2, colors: ['#c2a698', '#e2d0c6'], disc: '#503630', scales: '#70524c' }
   hymenophore: { color: '#efe8d8', attachment: free, spacing: crowded }
-  stipe: { height: 4.5, width: 0.7, colors: ['#e4d0c8', '#98746a'], ring: band, ringColor: '#86665c' }
+  stipe: { height: 4.5, width: 0.7, colors: ['#e4d0c8', '#98746a'], ring: band, ringColor: '#b0948a' }

@@ -64,7 +64,7 @@ traits:
   stipe-surface: [smooth]
 morphology:
   form: gilled
-  cap: { shape: umbonate, diameter: 5.5, colors: ['#886c74','#987c98','#a890b0'], features: [hygrophanous,wavy] }
-  hymenophore: { color: '#b29cbc', attachment: notched }
-  stipe: { height: 5, width: 0.65, colors: ['#9e86a4'], fibrils: '#cabed0' }
+  cap: { shape: umbonate, diameter: 5.5, colors: ['#846a64', '#927c84', '#a492a6'], features: [hygrophanous,wavy] }
+  hymenophore: { color: '#b4a4b6', attachment: notched }
+  stipe: { height: 5, width: 0.65, colors: ['#9e8c9e'], fibrils: '#cabed0' }
   flesh: { color: '#c4b4c8' }

@@ -63,6 +63,7 @@ traits:
   spore-print: [pink, brown]
 morphology:
   form: gilled
+  ground: wood-chips
   cap: { shape: bell, diameter: 3.5, colors: ['#48241c','#74381f','#d0a864'], features: [velvety] }
   hymenophore: { color: '#dcc098', attachment: notched, spacing: crowded }
   stipe: { height: 5.5, width: 0.4, colors: ['#b08454','#46281e','#281c1a'], features: [velvety] }

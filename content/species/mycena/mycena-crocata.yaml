@@ -65,5 +65,5 @@ morphology:
   form: gilled
   cap: { shape: bell, diameter: 2, colors: ['#74583e','#9e8e74','#cec4ae'], spots: '#d8701e', features: [striate] }
   hymenophore: { color: '#eee8da', attachment: notched, spacing: medium, latex: '#e8701a' }
-  stipe: { height: 8, width: 0.2, colors: ['#dcd0a8','#e0922a','#c4501c'], mycelium: '#e8d4a0' }
+  stipe: { height: 8, width: 0.2, colors: ['#dcd0a8','#e0922a','#c4501c'], mycelium: '#e8d4a0', features: [bleeding] }
   flesh: { color: '#e8a850' }

@@ -65,4 +65,4 @@ morphology:
   form: gilled
   cap: { shape: bell, diameter: 1.7, colors: ['#5e5042','#9c9280','#d0c8b8'], features: [striate] }
   hymenophore: { color: '#e4e0d6', attachment: notched, spacing: medium, latex: '#f4f2ea' }
-  stipe: { height: 6.5, width: 0.17, colors: ['#c4bcb0','#7c7060'], mycelium: '#eee8dc' }
+  stipe: { height: 6.5, width: 0.17, colors: ['#c4bcb0','#7c7060'], mycelium: '#eee8dc', features: [bleeding] }

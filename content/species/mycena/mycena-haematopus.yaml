@@ -65,5 +65,5 @@ morphology:
   form: gilled
   cap: { shape: bell, diameter: 2.6, colors: ['#7c443e','#ac7c72','#d2b4a8'], features: [striate, fringed] }
   hymenophore: { color: '#e6d4ce', attachment: adnate, spacing: medium, latex: '#6a1a1c' }
-  stipe: { height: 6, width: 0.26, colors: ['#b48c84','#7e4842'] }
+  stipe: { height: 6, width: 0.26, colors: ['#b48c84','#7e4842'], features: [bleeding] }
   flesh: { color: '#b8867c' }

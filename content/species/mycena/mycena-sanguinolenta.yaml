@@ -57,5 +57,5 @@ morphology:
   form: gilled
   cap: { shape: conical, diameter: 1.2, colors: ['#7c4438','#b08874','#d2b8a4'], features: [striate] }
   hymenophore: { color: '#e4d8ce', attachment: adnate, spacing: distant, edgeColor: '#742c2c', latex: '#963434' }
-  stipe: { height: 5.5, width: 0.1, colors: ['#b8907e','#8e6050'] }
+  stipe: { height: 5.5, width: 0.1, colors: ['#b8907e','#8e6050'], features: [bleeding] }
   flesh: { color: '#c8a090' }

@@ -63,6 +63,7 @@ traits:
   spore-print: [black]
 morphology:
   form: gilled
+  ground: wood-chips
   cap: { shape: convex, diameter: 3.5, colors: ['#a89078', '#a09a92'], disc: '#9a5a2c', features: [grooved] }
   hymenophore: { color: '#4a4240', attachment: free, spacing: medium }
   stipe: { height: 9, width: 0.28, colors: ['#eee8d8'] }

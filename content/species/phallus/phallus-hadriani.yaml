@@ -44,4 +44,4 @@ traits:
   clustering: [single]
   flesh-texture: [brittle, gelatinous, fleshy]
   growth-form: [stinkhorn]
-morphology: { form: stinkhorn, shape: capped, height: 14, width: 2.8, color: '#eee9da', eggColor: '#c498a8' }
+morphology: { form: stinkhorn, ground: sand, shape: capped, height: 14, width: 2.8, color: '#eee9da', eggColor: '#c498a8' }

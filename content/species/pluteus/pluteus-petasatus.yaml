@@ -53,6 +53,7 @@ traits:
   spore-print: [pink]
 morphology:
   form: gilled
+  ground: wood-chips
   cap: { shape: convex, diameter: 10, colors: ['#b8a488', '#e6dfce', '#f0ece0'], scales: '#ac9878' }
   hymenophore: { color: '#e6c8b8', youngColor: '#f0eadc', attachment: free, spacing: crowded }
   stipe: { height: 8.5, width: 1.5, colors: ['#eee9dc'], fibrils: '#bcac94' }

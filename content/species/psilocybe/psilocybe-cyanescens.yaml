@@ -64,6 +64,7 @@ traits:
   spore-print: [black]
 morphology:
   form: gilled
+  ground: wood-chips
   cap: { shape: flat, diameter: 3.8, colors: ['#c9a060', '#a86e34'], features: [wavy, hygrophanous, viscid] }
   hymenophore: { color: '#765848', attachment: adnate, spacing: medium }
   stipe: { height: 6, width: 0.5, colors: ['#eeeae0', '#dfe0da', '#9cb0b8'] }

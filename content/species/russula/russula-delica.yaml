@@ -84,6 +84,6 @@ traits:
   stipe-surface: [smooth]
 morphology:
   form: gilled
-  cap: { shape: funnel, diameter: 13, colors: ['#d8c8a4', '#ece4d0'], features: [inrolled], mottle: '#b89c6c' }
-  hymenophore: { color: '#eee8d4', attachment: subdecurrent, spacing: distant }
+  cap: { shape: depressed, diameter: 13, colors: ['#d8c8a4', '#ece4d0'], features: [inrolled], mottle: '#b89c6c' }
+  hymenophore: { color: '#eee8d4', attachment: subdecurrent, spacing: medium }
   stipe: { height: 5, width: 3, colors: ['#f0ece0'] }

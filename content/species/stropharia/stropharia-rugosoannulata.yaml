@@ -63,6 +63,7 @@ traits:
   spore-print: [black]
 morphology:
   form: gilled
+  ground: wood-chips
   cap: { shape: convex, diameter: 12, colors: ['#7c3a34', '#985646'] }
   hymenophore: { color: '#7c7484', attachment: adnate, spacing: crowded }
   stipe: { height: 12, width: 2.4, colors: ['#f0ebde', '#e6dcc2'], shape: club, ring: double, mycelium: '#f2efe6' }

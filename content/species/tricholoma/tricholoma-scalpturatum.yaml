@@ -87,6 +87,6 @@ traits:
   stipe-surface: [smooth]
 morphology:
   form: gilled
-  cap: { shape: umbonate, diameter: 5.5, colors: ['#8c8276','#bdb5a8','#dad5c9'], scales: '#857a6c' }
+  cap: { shape: umbonate, diameter: 5.5, colors: ['#b0a694', '#d2cbbc', '#e4dfd2'], scales: '#a29682' }
   hymenophore: { color: '#ebe8d8', attachment: notched, spots: '#dfd070' }
   stipe: { height: 5, width: 0.85, colors: ['#ece8dc'] }

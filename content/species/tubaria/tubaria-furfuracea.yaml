@@ -70,6 +70,7 @@ traits:
   spore-print: [yellow, brown]
 morphology:
   form: gilled
+  ground: wood-chips
   cap: { shape: flat, diameter: 2.6, colors: ['#a86c3c', '#bc8a56'], features: [striate, hygrophanous, fringed] }
   hymenophore: { color: '#b8844e', attachment: subdecurrent, spacing: distant }
   stipe: { height: 3.8, width: 0.3, colors: ['#c09a6c', '#a87c50'], mycelium: '#f0ece2' }

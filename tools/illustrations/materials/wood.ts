@@ -7,6 +7,9 @@ const BARK_COLOR = parseColor('#75624c');
 const FISSURE_COLOR = parseColor('#33261b');
 const LICHEN_COLOR = parseColor('#989880');
 const MOSS_COLOR = parseColor('#66752f');
+const BIRCH_COLOR = parseColor('#dad5c8');
+const BIRCH_STAIN_COLOR = parseColor('#a89c88');
+const BIRCH_SCAR_COLOR = parseColor('#2e2925');
 const SAPWOOD_COLOR = parseColor('#c2a274');
 const HEARTWOOD_COLOR = parseColor('#8f683f');
 
@@ -33,6 +36,30 @@ export function createBarkMaterial(radius: number, mossiness: number): Material 
     blendColor(color, MOSS_COLOR, moss * (0.8 + 0.4 * grain));
     surface.height = radius * (0.025 * ridge * (1 - moss) + 0.014 * grain);
     surface.specular = 0.01;
+    surface.translucency = 0;
+  };
+}
+
+/** White bark of a trunk along y, with transverse lenticels and rough black scars. */
+export function createBirchBarkMaterial(radius: number): Material {
+  return (point, surface) => {
+    const { color } = surface;
+    const x = point.x / radius;
+    const y = point.y / radius;
+    const z = point.z / radius;
+    const grain = sampleFractalNoise(x, y * 2, z, 9, 2, 0.8);
+    const band = sampleFractalNoise(x * 0.5, y * 2.5, z * 0.5, 1.4, 3);
+    const lenticel = smoothStep(0.42, 0.62, sampleNoise(x * 3.5, y * 30, z * 3.5));
+    const scar = smoothStep(
+      0.36,
+      0.46,
+      sampleFractalNoise(x, y * 2.2, z + 7, 1.5, 3) + 0.2 * grain
+    );
+    copyColor(color, BIRCH_COLOR);
+    blendColor(color, BIRCH_STAIN_COLOR, 0.7 * smoothStep(-0.2, 0.6, band + 0.2 * grain));
+    blendColor(color, BIRCH_SCAR_COLOR, Math.max(0.8 * lenticel, 0.97 * scar));
+    surface.height = radius * (0.004 * band + 0.003 * lenticel + 0.014 * scar * grain);
+    surface.specular = 0.02;
     surface.translucency = 0;
   };
 }

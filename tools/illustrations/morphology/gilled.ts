@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { groundSchema } from './parts';
 
 const colorSchema = z.templateLiteral(['#', z.string().regex(/^[0-9a-fA-F]{6}$/)]);
 const gradientSchema = z.array(colorSchema).min(1).max(5);
@@ -75,7 +76,9 @@ const stipeSchema = z.strictObject({
   ringColor: colorSchema.optional(),
   volva: z.enum(['sac', 'sheath', 'collar', 'warts']).optional(),
   volvaColor: colorSchema.optional(),
-  features: z.array(z.enum(['viscid', 'velvety', 'grooved', 'eccentric', 'belted'])).default([]),
+  features: z
+    .array(z.enum(['viscid', 'velvety', 'grooved', 'eccentric', 'belted', 'bleeding']))
+    .default([]),
   bands: colorSchema.optional(),
   scales: colorSchema.optional(),
   dots: colorSchema.optional(),
@@ -96,6 +99,7 @@ const fleshSchema = z.strictObject({
 export const gilledMorphologySchema = z
   .strictObject({
     form: z.literal('gilled'),
+    ground: groundSchema.optional(),
     cap: capSchema,
     hymenophore: hymenophoreSchema,
     stipe: stipeSchema.optional(),

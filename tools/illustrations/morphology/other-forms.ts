@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { centimeters, color, flesh, gradient, stipe, strength } from './other-form-fields';
+import { groundSchema } from './parts';
 import { bracketSchema, rosetteSchema, stipitatePolyporeSchema } from './polypore-forms';
 
 const spineClusterSchema = z.strictObject({
@@ -74,6 +75,7 @@ const nestSchema = z.strictObject({
 
 const stinkhornSchema = z.strictObject({
   form: z.literal('stinkhorn'),
+  ground: groundSchema.optional(),
   shape: z.enum(['capped', 'tapered', 'cage', 'arms']),
   height: centimeters,
   width: centimeters,
@@ -97,6 +99,7 @@ const lobedHeadSchema = z.strictObject({
 
 const cupSchema = z.strictObject({
   form: z.literal('cup'),
+  ground: groundSchema.optional(),
   shape: z.enum(['bowl', 'saucer', 'disc', 'top', 'split', 'crown', 'ear']),
   width: centimeters,
   innerColor: color,

@@ -108,3 +108,8 @@ export interface CapAndStipe {
   stipe: z.infer<typeof stipeSchema>;
   flesh: z.infer<typeof fleshSchema>;
 }
+
+/** Replaces the substrate and the litter that the traits would select. */
+export const groundSchema = z.enum(['wood-chips', 'sand', 'bare-soil']);
+
+export type Ground = z.infer<typeof groundSchema>;

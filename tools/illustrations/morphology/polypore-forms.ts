@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { centimeters, color, flesh, gradient, stipe, strength } from './other-form-fields';
 
 const hymenophore = z.strictObject({
-  kind: z.enum(['pores', 'maze', 'spines', 'wrinkles', 'smooth']),
+  kind: z.enum(['pores', 'maze', 'plates', 'spines', 'wrinkles', 'smooth']),
   color,
   poreSize: z.number().positive().max(0.6).optional(),
   tubeColor: color.optional(),
@@ -38,6 +38,7 @@ export const stipitatePolyporeSchema = z.strictObject({
   width: centimeters,
   thickness: centimeters.optional(),
   stipe,
+  eccentricity: z.number().min(0).max(0.8).optional(),
   ...pileusFields
 });
 

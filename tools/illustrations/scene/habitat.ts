@@ -1,8 +1,9 @@
-import type { Traits } from '../morphology/parts';
+import type { Ground, Traits } from '../morphology/parts';
 import type { LeafKind } from './leaves';
 
+export type BarkKind = 'birch' | 'fissured';
 export type NeedleKind = 'pine' | 'spruce' | 'larch';
-export type LitterKind = 'moss' | 'grass' | NeedleKind | LeafKind;
+export type LitterKind = 'moss' | 'grass' | 'wood-chips' | 'sand' | NeedleKind | LeafKind;
 
 /** The fallen leaves or needles of each `host-tree` answer, then its usual ground cover. */
 const LITTER_BY_HOST: Record<string, [LitterKind, LitterKind]> = {
@@ -21,10 +22,21 @@ const LITTER_BY_HOST: Record<string, [LitterKind, LitterKind]> = {
   grassland: ['grass', 'moss']
 };
 
-/** Litter of the first two host trees in traits, the dominant kind first. */
-export function getLitterKinds(traits: Traits): LitterKind[] {
+const LITTER_BY_GROUND: Record<Ground, LitterKind[]> = {
+  'wood-chips': ['wood-chips'],
+  sand: ['sand', 'grass'],
+  'bare-soil': []
+};
+
+/** Litter of ground, or else of the first two host trees in traits; the dominant kind first. */
+export function getLitterKinds(traits: Traits, ground?: Ground): LitterKind[] {
+  if (ground) return LITTER_BY_GROUND[ground];
   const [primary, secondary] = (traits['host-tree'] ?? []).map((host) => LITTER_BY_HOST[host]);
   if (!primary) return ['moss'];
   if (!secondary || primary[0] === 'grass') return [...primary];
   return [...new Set([primary[0], secondary[0], primary[1], secondary[1]])];
+}
+
+export function getBarkKind(traits: Traits): BarkKind {
+  return traits['host-tree']?.[0] === 'birch' ? 'birch' : 'fissured';
 }

@@ -1,7 +1,12 @@
 import { addScaled, rotateVector, smoothStep, TAU, type Random, type Vector3 } from '../core/math';
 import { sampleFractalNoise, sampleNoise, sampleSmoothNoise } from '../core/noise';
-import { createBarkMaterial, createEndGrainMaterial } from '../materials/wood';
+import {
+  createBarkMaterial,
+  createBirchBarkMaterial,
+  createEndGrainMaterial
+} from '../materials/wood';
 import { createGridMesh, type Mesh } from '../render/mesh';
+import type { BarkKind } from './habitat';
 
 /** Lengths are centimetres. */
 interface WoodOptions {
@@ -12,6 +17,7 @@ interface WoodOptions {
   length: number;
   /** Moss cover from 0 to 1. */
   mossiness?: number;
+  barkKind?: BarkKind;
 }
 
 export interface Wood {
@@ -31,6 +37,7 @@ function createTrunk(
   random: Random
 ): Wood {
   const { radius, length, mossiness = 0.4 } = options;
+  const isBirch = options.barkKind === 'birch';
   const noiseOffset = random() * 40;
 
   function getLocalPoint(fraction: number, angle: number, radiusFraction = 1): Vector3 {
@@ -41,7 +48,7 @@ function createTrunk(
       flare * smoothStep(0.6, -0.15, fraction) ** 2 * (1 + 0.7 * Math.sin(5 * angle + noiseOffset));
     const relief =
       0.07 * sampleSmoothNoise(sine + noiseOffset, along * 0.4, cosine) +
-      0.05 * sampleNoise(sine * 4.5, along * 0.7 + noiseOffset, cosine * 4.5);
+      (isBirch ? 0.008 : 0.05) * sampleNoise(sine * 4.5, along * 0.7 + noiseOffset, cosine * 4.5);
     const distance = radius * radiusFraction * (1 + buttress + relief);
     const splinter = sampleFractalNoise(
       sine * radiusFraction + noiseOffset,
@@ -57,16 +64,16 @@ function createTrunk(
     ];
   }
 
-  const bark = createGridMesh(
-    { columnCount: 96, rowCount: 56, material: createBarkMaterial(radius, mossiness) },
-    (u, v) => {
-      const point = getLocalPoint(1 - v, (u - 0.5) * TAU);
-      return {
-        position: transformPoint(point),
-        attributes: [point[0], point[1] + noiseOffset, point[2], u, v]
-      };
-    }
-  );
+  const barkMaterial = isBirch
+    ? createBirchBarkMaterial(radius)
+    : createBarkMaterial(radius, mossiness);
+  const bark = createGridMesh({ columnCount: 96, rowCount: 56, material: barkMaterial }, (u, v) => {
+    const point = getLocalPoint(1 - v, (u - 0.5) * TAU);
+    return {
+      position: transformPoint(point),
+      attributes: [point[0], point[1] + noiseOffset, point[2], u, v]
+    };
+  });
   const material = createEndGrainMaterial(radius);
   const ends = [0, 1].map((fraction) =>
     createGridMesh({ columnCount: 96, rowCount: 16, material }, (u, v) => {
@@ -93,7 +100,8 @@ export function createLog(options: WoodOptions & { yaw?: number }, random: Rando
   return { meshes, getSurfacePoint: (fraction, angle) => getSurfacePoint(fraction, -angle) };
 }
 
-/** An upright stump with root buttresses. */
+/** An upright stump with root buttresses, which are slight on a birch. */
 export function createStump(options: WoodOptions, random: Random): Wood {
-  return createTrunk(options, 0.35, (point) => addScaled(options.position, point, 1), random);
+  const flare = options.barkKind === 'birch' ? 0.12 : 0.35;
+  return createTrunk(options, flare, (point) => addScaled(options.position, point, 1), random);
 }

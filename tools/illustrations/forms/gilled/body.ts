@@ -8,6 +8,7 @@ import type { PartContext } from './part';
 import { createRingMeshes } from './ring';
 import type { Specimen } from './specimen';
 import { createStipeMeshes } from './stipe';
+import { createStipeLatexMeshes } from './stipe-latex';
 import { createVolvaMeshes } from './volva';
 
 function createSurfaceMeshes(options: Omit<PartContext, 'random'>, hasLatex: boolean): Mesh[] {
@@ -17,6 +18,7 @@ function createSurfaceMeshes(options: Omit<PartContext, 'random'>, hasLatex: boo
     ...createCapOrnaments(context),
     ...createHymenophoreMeshes(context, hasLatex),
     ...createStipeMeshes(context),
+    ...createStipeLatexMeshes(context),
     ...createRingMeshes(context),
     ...createVolvaMeshes(context)
   ];

@@ -19,22 +19,24 @@ interface Group {
 }
 
 /** The `cone` answer also covers beech cupules, which are drawn as litter on soil. */
-function getSubstrateKind(traits: Traits): string {
+function getSubstrateKind(model: Model, traits: Traits): string {
+  if (model.ground) return 'soil';
   const kind = traits.substrate?.[0] ?? 'soil';
   return kind === 'cone' && traits['host-tree']?.[0] === 'beech' ? 'soil' : kind;
 }
 
 function createGroup(model: Model, traits: Traits, litterScale: number, random: Random): Group {
-  const kind = getSubstrateKind(traits);
+  const kind = getSubstrateKind(model, traits);
   if (model.isShelf && kind === 'wood') {
     const stump = createStump({ position: [0, 0, -2], radius: 4, length: 13.5 }, random);
     return { specimens: createTiers(model, stump, random), substrateMeshes: stump.meshes };
   }
   const substrate = createSubstrate(kind, model, 0.55 * litterScale, random);
-  const specimens =
-    traits.clustering?.[0] === 'tufted'
-      ? createTuft(model, substrate.locateBase, random)
-      : createTroop(model, substrate.locateBase, kind === 'soil' && !model.isShelf, random);
+  // The lateral caps of a tuft would droop to the ground.
+  const isTufted = traits.clustering?.[0] === 'tufted' && !model.isShelf;
+  const specimens = isTufted
+    ? createTuft(model, substrate.locateBase, random)
+    : createTroop(model, substrate.locateBase, kind === 'soil' && !model.isShelf, random);
   const halfWidth = Math.max(...specimens.map(({ pose }) => Math.abs(pose.position[0])));
   return { specimens, substrateMeshes: substrate.createMeshes(halfWidth) };
 }
@@ -89,7 +91,7 @@ export function createHabitScene(
       radius: stipeRadius * (model.stipe.volva ? 3 : 1.2)
     }))
   };
-  const kinds = getLitterKinds(traits);
+  const kinds = getLitterKinds(traits, model.ground);
   // Moss would hide a volva or a low substrate.
   const visibleKinds =
     model.stipe.volva || ['cone', 'dung', 'burnt', 'fungus'].includes(traits.substrate?.[0] ?? '')

@@ -49,7 +49,7 @@ export function createTroop(
 ): Specimen[] {
   const slenderness = model.stipeHeight / (2 * model.capRadius);
   const isOpen = ['funnel', 'umbonate-funnel', 'trumpet'].includes(model.cap.shape);
-  // Latex is drawn only on a lying specimen.
+  // Latex on the gills is drawn only on a lying specimen.
   const lyingProbability = model.hymenophore.latex ? 1 : slenderness < 0.95 ? 0.8 : 0.25;
   const isLying = canLie && slenderness < 1.5 && random() < lyingProbability;
   // A lying specimen goes on the right, where its hymenophore faces the key light.

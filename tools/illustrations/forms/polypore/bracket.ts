@@ -59,6 +59,11 @@ function createBracketShape(
   };
 }
 
+function getSpecimenCount({ shape, stipe, hymenophore }: BracketMorphology): number {
+  // Plates are diagnostic, and a crowded tier hides the underside.
+  return shape === 'thin' && !stipe && hymenophore.kind !== 'plates' ? 13 : 3;
+}
+
 export function createBracketModel(morphology: BracketMorphology): SpecimenModel {
   const { width, stipe, flesh } = morphology;
   const shape = createBracketShape(morphology, 0.17);
@@ -70,7 +75,7 @@ export function createBracketModel(morphology: BracketMorphology): SpecimenModel
     width,
     height: shape.getTop(0) + shape.getBottom(0) + rise,
     attachment: 'lateral',
-    specimenCount: morphology.shape === 'thin' && !stipe ? 13 : 3,
+    specimenCount: getSpecimenCount(morphology),
     createMeshes(options) {
       const cap = placeMeshes(
         createPileusMeshes(morphology, options.isCut ? cutShape : shape, options),

@@ -20,7 +20,7 @@ export function createContextMaterial(
     flesh.veinColor,
     flesh.zoneColor
   ].map((color) => color && parseColor(color));
-  const hasTubes = hymenophore.kind === 'pores' || hymenophore.kind === 'maze';
+  const hasTubes = ['pores', 'maze', 'plates'].includes(hymenophore.kind);
   const tubePitch = Math.max(hymenophore.poreSize ?? 0, width / 190);
 
   return ({ x, y, z: depth, u, v }, surface) => {

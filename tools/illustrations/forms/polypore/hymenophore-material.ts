@@ -22,7 +22,9 @@ export function createHymenophoreMaterial(
   width: number,
   { seed, isCloseUp }: SpecimenOptions
 ): Material {
-  const { kind, poreSize = kind === 'maze' ? 0.2 : 0.03, ...colors } = morphology.hymenophore;
+  const { kind } = morphology.hymenophore;
+  const isCoarse = kind === 'maze' || kind === 'plates';
+  const { poreSize = isCoarse ? 0.2 : 0.03, ...colors } = morphology.hymenophore;
   const mouthColor = parseColor(colors.color);
   const marginColor = parseColor(morphology.marginColor ?? colors.color);
   const interiorColor = mixColors(
@@ -57,6 +59,12 @@ export function createHymenophoreMaterial(
         (v * width * 0.36) / pitch + 1.5 * mottle
       );
       opening = smoothStep(-0.45, 0.3, wave);
+    } else if (kind === 'plates') {
+      const phase = (Math.PI * u * width * 0.55) / pitch + 0.5 * warp;
+      // Every second plate starts part of the way to the margin.
+      const shortWeight = smoothStep(0.45, 0.6, v + 0.2 * Math.sin(phase * 0.37 + seed));
+      const crest = Math.max(Math.cos(phase), -Math.cos(phase) * shortWeight);
+      opening = smoothStep(0.9, 0.45, crest);
     } else if (kind === 'wrinkles') {
       opening = 0.5 * smoothStep(0, 0.9, Math.abs(sampleMaze(u * 11 + mottle + seed, v * 13)));
     }
@@ -65,7 +73,7 @@ export function createHymenophoreMaterial(
     blendColor(color, marginColor, 0.7 * smoothStep(0.9, 1, v));
     adjustDensity(color, 0.28 * mottle + 0.08 * warp + 0.08 * grain + 0.2 * smoothStep(0.5, 0, v));
     // At a distance unresolved pores would only darken the surface.
-    blendColor(color, interiorColor, opening * (isCloseUp || kind === 'maze' ? 0.9 : 0.45));
+    blendColor(color, interiorColor, opening * (isCloseUp || isCoarse ? 0.9 : 0.45));
     if (bruiseColor) {
       const distance =
         Math.hypot((u - 0.12) / 0.17, (v - 0.68) / 0.07) + 0.9 * mottle + 0.45 * warp + 0.3 * grain;

@@ -32,9 +32,20 @@ export function createCentralShape(
   };
 }
 
+/** Shifts the outline of shape towards +x by eccentricity times its radius. */
+function createEccentricShape(shape: PileusShape, eccentricity: number): PileusShape {
+  const getReach = (bearing: number) =>
+    shape.getReach(bearing) *
+    (eccentricity * Math.cos(bearing) + Math.sqrt(1 - (eccentricity * Math.sin(bearing)) ** 2));
+  return { ...shape, getReach };
+}
+
 export function createStipitateModel(morphology: StipitatePolyporeMorphology): SpecimenModel {
-  const { width, stipe, flesh, thickness = width * 0.08 } = morphology;
-  const shape = createCentralShape(morphology.shape, width, thickness, stipe.width);
+  const { width, stipe, flesh, thickness = width * 0.08, eccentricity = 0 } = morphology;
+  const shape = createEccentricShape(
+    createCentralShape(morphology.shape, width, thickness, stipe.width),
+    eccentricity
+  );
   const capY = stipe.length + stipe.width * 0.4;
   return {
     width: width * 1.08,
@@ -55,8 +66,10 @@ export function createStipitateModel(morphology: StipitatePolyporeMorphology): S
           { position: [0, 0, -0.002 * width] }
         )
       ];
+      if (isCut || isCloseUp) return meshes;
       // In a group the oldest specimen leans back to show its pores, and the others lean forwards.
-      return isCut || isCloseUp ? meshes : placeMeshes(meshes, { pitch: age === 1 ? -0.6 : 0.12 });
+      const pitch = age === 1 ? -0.6 : 0.12;
+      return placeMeshes(meshes, { pitch, position: [(-eccentricity * width) / 2, 0, 0] });
     },
     getCloseUp({ seed }) {
       const [x, y, z] = getUndersidePoint(morphology, shape, seed, 0.55);

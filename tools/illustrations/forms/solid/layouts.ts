@@ -1,5 +1,6 @@
 import { addScaled, sampleRange, type Random, type Vector3 } from '../../core/math';
 import type { Mesh } from '../../render/mesh';
+import type { BarkKind } from '../../scene/habitat';
 import { createLog, createStump } from '../../scene/wood';
 import type { SpecimenModel } from './model';
 import { getBounds, placeMeshes } from './placement';
@@ -42,14 +43,15 @@ const TIERS = [
 
 const getScale = (age: number) => 0.42 + 0.58 * Math.min(1, age / 0.8);
 
-/** Specimens that stand on the ground, or on a log when isOnWood. */
+/** Specimens that stand on the ground, or on a log when barkKind is given. */
 export function createUprightGroup(
   model: SpecimenModel,
   isTufted: boolean,
-  isOnWood: boolean,
+  barkKind: BarkKind | undefined,
   random: Random
 ): Group {
   const { width, height, specimenCount } = model;
+  const isOnWood = barkKind !== undefined;
   const spacing = Math.max(width * 0.95, height * 0.42);
   // Squat specimens gather in depth, where a row would leave most of the frame empty.
   const [spreadX, spreadZ] =
@@ -78,7 +80,7 @@ export function createUprightGroup(
   const length = Math.max(Math.max(...xs) - Math.min(...xs) + width * 1.15, height * 1.25);
   const radius = length * (count > 5 || height < width * 0.3 ? 0.19 : 0.14);
   const log = isOnWood
-    ? createLog({ position: [0, 0, 0], radius, length, yaw: 0.22 }, random)
+    ? createLog({ position: [0, 0, 0], radius, length, yaw: 0.22, barkKind }, random)
     : undefined;
 
   const specimens = slots.flatMap(([slotX, z, age], index) => {
@@ -107,7 +109,12 @@ export function createUprightGroup(
 }
 
 /** Brackets on a stump. */
-export function createLateralGroup(model: SpecimenModel, isTufted: boolean, random: Random): Group {
+export function createLateralGroup(
+  model: SpecimenModel,
+  isTufted: boolean,
+  barkKind: BarkKind,
+  random: Random
+): Group {
   const { width, height } = model;
   const hasTiers = isTufted && (height < width * 0.4 || model.specimenCount > SHELVES.length);
   const isCrowded = hasTiers && model.specimenCount > TIERS.length;
@@ -115,7 +122,10 @@ export function createLateralGroup(model: SpecimenModel, isTufted: boolean, rand
   const length = isCrowded
     ? width * 1.75
     : Math.max(width * 1.02, height * (model.specimenCount === 1 ? 1.9 : 2.1));
-  const stump = createStump({ position: [0, 0, 0], radius, length, mossiness: 0.35 }, random);
+  const stump = createStump(
+    { position: [0, 0, 0], radius, length, mossiness: 0.35, barkKind },
+    random
+  );
   const slots = isCrowded
     ? Array.from({ length: model.specimenCount }, (_, index) => {
         const fraction = 0.2 + (0.68 * index) / (model.specimenCount - 1);

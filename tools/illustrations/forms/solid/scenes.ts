@@ -2,7 +2,7 @@ import { createRandom, normalizeVector, rotateVector, type Random } from '../../
 import { createCamera } from '../../render/camera';
 import type { Scene } from '../../render/renderer';
 import { createGroundShadowCatcher, fitCamera, KEY_DIRECTION } from '../../scene/framing';
-import { getLitterKinds } from '../../scene/habitat';
+import { getBarkKind, getLitterKinds } from '../../scene/habitat';
 import { createLitter } from '../../scene/litter';
 import type { SceneRequest } from '../scene-request';
 import { createLateralGroup, createUprightGroup } from './layouts';
@@ -15,18 +15,21 @@ const MINIMUM_LEAF_SCENE_SIZE = 7;
 
 function createHabitScene(
   model: SpecimenModel,
-  { traits, aspectRatio }: SceneRequest,
+  { morphology, traits, aspectRatio }: SceneRequest,
   random: Random
 ): Scene {
+  const ground = 'ground' in morphology ? morphology.ground : undefined;
+  const barkKind = getBarkKind(traits);
   const isTufted = traits.clustering?.[0] === 'tufted';
   // A single clump on wood grows at the foot of its tree, where it seems to stand on the ground.
   const isOnWood =
+    !ground &&
     traits.substrate?.[0] === 'wood' &&
     !(model.specimenCount === 1 && traits.substrate.includes('soil'));
   const group =
     model.attachment === 'lateral'
-      ? createLateralGroup(model, isTufted, random)
-      : createUprightGroup(model, isTufted, isOnWood, random);
+      ? createLateralGroup(model, isTufted, barkKind, random)
+      : createUprightGroup(model, isTufted, isOnWood ? barkKind : undefined, random);
   const { minimum, maximum } = getBounds(group.meshes);
   const halfWidth = Math.max(-minimum[0], maximum[0]);
   const size = Math.max(maximum[1], halfWidth * 1.55);
@@ -48,7 +51,7 @@ function createHabitScene(
   };
   const meshes = [
     ...group.meshes,
-    ...createLitter(isMinute ? ['moss'] : getLitterKinds(traits), patch, random)
+    ...createLitter(isMinute && !ground ? ['moss'] : getLitterKinds(traits, ground), patch, random)
   ];
   const camera = fitCamera(
     meshes,
