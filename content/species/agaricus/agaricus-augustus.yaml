@@ -16,8 +16,8 @@ franceRecordCount: 376
 fruitingMonths: [6,7,8,9,10,11]
 edibility: edible
 edibilityNote:
-  en: "An excellent edible when cooked, but it concentrates cadmium, so keep it for occasional meals and avoid roadsides."
-  fr: "Excellent comestible cuit, mais il concentre le cadmium : consommez-le rarement et évitez les bords de route."
+  en: "An excellent edible when cooked, but it concentrates cadmium, so keep it for occasional meals and avoid roadsides. Leave any whose gills are still pale, as they are in deadly amanitas."
+  fr: "Excellent comestible cuit, mais il concentre le cadmium : consommez-le rarement et évitez les bords de route. Laissez tout sujet aux lames encore pâles, comme celles des amanites mortelles."
 description:
   en: "Golden-brown, fibrous scales lie in rings on a yellowish cap that can reach 25 cm. The gills stay pale for a long time and finally turn dark brown. The tall stem, deeply set in the soil, is fleecy below a large hanging ring. The surface bruises yellow and the flesh smells of bitter almonds. It fruits from summer in parks and open woods, especially near conifers."
   fr: "Des squames fibrilleuses brun doré se disposent en cercles sur un chapeau jaunâtre pouvant atteindre 25 cm. Lames longtemps pâles, enfin brun foncé. Le pied, haut et profondément enterré, est floconneux sous un grand anneau pendant. La surface jaunit au frottement et la chair sent l’amande amère. Dès l’été, dans les parcs et les bois clairs, notamment près des conifères."

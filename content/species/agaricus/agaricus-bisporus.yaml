@@ -28,13 +28,13 @@ summary:
   fr: ["Lames libres, roses puis chocolat", "Anneau épais, pas de volve", "Chair un peu rosissante", "Sur compost et terre fumée"]
 lookAlikes:
   - id: agaricus-xanthodermus
+    isExpertOnly: true
     distinguishingFeature:
-      en: "A stem base that turns chrome yellow when cut, and an inky smell."
-      fr: "Une base du pied jaune de chrome à la coupe et une odeur d’encre."
+      en: "A usually bulbous base that turns chrome yellow when cut, and a smell of ink; both the yellow and the smell can fail in old ones."
+      fr: "Une base souvent bulbeuse, jaune de chrome à la coupe, et une odeur d’encre ; jaunissement et odeur peuvent manquer chez les vieux sujets."
     reverseFeature:
       en: "Flesh that turns faintly pink, and a pleasant smell."
       fr: "Une chair faiblement rosissante et une odeur agréable."
-    isExpertOnly: true
   - id: amanita-phalloides
     distinguishingFeature:
       en: "Gills that stay white, and a sac at the stem base."

@@ -16,8 +16,8 @@ franceRecordCount: 992
 fruitingMonths: [5,6,7,8,9,10,11]
 edibility: edible
 edibilityNote:
-  en: "A good edible, cooked while fresh. Dig up and check every specimen: discard any with white gills, a sac or a yellowing base."
-  fr: "Bon comestible, à cuire bien frais. Déterrez et vérifiez chaque exemplaire : rejetez tout sujet à lames blanches, à volve ou à base jaunissante."
+  en: "A good edible, cooked while fresh. Dig up and check every specimen: discard any with white gills, a sac, a swollen or yellowing base, or an inky smell."
+  fr: "Bon comestible, à cuire bien frais. Déterrez et vérifiez chaque exemplaire : rejetez tout sujet à lames blanches, à volve, à base renflée ou jaunissante, ou à odeur d’encre."
 description:
   en: "The silky white cap, 4 to 10 cm across, sometimes develops faint brownish scales. Even in buttons the gills are pink, and they ripen to chocolate. The short stem tapers at the base and has only a thin ring that soon wears away. The flesh blushes slightly, never turns chrome yellow, and smells pleasantly of mushroom. It forms troops and rings in grazed pasture after late summer rain."
   fr: "Chapeau de 4 à 10 cm, blanc et soyeux, parfois garni de fines méchules brunâtres. Les lames sont roses dès la jeunesse, puis chocolat. Le pied, court, atténué à la base, ne porte qu’un anneau mince et fugace. La chair rosit à peine, ne vire jamais au jaune de chrome et sent bon le champignon. En troupes ou en cercles dans les prés pâturés, après les pluies de fin d’été."

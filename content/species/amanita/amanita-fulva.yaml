@@ -44,7 +44,7 @@ lookAlikes:
 traits:
   hymenophore: [gills]
   cap-color: [orange, light-brown, dark-brown]
-  host-tree: [birch, pine, spruce, oak, beech, chestnut, hornbeam]
+  host-tree: [birch, pine, spruce, oak, beech, chestnut, hornbeam, alder]
   flesh-color-change: [none]
   flesh-color: [white]
   cap-surface: [dry, viscid, warty]
@@ -65,7 +65,7 @@ traits:
   cap-shape: [umbonate, convex, bell]
   cap-margin: [striate]
   stipe-width: [over-10, 3-to-10]
-  stipe-surface: [smooth]
+  stipe-surface: [smooth, banded]
   smell: [mild]
   spore-print: [white]
 morphology:

@@ -53,8 +53,8 @@ lookAlikes:
       en: "A tall sac, no bulb and never a ring."
       fr: "Une haute volve en gaine, ni bulbe ni anneau."
     reverseFeature:
-      en: "Pure white warts, an ungrooved ring, a rimmed bulb and flesh that never reddens."
-      fr: "Des flocons blanc pur, un anneau lisse, un bulbe à bourrelet, une chair immuable."
+      en: "A bulb with a gutter-like rim; its edge is lined too, and its white warts and ring can be lost."
+      fr: "Un bulbe à bourrelet net ; sa marge est striée elle aussi, et ses flocons blancs comme son anneau peuvent disparaître."
   - id: amanita-crocea
     isExpertOnly: true
     distinguishingFeature:

@@ -180,6 +180,27 @@ lookAlikes:
     reverseFeature:
       en: "An unbroken cap skin, and a sac around the base: dig up the whole stem."
       fr: "Une cuticule non déchirée et une volve en sac : déterrez le pied entier."
+  - id: amanita-fulva
+    distinguishingFeature:
+      en: "A deeply grooved cap edge, and no bulb inside the rust-stained sac."
+      fr: "Une marge nettement cannelée et pas de bulbe dans la volve tachée de roux."
+    reverseFeature:
+      en: "A smooth cap edge and a bulb, even when the cap is brownish and the ring is lost."
+      fr: "Une marge lisse et un bulbe, même si le chapeau est brunâtre et l’anneau tombé."
+  - id: agaricus-augustus
+    distinguishingFeature:
+      en: "Golden-brown scales, gills that end dark brown, an almond smell and no sac."
+      fr: "Des squames brun doré, des lames finissant brun foncé, une odeur d’amande, pas de volve."
+    reverseFeature:
+      en: "Gills that stay white, and a sac around the base: dig up the whole stem."
+      fr: "Des lames toujours blanches et une volve en sac : déterrez le pied entier."
+  - id: agaricus-sylvaticus
+    distinguishingFeature:
+      en: "Brown scales, gills that darken, reddening flesh and no sac."
+      fr: "Des squames brunes, des lames qui foncent, une chair rougissante, pas de volve."
+    reverseFeature:
+      en: "Gills that stay white, and a sac around the base: dig up the whole stem."
+      fr: "Des lames toujours blanches et une volve en sac : déterrez le pied entier."
 traits:
   hymenophore: [gills]
   cap-color: [olive, yellow, white, light-brown, gray, dark-brown]

@@ -39,6 +39,13 @@ lookAlikes:
     reverseFeature:
       en: "White gills, a membranous ring and a rusty ochre sac."
       fr: "Des lames blanches, un anneau membraneux et une volve ocre roux."
+  - id: agaricus-campestris
+    distinguishingFeature:
+      en: "Gills that end chocolate, and a tapering base with no sac."
+      fr: "Des lames finissant chocolat et une base atténuée, sans volve."
+    reverseFeature:
+      en: "White to pinkish-cream gills that never darken, and a buried, rusty ochre sac."
+      fr: "Des lames blanches à crème rosé, ne fonçant jamais, et une volve ocre roux, enterrée."
 traits:
   hymenophore: [gills]
   cap-color: [white]
@@ -55,12 +62,12 @@ traits:
   substrate: [soil]
   clustering: [single]
   flesh-texture: [fleshy]
-  gill-color: [white]
+  gill-color: [white, pink]
   gill-attachment: [free, attached]
-  gill-spacing: [crowded]
+  gill-spacing: [crowded, distant]
   latex: [none]
   volva: [sac]
-  cap-shape: [convex, bell]
+  cap-shape: [convex, bell, funnel]
   cap-margin: [plain]
   stipe-width: [over-10, 3-to-10]
   stipe-surface: [scaly, smooth]

@@ -103,6 +103,13 @@ lookAlikes:
     reverseFeature:
       en: "A white cap with a smooth edge, and a bulb, even when the ring is lost."
       fr: "Un chapeau blanc à marge lisse et un bulbe, même si l’anneau est tombé."
+  - id: amanita-caesarea
+    distinguishingFeature:
+      en: "An orange cap, with golden gills and stem."
+      fr: "Un chapeau orange, des lames et un pied jaune d’or."
+    reverseFeature:
+      en: "White gills and stem; the closed egg looks the same from outside."
+      fr: "Des lames et un pied blancs ; de l’extérieur, l’œuf fermé est identique."
 traits:
   hymenophore: [gills]
   cap-color: [white]

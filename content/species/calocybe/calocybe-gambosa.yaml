@@ -72,13 +72,21 @@ lookAlikes:
       en: "A thick, compact cap and notched gills, in spring."
       fr: "Un chapeau épais et compact, des lames échancrées, au printemps."
     isExpertOnly: true
+  - id: tricholoma-pessundatum
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A slimy red-brown cap and rust-stained gills, in autumn."
+      fr: "Un chapeau brun-roux visqueux et des lames tachées de rouille, en automne."
+    reverseFeature:
+      en: "A dry cream cap and very crowded, unstained gills, in spring."
+      fr: "Un chapeau crème et sec, des lames très serrées, non tachées, au printemps."
 traits:
   hymenophore: [gills]
   flesh-color-change: [none]
   stipe-position: [central]
   stipe-ring: [absent]
   substrate: [soil]
-  clustering: [single]
+  clustering: [single, tufted]
   flesh-texture: [fleshy]
   gill-attachment: [attached]
   latex: [none]
@@ -86,7 +94,7 @@ traits:
   cap-margin: [plain]
   spore-print: [white]
   cap-color: [white, yellow, light-brown]
-  host-tree: [grassland, other-broadleaf, oak, beech, chestnut, hornbeam]
+  host-tree: [grassland, other-broadleaf, oak, beech, chestnut, hornbeam, spruce]
   flesh-color: [white]
   cap-surface: [dry, cracked]
   cap-diameter: [6-to-12, under-6, over-12]

@@ -16,8 +16,8 @@ franceRecordCount: 176
 fruitingMonths: [8, 9, 10]
 edibility: edible
 edibilityNote:
-  en: "Edible cooked, turning violet in the pan. Deadly orange webcaps grow in the same spruce woods."
-  fr: "Comestible cuit, il vire au violet à la poêle. Des cortinaires orangés mortels poussent dans les mêmes pessières."
+  en: "Edible cooked, turning violet in the pan. Deadly orange webcaps grow in the same spruce woods and have been eaten in its place: leave it to experts."
+  fr: "Comestible cuit, il vire au violet à la poêle. Des cortinaires orangés mortels poussent dans les mêmes pessières et ont été consommés à sa place : réservez-le aux experts."
 description:
   en: >-
     A mountain species of spruce and Arolla pine woods. Unlike its relatives it has a dry, felted to finely scaly cap, 3 to 7 cm wide, dull orange and often flushed wine red with age. The thick, spaced gills run down the stem, orange at first and then sooty with spores. Stem and flesh are orange too. It fruits in late summer and autumn.

@@ -15,9 +15,10 @@ references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, taxref-v18, uib-bo
 franceRecordCount: 40
 fruitingMonths: [8, 9, 10, 11]
 edibility: edible
+isToxicRaw: true
 edibilityNote:
-  en: "Used cooked, in small amounts, as a flavouring. Take only clearly blue-green specimens, since faded ones resemble funnels that contain muscarine."
-  fr: "S’emploie cuit, en petite quantité, comme condiment. Ne prenez que les exemplaires nettement bleu-vert : décolorés, ils ressemblent à des clitocybes à muscarine."
+  en: "Used cooked, never raw, in small amounts, as a flavouring. Take only clearly blue-green specimens, since faded ones resemble funnels that contain muscarine."
+  fr: "S’emploie cuit, jamais cru, en petite quantité, comme condiment. Ne prenez que les exemplaires nettement bleu-vert : décolorés, ils ressemblent à des clitocybes à muscarine."
 description:
   en: >-
     Often smelt before it is seen, this funnel has a powerful aniseed scent. The smooth cap, 3 to 8 cm wide, is blue-green, fading to grey or cream, and rounded then flat with a wavy edge. The paler gills are broadly attached or slightly decurrent, and the stem has a downy white base. It grows in small groups in beech, oak and spruce litter.

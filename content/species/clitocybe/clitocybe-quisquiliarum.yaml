@@ -55,10 +55,18 @@ lookAlikes:
     reverseFeature:
       en: "Close, thin gills under a powdery-looking cap."
       fr: "Des lames minces et serrées sous un chapeau pruineux."
+  - id: tricholoma-terreum
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A dark, felted, mouse-grey cap and notched greyish gills."
+      fr: "Un chapeau gris souris, sombre et feutré, et des lames grisâtres échancrées."
+    reverseFeature:
+      en: "A small, smooth, matt ivory cap, and gills broadly attached or barely decurrent."
+      fr: "Un petit chapeau lisse, ivoire mat, et des lames adnées ou à peine décurrentes."
 traits:
   hymenophore: [gills]
   cap-color: [white, light-brown, gray]
-  host-tree: [grassland, other-broadleaf, oak, birch]
+  host-tree: [grassland, other-broadleaf, oak, birch, pine]
   cap-surface: [dry]
   cap-diameter: [under-6]
   gill-color: [white, yellow, pink]
@@ -68,7 +76,7 @@ traits:
   stipe-shape: [cylindrical]
   stipe-interior: [solid, hollow]
   gill-attachment: [decurrent, attached]
-  cap-shape: [convex, funnel]
+  cap-shape: [convex, funnel, umbonate]
   stipe-width: [3-to-10, under-3]
   stipe-position: [central]
   flesh-color: [white]

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18, wikipedia-mycomorphbox]
 franceRecordCount: 301
-fruitingMonths: [8, 9, 10, 11, 12]
+fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11, 12]
 edibility: toxic
 edibilityNote:
   en: "Rich in muscarine: sweating, drooling, vomiting and a slow pulse start within 15 minutes to 2 hours. Severe cases are life-threatening."
@@ -55,10 +55,18 @@ lookAlikes:
     reverseFeature:
       en: "A small, thin, frosted white cap and a slender stem."
       fr: "Un petit chapeau mince, givré de blanc, et un pied grêle."
+  - id: tricholoma-terreum
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A dark, felted, mouse-grey cap and notched greyish gills."
+      fr: "Un chapeau gris souris, sombre et feutré, et des lames grisâtres échancrées."
+    reverseFeature:
+      en: "A small, smooth, frosted white cap, and gills broadly attached or barely decurrent."
+      fr: "Un petit chapeau lisse, blanc givré, et des lames adnées ou à peine décurrentes."
 traits:
   hymenophore: [gills]
   cap-color: [white, light-brown, pink, gray]
-  host-tree: [grassland, other-broadleaf, oak, birch]
+  host-tree: [grassland, other-broadleaf, oak, birch, pine]
   cap-surface: [dry, cracked, zoned]
   cap-diameter: [under-6, 6-to-12]
   gill-color: [white, gray, yellow, pink]
@@ -68,7 +76,7 @@ traits:
   stipe-shape: [cylindrical]
   stipe-interior: [solid, hollow]
   gill-attachment: [decurrent, attached]
-  cap-shape: [convex, funnel]
+  cap-shape: [convex, funnel, umbonate]
   stipe-width: [3-to-10, under-3]
   stipe-position: [central]
   flesh-color: [white]

@@ -40,6 +40,13 @@ lookAlikes:
     reverseFeature:
       en: "A tall, shaggy, cylindrical cap that dissolves into ink."
       fr: "Un haut chapeau cylindrique et méchuleux, qui se liquéfie en encre."
+  - id: chlorophyllum-molybdites
+    distinguishingFeature:
+      en: "A rounded button that opens flat, and gills that end up greenish and never dissolve."
+      fr: "Un bouton arrondi qui s’étale, et des lames finissant verdâtres, jamais déliquescentes."
+    reverseFeature:
+      en: "A tall, shaggy cylinder whose gills turn pink, then dissolve into black ink."
+      fr: "Un haut cylindre méchuleux dont les lames rosissent, puis se liquéfient en encre noire."
 traits:
   hymenophore: [gills]
   cap-color: [white, light-brown, gray, black]

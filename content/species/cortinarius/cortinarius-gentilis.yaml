@@ -47,6 +47,13 @@ lookAlikes:
       en: "Cinnamon gills and yellow belts on a long stem."
       fr: "Des lames cannelle et un long pied ceinturé de jaune."
     isExpertOnly: true
+  - id: cantharellus-cibarius
+    distinguishingFeature:
+      en: "A fleshy build, and blunt, forked yellow ridges running down the stem."
+      fr: "Un port charnu et des plis jaunes, obtus et fourchus, décurrents."
+    reverseFeature:
+      en: "A slender, yellow-belted stem and true, widely spaced cinnamon gills."
+      fr: "Un pied grêle, guirlandé de jaune, et de vraies lames cannelle, espacées."
 traits:
   hymenophore: [gills]
   flesh-color-change: [none]

@@ -68,6 +68,34 @@ lookAlikes:
       en: "A pointed cap, rusty gills and a belted stem."
       fr: "Un chapeau pointu, des lames rouille et un pied zébré."
     isExpertOnly: true
+  - id: cantharellus-pallens
+    distinguishingFeature:
+      en: "A whitish bloom, and blunt, forked yellow ridges running far down the stem."
+      fr: "Une pruine blanchâtre et des plis jaunes, obtus et fourchus, longuement décurrents."
+    reverseFeature:
+      en: "A tawny cap and true, rust-coloured gills."
+      fr: "Un chapeau fauve et de vraies lames rouille."
+  - id: cantharellus-amethysteus
+    distinguishingFeature:
+      en: "Lilac scales on yellow, and blunt, forked ridges running far down the stem."
+      fr: "Des écailles lilas sur fond jaune et des plis obtus, fourchus, longuement décurrents."
+    reverseFeature:
+      en: "A tawny cap and true, rust-coloured gills."
+      fr: "Un chapeau fauve et de vraies lames rouille."
+  - id: cantharellus-friesii
+    distinguishingFeature:
+      en: "Shallow, forked ridges running down the stem."
+      fr: "Des plis bas et fourchus, décurrents."
+    reverseFeature:
+      en: "A tawny cap and true, rust-coloured gills."
+      fr: "Un chapeau fauve et de vraies lames rouille."
+  - id: armillaria-mellea
+    distinguishingFeature:
+      en: "Tiny scales at the cap centre, whitish gills, a thick ring and white spores."
+      fr: "De fines mèches au centre du chapeau, des lames blanchâtres, un anneau épais et une sporée blanche."
+    reverseFeature:
+      en: "Thick rusty gills, rusty spores and no ring."
+      fr: "Des lames épaisses et rouille, une sporée rouille, pas d’anneau."
 traits:
   hymenophore: [gills]
   flesh-color-change: [none]

@@ -19,26 +19,26 @@ edibilityNote:
   en: "Causes violent vomiting and diarrhoea, usually 30 minutes to 4 hours after the meal, which can last for days and need hospital care."
   fr: "Provoque de violents vomissements et diarrhées, en général 30 minutes à 4 heures après le repas, pouvant durer des jours et imposer l’hospitalisation."
 description:
-  en: "Large and deceptively appetising, it has a fleshy, ivory to grey-ochre cap of 6 to 20 cm, finely silky and often wavy. The notched, fairly distant gills are butter yellow before turning salmon pink. The stout white stem has no ring, and the firm white flesh smells of flour, later sickly. It grows under oak and beech on clay or limestone from late summer."
-  fr: "Grand et trompeusement appétissant, il porte un chapeau charnu de 6 à 20 cm, ivoire à gris ocracé, finement soyeux, souvent ondulé. Les lames échancrées, assez espacées, sont jaune beurre puis saumon. Pied blanc robuste, sans anneau ; chair blanche et ferme, à odeur de farine devenant écœurante. Sous chênes et hêtres, en sol argilo-calcaire, dès la fin de l’été."
+  en: "Large and deceptively appetising, it has a fleshy, ivory to grey-ochre cap of 6 to 20 cm, finely silky and often wavy. The notched, fairly distant gills are butter yellow, or white when young, before turning salmon pink. The stout white stem has no ring, and the firm white flesh smells of flour, later sickly. It grows under oak and beech on clay or limestone from late summer."
+  fr: "Grand et trompeusement appétissant, il porte un chapeau charnu de 6 à 20 cm, ivoire à gris ocracé, finement soyeux, souvent ondulé. Les lames échancrées, assez espacées, sont jaune beurre, parfois blanches au début, puis saumon. Pied blanc robuste, sans anneau ; chair blanche et ferme, à odeur de farine devenant écœurante. Sous chênes et hêtres, en sol argilo-calcaire, dès la fin de l’été."
 summary:
-  en: ["Large, silky, ivory-grey cap", "Notched gills, yellow then salmon", "Stout ringless stem", "Floury smell"]
-  fr: ["Grand chapeau soyeux gris ivoire", "Lames échancrées, jaunes puis saumon", "Pied robuste sans anneau", "Odeur de farine"]
+  en: ["Large, silky, ivory-grey cap", "Notched gills, yellow or white then salmon", "Stout ringless stem", "Floury smell"]
+  fr: ["Grand chapeau soyeux gris ivoire", "Lames échancrées, jaunes ou blanches puis saumon", "Pied robuste sans anneau", "Odeur de farine"]
 lookAlikes:
   - id: calocybe-gambosa
     distinguishingFeature:
       en: "Very crowded gills that stay white, in spring."
       fr: "Des lames très serrées restant blanches, au printemps."
     reverseFeature:
-      en: "Wider-spaced gills, yellow then pink, mostly in autumn."
-      fr: "Des lames plus espacées, jaunes puis roses, surtout en automne."
+      en: "Wider-spaced gills, white or yellow then pink, mostly in autumn."
+      fr: "Des lames plus espacées, blanches ou jaunes puis roses, surtout en automne."
   - id: clitopilus-prunulus
     distinguishingFeature:
       en: "Gills running down the stem, and soft, fragile flesh."
       fr: "Des lames décurrentes et une chair tendre, fragile."
     reverseFeature:
-      en: "Notched, yellowish gills and a stout, firm build."
-      fr: "Des lames échancrées, jaunâtres, et un port robuste."
+      en: "Notched, white to yellowish or salmon gills and a stout, firm build."
+      fr: "Des lames échancrées, blanches, jaunâtres ou saumon, et un port robuste."
   - id: clitocybe-nebularis
     distinguishingFeature:
       en: "Crowded cream gills running slightly down the stem."
@@ -51,8 +51,8 @@ lookAlikes:
       en: "Crowded greyish gills and a cap often marked with drop-like spots, in pasture."
       fr: "Des lames grisâtres serrées et un chapeau souvent guttulé, dans les prés."
     reverseFeature:
-      en: "Wider-spaced gills, yellow then salmon, near broadleaved trees."
-      fr: "Des lames plus espacées, jaunes puis saumon, près des feuillus."
+      en: "Wider-spaced gills, white or yellow then salmon, near broadleaved trees."
+      fr: "Des lames plus espacées, blanches ou jaunes puis saumon, près des feuillus."
   - id: entoloma-clypeatum
     distinguishingFeature:
       en: "A darker cap and gills never yellow, in spring under hawthorn or plum."

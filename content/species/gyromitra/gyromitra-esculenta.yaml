@@ -49,6 +49,13 @@ lookAlikes:
     reverseFeature:
       en: "A tightly folded, red-brown head on a narrower stem."
       fr: "Une tête brun-rouge, à plis serrés, sur un pied plus étroit."
+  - id: morchella-semilibera
+    distinguishingFeature:
+      en: "A small, pitted cone, free in its lower half, on a long stem."
+      fr: "Un petit cône alvéolé, libre dans sa moitié inférieure, sur un long pied."
+    reverseFeature:
+      en: "A large head folded like a brain, with no pits, on a short stem."
+      fr: "Une grosse tête plissée en cervelle, sans alvéoles, sur un pied court."
 traits:
   hymenophore: [smooth, pitted]
   cap-color: [dark-brown, red, light-brown, orange, purple, black]

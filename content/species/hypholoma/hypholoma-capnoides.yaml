@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, wikipedia-mycomorphbox]
 franceRecordCount: 959
-fruitingMonths: [3, 4, 5, 9, 10, 11, 12]
+fruitingMonths: [1, 2, 3, 4, 5, 9, 10, 11, 12]
 edibility: edible
 edibilityNote:
   en: "The cooked caps are eaten in central and northern Europe. Toxic Sulphur Tuft and the deadly Funeral Bell grow on the same stumps."
@@ -43,7 +43,7 @@ traits:
   stipe-shape: [cylindrical]
   stipe-interior: [hollow]
   substrate: [wood]
-  clustering: [tufted]
+  clustering: [tufted, single]
   flesh-texture: [fleshy]
   gill-color: [gray, white, purple, black]
   gill-attachment: [attached]

@@ -36,8 +36,8 @@ lookAlikes:
       fr: "Un chapeau charnu atteignant 20 cm sur un pied haut et épais."
   - id: entoloma-sinuatum
     distinguishingFeature:
-      en: "Notched gills that are yellowish, then salmon pink, and a strong floury smell."
-      fr: "Des lames échancrées, jaunâtres puis rose saumon, et une forte odeur de farine."
+      en: "Notched gills that are white or yellowish, then salmon pink, and a strong floury smell."
+      fr: "Des lames échancrées, blanches ou jaunâtres puis rose saumon, et une forte odeur de farine."
     reverseFeature:
       en: "A bossed funnel, cream gills running far down the stem, and a white spore print."
       fr: "Un entonnoir mamelonné, des lames crème très décurrentes et une sporée blanche."

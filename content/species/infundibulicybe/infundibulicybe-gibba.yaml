@@ -16,8 +16,8 @@ franceRecordCount: 3690
 fruitingMonths: [6, 7, 8, 9, 10, 11]
 edibility: edible
 edibilityNote:
-  en: "The caps are edible cooked, but it closely resembles the Paralysis Funnel. Never pick it under mountain conifers or if it smells strongly of flowers."
-  fr: "Les chapeaux sont comestibles cuits, mais il ressemble beaucoup au clitocybe à bonne odeur, très toxique. Ne le récoltez jamais sous conifères de montagne ni s’il a un fort parfum floral."
+  en: "The caps are edible cooked, but it closely resembles the Paralysis Funnel. Never pick it under mountain conifers, if it smells strongly of flowers, or if it is whitish like the funnels that contain muscarine."
+  fr: "Les chapeaux sont comestibles cuits, mais il ressemble beaucoup au clitocybe à bonne odeur, très toxique. Ne le récoltez jamais sous conifères de montagne, ni s’il a un fort parfum floral, ni s’il est blanchâtre comme les clitocybes à muscarine."
 description:
   en: >-
     The thin, matt cap, 3 to 8 cm wide, is pinkish buff to pale ochre and deeply funnelled, usually with a tiny boss in the centre. Crowded white gills run far down a slender stem that is paler than the cap and downy at the base. It smells faintly of bitter almond. Very common from early summer, it grows in the litter of broadleaved and conifer woods.

@@ -49,6 +49,13 @@ lookAlikes:
     reverseFeature:
       en: "A stout build, in late spring under broadleaf trees."
       fr: "Un port robuste, en fin de printemps sous feuillus."
+  - id: marasmius-oreades
+    distinguishingFeature:
+      en: "A smooth tan cap, widely spaced cream gills and a ringless stem that twists without breaking."
+      fr: "Un chapeau fauve et lisse, des lames crème très espacées et un pied sans anneau qui se tord sans rompre."
+    reverseFeature:
+      en: "A conical, fibrous cap that slowly reddens, and gills turning olive-brown."
+      fr: "Un chapeau conique, fibrilleux, lentement rougissant, et des lames devenant brun olivâtre."
 traits:
   hymenophore: [gills]
   flesh-color-change: [none, pink-red]

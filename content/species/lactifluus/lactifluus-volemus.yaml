@@ -36,15 +36,15 @@ lookAlikes:
       fr: "Un lait brunissant et une odeur de hareng."
 traits:
   hymenophore: [gills]
-  cap-color: [orange, light-brown, red]
-  host-tree: [oak, beech, chestnut, hornbeam, spruce]
+  cap-color: [orange, light-brown, red, yellow]
+  host-tree: [oak, beech, chestnut, hornbeam, spruce, pine]
   cap-surface: [dry, cracked]
   cap-diameter: [6-to-12, over-12, under-6]
   stipe-color: [orange, brown, yellow]
   stipe-width: [over-10]
   gill-color: [white, yellow]
   spore-print: [white]
-  smell: [fishy]
+  smell: [fishy, mild]
   cap-margin: [plain]
   flesh-color-change: [none]
   flesh-color: [white, brown]

@@ -86,6 +86,20 @@ lookAlikes:
     reverseFeature:
       en: "A small cap with wine-brown scales, and a short, belted stem with no true ring."
       fr: "Un petit chapeau à écailles vineuses et un pied court, guirlandé, sans véritable anneau."
+  - id: tricholoma-scalpturatum
+    distinguishingFeature:
+      en: "Notched gills that yellow with age, a bare whitish stem and a mealy smell."
+      fr: "Des lames échancrées, jaunissantes, un pied blanchâtre et nu, une odeur de farine."
+    reverseFeature:
+      en: "Free gills, wine-brown scales, dark belts on the stem and no mealy smell."
+      fr: "Des lames libres, des écailles brun vineux, des guirlandes sombres sur le pied, pas d’odeur de farine."
+  - id: tricholoma-cingulatum
+    distinguishingFeature:
+      en: "Notched gills, a grey cap, a whitish stem and a mealy smell, under willows."
+      fr: "Des lames échancrées, un chapeau gris, un pied blanchâtre et une odeur de farine, sous les saules."
+    reverseFeature:
+      en: "Free gills, wine-brown scales, dark belts on the stem and no mealy smell."
+      fr: "Des lames libres, des écailles brun vineux, des guirlandes sombres sur le pied, pas d’odeur de farine."
 traits:
   hymenophore: [gills]
   cap-color: [dark-brown, light-brown, pink, purple, red, white]

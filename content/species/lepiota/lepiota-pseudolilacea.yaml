@@ -40,6 +40,13 @@ lookAlikes:
     reverseFeature:
       en: "A cap of about 5 cm at most, and a thin stem with a fixed, brown-edged ring."
       fr: "Un chapeau d’environ 5 cm au plus et un pied grêle à anneau fixe bordé de brun."
+  - id: marasmius-oreades
+    distinguishingFeature:
+      en: "A smooth tan cap, widely spaced cream gills and a ringless stem that twists without breaking."
+      fr: "Un chapeau fauve et lisse, des lames crème très espacées et un pied sans anneau qui se tord sans rompre."
+    reverseFeature:
+      en: "A scaly cap, crowded white gills and a fragile stem, usually with a brown-edged ring."
+      fr: "Un chapeau écailleux, des lames blanches serrées et un pied fragile, ordinairement à anneau bordé de brun."
 traits:
   hymenophore: [gills]
   cap-color: [light-brown, dark-brown, pink, gray, purple, white]

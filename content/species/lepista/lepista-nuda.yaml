@@ -67,7 +67,7 @@ traits:
   smell: [fruity]
   stipe-color: [purple]
   stipe-shape: [swollen, cylindrical]
-  stipe-interior: [solid]
+  stipe-interior: [solid, hollow]
   gill-attachment: [attached]
   cap-shape: [convex, umbonate, funnel]
   stipe-width: [over-10]

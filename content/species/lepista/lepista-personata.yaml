@@ -30,8 +30,8 @@ summary:
 lookAlikes:
   - id: entoloma-sinuatum
     distinguishingFeature:
-      en: "A white stem, gills that are yellowish, then salmon pink, and a floury smell."
-      fr: "Un pied blanc, des lames jaunâtres puis rose saumon et une odeur de farine."
+      en: "A white stem, gills that are white or yellowish, then salmon pink, and a floury smell."
+      fr: "Un pied blanc, des lames blanches ou jaunâtres puis rose saumon et une odeur de farine."
     reverseFeature:
       en: "A stem streaked with violet, and gills that are never yellow."
       fr: "Un pied fibrillé de violet et des lames jamais jaunes."

@@ -15,9 +15,10 @@ references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxre
 franceRecordCount: 1343
 fruitingMonths: [9, 10, 11]
 edibility: edible
+isToxicRaw: true
 edibilityNote:
-  en: "Good and firm when thoroughly cooked. Check that the spores are white, to exclude pinkgills, and avoid roadsides and polluted ground."
-  fr: "Bon comestible ferme, à bien cuire. Vérifiez que la sporée est blanche pour écarter les entolomes, et évitez bords de route et sols pollués."
+  en: "Good and firm when thoroughly cooked, never raw. Check that the spores are white, to exclude pinkgills, and avoid roadsides and polluted ground."
+  fr: "Bon comestible ferme, à bien cuire, jamais cru. Vérifiez que la sporée est blanche pour écarter les entolomes, et évitez bords de route et sols pollués."
 description:
   en: "Dense clumps of smooth, grey-brown to hazel caps, each 4 to 12 cm wide, rise from stems fused at the base. The crowded gills are whitish and never turn pink. The pale, fibrous stems are often bent, and the flesh is notably elastic, with little smell. It favours disturbed soil along paths and in parks, gardens and open woods in autumn."
   fr: "Des touffes denses de chapeaux lisses, gris-brun à noisette, de 4 à 12 cm, naissent de pieds soudés à la base. Les lames serrées sont blanchâtres et ne rosissent jamais. Les pieds pâles et fibreux sont souvent courbés ; la chair, remarquablement élastique, est peu odorante. Il affectionne en automne les sols remués des chemins, parcs, jardins et bois clairs."
@@ -27,8 +28,8 @@ summary:
 lookAlikes:
   - id: entoloma-sinuatum
     distinguishingFeature:
-      en: "Gills yellow, then salmon, and a floury smell."
-      fr: "Des lames jaunes puis saumon et une odeur de farine."
+      en: "Gills white or yellow then salmon, pink spores and a floury smell."
+      fr: "Des lames blanches ou jaunes puis saumon, une sporée rose et une odeur de farine."
     reverseFeature:
       en: "Whitish gills, white spores and elastic flesh."
       fr: "Des lames blanchâtres, une sporée blanche et une chair élastique."

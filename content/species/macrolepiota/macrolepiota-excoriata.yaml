@@ -15,12 +15,13 @@ references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxre
 franceRecordCount: 488
 fruitingMonths: [6,7,8,9,10,11]
 edibility: edible
+isToxicRaw: true
 edibilityNote:
-  en: "Edible cooked, but its modest size makes confusion with deadly dapperlings and white amanitas a real risk. It is for experts only."
-  fr: "Comestible cuite, mais sa taille modeste expose réellement à la confusion avec des lépiotes mortelles et des amanites blanches. À réserver aux experts."
+  en: "Edible cooked through, never raw, but its modest size makes confusion with deadly dapperlings and white amanitas a real risk. It is for experts only."
+  fr: "Comestible bien cuite, jamais crue, mais sa taille modeste expose réellement à la confusion avec des lépiotes mortelles et des amanites blanches. À réserver aux experts."
 description:
-  en: "This short parasol has a cream to pale buff cap of 6 to 10 cm, whose thin skin pulls back from the edge in a ragged star. The gills are white to cream and free. The smooth, whitish stem is little longer than the cap is wide, with a narrow ring and a slight bulb. The flesh stays white. It grows in pastures, stubble and dry grassland."
-  fr: "Lépiote courte, à chapeau de 6 à 10 cm, crème à beige pâle, dont la fine cuticule se retire de la marge en étoile irrégulière. Lames libres, blanches à crème. Le pied, lisse et blanchâtre, à peine plus long que le diamètre du chapeau, porte un anneau étroit et un léger bulbe. Chair immuable. Dans les pâtures, les chaumes et les pelouses sèches."
+  en: "This short parasol has a cream to pale buff cap of 4 to 10 cm, whose thin skin pulls back from the edge in a ragged star. The gills are white to cream and free. The smooth, whitish stem is little longer than the cap is wide, with a narrow, movable ring and a slight bulb. The flesh stays white. It grows in pastures, stubble and dry grassland."
+  fr: "Lépiote courte, à chapeau de 4 à 10 cm, crème à beige pâle, dont la fine cuticule se retire de la marge en étoile irrégulière. Lames libres, blanches à crème. Le pied, lisse et blanchâtre, à peine plus long que le diamètre du chapeau, porte un anneau étroit, mobile, et un léger bulbe. Chair immuable. Dans les pâtures, les chaumes et les pelouses sèches."
 summary:
   en: ["Cap skin torn in a star shape", "Short, smooth stem", "In open grassland"]
   fr: ["Cuticule excoriée en étoile", "Pied court et lisse", "En prairie"]

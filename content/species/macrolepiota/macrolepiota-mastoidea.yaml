@@ -15,9 +15,10 @@ references: [dgfm-lists, dgfm-taxref, fongibase, svampeatlas, taxref-v18, uib-bo
 franceRecordCount: 1601
 fruitingMonths: [8,9,10,11]
 edibility: edible
+isToxicRaw: true
 edibilityNote:
-  en: "The caps are edible cooked, but small specimens overlap in size with deadly dapperlings and must be left."
-  fr: "Les chapeaux sont comestibles cuits, mais les petits sujets ont la taille de lépiotes mortelles et doivent être laissés."
+  en: "The caps are edible cooked through, never raw, but small specimens overlap in size with deadly dapperlings and must be left."
+  fr: "Les chapeaux sont comestibles bien cuits, jamais crus, mais les petits sujets ont la taille de lépiotes mortelles et doivent être laissés."
 description:
   en: "A graceful parasol with a cream cap of 8 to 14 cm, rising to a pointed brown nipple and sprinkled with fine, pale brown granular scales. The gills are white and free. The slender stem is only faintly speckled, with a small bulb and a fairly simple ring that can be moved. The flesh does not redden. It grows in open broadleaved woods, along edges and in rough grass."
   fr: "Gracieuse lépiote à chapeau crème de 8 à 14 cm, dressé en un mamelon brun et pointu, parsemé de fines squames granuleuses brun clair. Lames blanches et libres. Le pied, élancé, à peine moucheté, a un petit bulbe et un anneau assez simple, mobile. La chair ne rougit pas. Dans les bois clairs de feuillus, les lisières et les friches herbeuses."

@@ -17,8 +17,8 @@ fruitingMonths: [3, 4, 5]
 edibility: edible
 isToxicRaw: true
 edibilityNote:
-  en: "Highly prized, but poisonous unless thoroughly cooked, for at least 20 minutes. Keep portions modest, as large meals can disturb balance and vision."
-  fr: "Très recherchée, mais toxique sans une cuisson complète, d’au moins 20 minutes. Limitez les portions : un repas copieux peut troubler l’équilibre et la vue."
+  en: "Highly prized, but poisonous unless thoroughly cooked, for at least 20 minutes. Dry it first if you can, and keep portions modest, as large meals of fresh ones can disturb balance and vision."
+  fr: "Très recherchée, mais toxique sans une cuisson complète, d’au moins 20 minutes. Séchez-la de préférence et limitez les portions : un repas copieux de morilles fraîches peut troubler l’équilibre et la vue."
 description:
   en: >-
     The conical head, 3 to 10 cm tall, is brown to olive-grey, with long, blackening ribs linked by cross-ribs like a ladder. A narrow groove separates it from the whitish, granular stem. The inside is a single cavity. It grows in spring under mountain conifers, on burnt ground and on bark mulch. The name covers several black morels that only DNA separates reliably.

@@ -17,8 +17,8 @@ fruitingMonths: [3, 4, 5]
 edibility: edible
 isToxicRaw: true
 edibilityNote:
-  en: "Thinner and less fragrant than other morels, and like them poisonous raw: it needs long, thorough cooking."
-  fr: "Plus mince et moins parfumé que les autres morilles, et toxique cru comme elles : il exige une cuisson longue et complète."
+  en: "Thinner and less fragrant than other morels, and like them poisonous raw: it needs long, thorough cooking. Dry it first if you can, and keep portions modest."
+  fr: "Plus mince et moins parfumé que les autres morilles, et toxique cru comme elles : il exige une cuisson longue et complète. Séchez-le de préférence et limitez les portions."
 description:
   en: >-
     A small, conical, brown head, 2 to 4 cm tall, with pits between dark vertical ribs, tops a long, cream, scurfy stem. The lower half of the head hangs free like a skirt. The stem is completely hollow, fragile and may reach 15 cm. It grows in spring in damp, rich woods and hedges, with ash and poplar, often along rivers.

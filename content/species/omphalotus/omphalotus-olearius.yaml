@@ -62,10 +62,17 @@ lookAlikes:
     reverseFeature:
       en: "A darker, red-brown cap; mainly Mediterranean."
       fr: "Un chapeau brun-rouge plus sombre ; surtout méditerranéen."
+  - id: cantharellus-amethysteus
+    distinguishingFeature:
+      en: "Lilac scales on yellow, and blunt, forked ridges running far down the stem."
+      fr: "Des écailles lilas sur fond jaune et des plis obtus, fourchus, longuement décurrents."
+    reverseFeature:
+      en: "Thin, crowded true gills and orange flesh, on wood or buried roots."
+      fr: "De vraies lames fines et serrées et une chair orangée, sur bois ou racines enterrées."
 traits:
   hymenophore: [gills]
   cap-color: [orange, dark-brown, red, light-brown, yellow]
-  host-tree: [other-broadleaf, oak, chestnut]
+  host-tree: [other-broadleaf, oak, chestnut, beech]
   flesh-color-change: [none]
   flesh-color: [yellow, orange-red]
   cap-surface: [dry, fibrous]
@@ -78,12 +85,12 @@ traits:
   substrate: [wood, soil]
   clustering: [tufted, single]
   flesh-texture: [fleshy]
-  gill-color: [orange, yellow]
+  gill-color: [orange, yellow, brown]
   gill-attachment: [decurrent]
   gill-spacing: [crowded]
   latex: [none]
   volva: [none]
-  cap-shape: [funnel, convex]
+  cap-shape: [funnel, convex, umbonate]
   cap-margin: [plain]
   stipe-width: [over-10, 3-to-10]
   stipe-surface: [smooth]

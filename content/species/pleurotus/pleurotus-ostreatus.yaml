@@ -36,9 +36,9 @@ lookAlikes:
       fr: "Des chapeaux épais, gris à bruns, en saison froide."
 traits:
   hymenophore: [gills]
-  cap-color: [gray, light-brown, dark-brown, blue, white]
+  cap-color: [gray, light-brown, dark-brown, blue, white, black]
   host-tree: [beech, poplar, other-broadleaf, birch, oak, hornbeam, alder, chestnut, spruce]
-  cap-surface: [dry]
+  cap-surface: [dry, viscid]
   cap-diameter: [6-to-12, over-12, under-6]
   gill-color: [white, gray]
   gill-spacing: [crowded]

@@ -26,13 +26,13 @@ summary:
   fr: ["Chapeau mat beige rosé", "Lames carnées serrées", "Odeur fruitée et farineuse"]
 lookAlikes:
   - id: entoloma-sinuatum
+    isExpertOnly: true
     distinguishingFeature:
-      en: "A silky ivory-grey cap and notched, yellowish gills."
-      fr: "Un chapeau soyeux gris ivoire et des lames échancrées jaunâtres."
+      en: "A silky ivory-grey cap and notched, white to yellowish or salmon gills."
+      fr: "Un chapeau soyeux gris ivoire et des lames échancrées, blanches, jaunâtres ou saumon."
     reverseFeature:
       en: "A matt pinkish-tan cap and crowded, slightly running gills."
       fr: "Un chapeau mat beige rosé et des lames serrées, subdécurrentes."
-    isExpertOnly: true
   - id: hebeloma-sinapizans
     distinguishingFeature:
       en: "A radish smell, a scaly stem and brown spores."

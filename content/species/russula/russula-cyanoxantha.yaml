@@ -37,7 +37,7 @@ lookAlikes:
 traits:
   hymenophore: [gills]
   cap-color: [purple, olive, gray, blue]
-  host-tree: [beech, oak, chestnut, hornbeam, spruce]
+  host-tree: [beech, oak, chestnut, hornbeam, spruce, birch]
   cap-surface: [viscid, dry]
   cap-diameter: [6-to-12, over-12, under-6]
   stipe-color: [white, purple]

@@ -52,8 +52,8 @@ lookAlikes:
     isExpertOnly: true
   - id: entoloma-sinuatum
     distinguishingFeature:
-      en: "Notched gills that are yellowish, then salmon pink, and a strong floury smell."
-      fr: "Des lames échancrées, jaunâtres puis rose saumon, et une forte odeur de farine."
+      en: "Notched gills that are white or yellowish, then salmon pink, and a strong floury smell."
+      fr: "Des lames échancrées, blanches ou jaunâtres puis rose saumon, et une forte odeur de farine."
     reverseFeature:
       en: "Gills that stay white, and a white spore print."
       fr: "Des lames restant blanches et une sporée blanche."
