@@ -38,7 +38,14 @@ const SPELLINGS = [
   'https://www.google.com/maps/place/Car/@49.1,2.1,15z/data=!3d49.3701!4d2.9052',
   'https://maps.apple.com/?ll=49.3701,2.9052&q=Car',
   'https://www.openstreetmap.org/?mlat=49.3701&mlon=2.9052#map=15/49.1/2.1',
-  'https://www.openstreetmap.org/#map=15/49.3701/2.9052'
+  'https://www.openstreetmap.org/#map=15/49.3701/2.9052',
+  'https://www.openstreetmap.org/directions?route=49.1%2C2.1%3B49.3701%2C2.9052#map=12/49.2/2.5',
+  'https://www.google.com/maps/dir/49.1,2.1/49.3701,2.9052/@49.2,2.5,12z',
+  'https://www.google.com/maps/dir//49.3701,2.9052',
+  'https://www.geoportail.gouv.fr/carte?c=2.9052,49.3701&z=15',
+  'maps.google.com/?q=49.3701,2.9052',
+  '49.3701, 2.9052 https://maps.app.goo.gl/AbC',
+  'Coordonnées GPS : 49.3701, 2.9052'
 ];
 
 function expectCoordinates(text: string, lat: number, lon: number) {
@@ -87,12 +94,22 @@ test.each([
   '49 N 2 S',
   '49.37.01 2.9',
   '49.3, 2.9, 120',
+  'Lon/Lat: 2.9052, 49.3701',
   'Compiègne'
 ])('rejects the incomplete or ambiguous %j', (text) => {
   expect(parseCoordinates(text)).toEqual({
     isValid: false,
     error: { code: 'unrecognized', value: text }
   });
+});
+
+test.each([
+  'https://www.google.com/maps/dir/Paris/Pierrefonds/@49.2,2.5,12z',
+  'https://www.google.com/maps/dir/49.1,2.1/Pierrefonds/@49.2,2.5,12z',
+  'https://www.google.com/maps/dir/49.1,2.1//@49.1,2.1,12z',
+  'https://www.google.com/maps/search/parking/@49.2,2.5,12z'
+])('takes neither the viewport nor the origin of %j for its destination', (text) => {
+  expect(parseCoordinates(text)).toMatchObject({ error: { code: 'linkWithoutCoordinates' } });
 });
 
 test('rejects long input by its length', () => {

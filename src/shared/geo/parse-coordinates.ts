@@ -1,11 +1,13 @@
 import { SEPARATOR_TOKEN, tokenizeCoordinates } from './coordinate-tokens';
 import { MAX_LATITUDE, MAX_LONGITUDE, type Coordinates } from './coordinates';
-import { containsLink, extractLinkCoordinates } from './map-link';
+import { extractLinkCoordinates, removeLinks } from './map-link';
 
 const MAX_COORDINATE_TEXT_LENGTH = 1000;
 
 // Two axes, each with a label, a hemisphere, and three numbers with their units, and a separator.
 const MAX_TOKEN_COUNT = 17;
+/** Such as `Parking:`. A label that names the longitude may state the order of the axes. */
+const LEADING_LABEL_PATTERN = /^(?![^:]*\b(?:lon|long|longitude|lng)\b)[^\d:]+:/i;
 
 export type CoordinateErrorCode =
   | 'empty'
@@ -74,6 +76,11 @@ function parseAnglePair(tokens: string[]): [Angle, Angle] | null {
   return pair && !alternative ? pair : null;
 }
 
+function parsePairText(text: string): [Angle, Angle] | null {
+  const tokens = tokenizeCoordinates(text);
+  return tokens.length <= MAX_TOKEN_COUNT ? parseAnglePair(tokens) : null;
+}
+
 function toDecimalDegrees({
   sign,
   components: [degrees = 0, minutes = 0, seconds = 0]
@@ -90,12 +97,12 @@ export function parseCoordinates(text: string): CoordinateParseResult {
   if (text.length > MAX_COORDINATE_TEXT_LENGTH) return createFailure('tooLong', text.length);
   const trimmedText = text.trim();
   if (trimmedText === '') return createFailure('empty', '');
-  const pairText = containsLink(trimmedText) ? extractLinkCoordinates(trimmedText) : trimmedText;
-  if (pairText === null) return createFailure('linkWithoutCoordinates', trimmedText);
-
-  const tokens = tokenizeCoordinates(pairText);
-  const pair = tokens.length <= MAX_TOKEN_COUNT ? parseAnglePair(tokens) : null;
-  if (!pair) return createFailure('unrecognized', trimmedText);
+  const plainText = removeLinks(trimmedText);
+  const hasLink = plainText !== trimmedText;
+  const pairText = (hasLink ? extractLinkCoordinates(trimmedText) : null) ?? plainText;
+  const pair =
+    parsePairText(pairText) ?? parsePairText(pairText.replace(LEADING_LABEL_PATTERN, ''));
+  if (!pair) return createFailure(hasLink ? 'linkWithoutCoordinates' : 'unrecognized', trimmedText);
 
   for (const { components } of pair) {
     const [, minutes = 0, seconds = 0] = components;
