@@ -8,7 +8,6 @@ export function toRadians(degrees: number): number {
 }
 
 export function toDegrees(radians: number): number {
-  'worklet';
   return (radians * 180) / Math.PI;
 }
 
@@ -25,6 +24,5 @@ export function getAngleDifference(fromAngle: number, toAngle: number): number {
 }
 
 export function getCompassPoint(bearing: number): CompassPoint {
-  'worklet';
   return COMPASS_POINTS[Math.round(normalizeAngle(bearing) / 45) % COMPASS_POINTS.length] ?? 'N';
 }

@@ -5,7 +5,6 @@ const MEAN_EARTH_RADIUS_METERS = 6_371_008.8;
 
 /** Haversine distance. */
 export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
-  'worklet';
   const haversine =
     Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
     Math.cos(toRadians(from.lat)) *
@@ -17,7 +16,6 @@ export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
 
 /** Great-circle initial bearing in [0, 360), clockwise from true north. */
 export function getInitialBearing(from: Coordinates, to: Coordinates): number {
-  'worklet';
   const fromLat = toRadians(from.lat);
   const toLat = toRadians(to.lat);
   const deltaLon = toRadians(to.lon - from.lon);
@@ -32,7 +30,6 @@ export function getDestinationPoint(
   bearing: number,
   distanceMeters: number
 ): Coordinates {
-  'worklet';
   const fromLat = toRadians(from.lat);
   const arc = distanceMeters / MEAN_EARTH_RADIUS_METERS;
   const sinLat =

@@ -23,7 +23,6 @@ export function projectToMercator({ lat, lon }: Coordinates): MercatorPoint {
 }
 
 export function unprojectFromMercator({ x, y }: MercatorPoint): Coordinates {
-  'worklet';
   return { lat: toDegrees(Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI))), lon: x * 360 - 180 };
 }
 

@@ -18,7 +18,6 @@ export function isHeadingAccuracyLow(
   up: Vector3,
   expectedField: ExpectedField | null
 ): boolean {
-  'worklet';
   const strength = getMagnitude(field);
   if (!Number.isFinite(strength)) return true;
   if (!expectedField)

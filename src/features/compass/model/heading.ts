@@ -13,7 +13,6 @@ const SMOOTHING_TIME_CONSTANT_MS = 200;
  * in [0, 360) from magnetic north. Returns null when the vectors define no direction.
  */
 export function computeMagneticHeading(field: Vector3, up: Vector3): number | null {
-  'worklet';
   const upMagnitude = getMagnitude(up);
   const east = getCrossProduct(field, up);
   const horizontalRatio = getMagnitude(east) / (getMagnitude(field) * upMagnitude);
@@ -29,7 +28,6 @@ export function computeMagneticHeading(field: Vector3, up: Vector3): number | nu
 
 /** `declination` is positive eastwards. */
 export function toTrueHeading(magneticHeading: number, declination: number): number {
-  'worklet';
   return normalizeAngle(magneticHeading + declination);
 }
 
@@ -42,7 +40,6 @@ export function smoothHeading(
   heading: number,
   elapsedMs: number
 ): number {
-  'worklet';
   if (previousHeading === null) return heading;
   const weight = 1 - Math.exp(-Math.max(0, elapsedMs) / SMOOTHING_TIME_CONSTANT_MS);
   return normalizeAngle(previousHeading + weight * getAngleDifference(previousHeading, heading));
@@ -50,6 +47,5 @@ export function smoothHeading(
 
 /** Returns the angle equivalent to `heading` that is nearest to `rotation`, as an animation target. */
 export function unwrapHeading(rotation: number, heading: number): number {
-  'worklet';
   return rotation + getAngleDifference(rotation, heading);
 }

@@ -1,4 +1,11 @@
-import { getDistanceMeters, getInitialBearing, toRadians, type Coordinates } from '@/shared/geo';
+import {
+  getDistanceMeters,
+  getInitialBearing,
+  METERS_PER_FOOT,
+  METERS_PER_MILE,
+  toRadians,
+  type Coordinates
+} from '@/shared/geo';
 
 export const RING_COUNT = 3;
 
@@ -7,7 +14,7 @@ const RING_STEP_FACTORS = [1, 2, 2.5, 5, 10];
 /** Ring spacing is a round number of the short unit below `limitM`, and of the long unit above. */
 const UNIT_LENGTHS = {
   metric: { shortM: 1, longM: 1000, limitM: 1000 },
-  imperial: { shortM: 0.3048, longM: 1609.344, limitM: 76 }
+  imperial: { shortM: METERS_PER_FOOT, longM: METERS_PER_MILE, limitM: 76 }
 };
 
 /** Returns the smallest round ring spacing, in metres, whose outer ring reaches `distanceM`. */

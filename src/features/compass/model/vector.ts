@@ -6,16 +6,13 @@ export interface Vector3 {
 }
 
 export function getDotProduct(a: Vector3, b: Vector3): number {
-  'worklet';
   return a.x * b.x + a.y * b.y + a.z * b.z;
 }
 
 export function getCrossProduct(a: Vector3, b: Vector3): Vector3 {
-  'worklet';
   return { x: a.y * b.z - a.z * b.y, y: a.z * b.x - a.x * b.z, z: a.x * b.y - a.y * b.x };
 }
 
 export function getMagnitude({ x, y, z }: Vector3): number {
-  'worklet';
   return Math.hypot(x, y, z);
 }
