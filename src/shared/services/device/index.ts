@@ -6,7 +6,7 @@ import type { Services } from '../types';
 import { deviceDocumentPicker, deviceFileSharing } from './device-file-exchange';
 import { deviceFileStore } from './device-file-store';
 import { deviceImagePicker } from './device-image-picker';
-import { deviceLocationProvider } from './device-location-provider';
+import { createDeviceLocationProvider } from './device-location-provider';
 import { createDeviceNetworkMonitor } from './device-network-monitor';
 import { deviceOrientationSensors } from './device-orientation-sensors';
 import { deviceTileDatabases } from './device-tile-databases';
@@ -21,7 +21,7 @@ export function createDeviceServices(): Services {
     imagePicker: deviceImagePicker,
     documentPicker: deviceDocumentPicker,
     fileSharing: deviceFileSharing,
-    locationProvider: deviceLocationProvider,
+    locationProvider: createDeviceLocationProvider(),
     orientationSensors: deviceOrientationSensors,
     networkMonitor: createDeviceNetworkMonitor(),
     photoSource: photoBaseUrl ? createHttpPhotoSource(photoBaseUrl, deviceFileStore) : undefined,
