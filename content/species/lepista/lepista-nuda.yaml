@@ -85,7 +85,7 @@ traits:
   stipe-surface: [smooth]
 morphology:
   form: gilled
-  cap: { shape: convex, diameter: 10, colors: ['#8c6c68','#8c6e8c','#9a82ac'], features: [inrolled] }
+  cap: { shape: convex, diameter: 10, colors: ['#8a6a54', '#92766e', '#9a86a2'], features: [inrolled] }
   hymenophore: { color: '#ab98b8', youngColor: '#9c86b4', attachment: notched, spacing: crowded }
   stipe: { height: 7, width: 2, colors: ['#a292b2'], shape: club, fibrils: '#d2c8de', mycelium: '#b8a4cc' }
   flesh: { color: '#cdbfd8' }

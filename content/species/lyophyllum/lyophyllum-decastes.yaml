@@ -93,6 +93,6 @@ traits:
   smell: [mild, mealy]
 morphology:
   form: gilled
-  cap: { shape: convex, diameter: 7.5, colors: ['#746048', '#8c785c', '#a8987c'], features: [wavy] }
+  cap: { shape: convex, diameter: 6, colors: ['#746048', '#8c785c', '#a8987c'], features: [wavy] }
   hymenophore: { color: '#e8e2d0', attachment: adnate, spacing: crowded }
-  stipe: { height: 7, width: 1.4, colors: ['#ece8dc', '#d4ccb8'] }
+  stipe: { height: 9.2, width: 1.2, colors: ['#ece8dc', '#d4ccb8'] }
