@@ -5,6 +5,7 @@ import { listPois } from '@/entities/poi/model';
 import { getUserDatabase } from '@/shared/database';
 import { getDistanceMeters } from '@/shared/geo';
 
+import { FOREST_POSITION } from '../../dev/fakes/fake-location-provider';
 import {
   createServicesWithAccess,
   expectText,
@@ -14,7 +15,7 @@ import {
   storeSettings,
   walkNorthTo
 } from '../support/navigate-actions';
-import { pressByTestId, pressByText } from '../support/render-app';
+import { enterText, pressByTestId, pressByText } from '../support/render-app';
 
 const readPois = (services) => getUserDatabase(services).read(listPois);
 
@@ -53,16 +54,23 @@ test('with location off, a point is added by coordinates and no location call is
   await openNavigate(services);
 
   await pressByTestId('enter-coordinates');
-  fireEvent.changeText(await screen.findByTestId('poi-coordinates'), '95, 2');
-  await pressByTestId('save-poi');
-  await screen.findByText('The latitude must be between −90 and 90, not 95.');
-  fireEvent.changeText(screen.getByTestId('poi-coordinates'), '49,3701 2,9052');
+  await enterText('poi-coordinates', '49,3701 2,9052');
   await savePoiForm();
   await pressByTestId('open-lost');
 
   expect(await readPois(services)).toMatchObject([{ lat: 49.3701, lon: 2.9052, accuracyM: null }]);
   expect(screen.queryByTestId('segment-map', { includeHiddenElements: true })).toBeNull();
   expect(services.locationProvider.callCount).toBe(0);
+});
+
+test('a latitude out of range is named in the error', async () => {
+  await openNavigate(createServicesWithAccess('denied'));
+  await pressByTestId('enter-coordinates');
+  await enterText('poi-coordinates', '95, 2');
+
+  await pressByTestId('save-poi');
+
+  expect(screen.getByText('The latitude must be between −90 and 90, not 95.')).toBeOnTheScreen();
 });
 
 test('with location off, a track in progress makes no location call after a restart', async () => {
@@ -90,6 +98,40 @@ test('two points marked 300 m apart are stored 300 m apart', async () => {
 
   const [secondPoi, firstPoi] = await readPois(services);
   expect(getDistanceMeters(firstPoi, secondPoi)).toBeCloseTo(300);
+});
+
+test('a name typed while Save waits for the fix is stored', async () => {
+  const { services } = await openNavigate();
+  services.locationProvider.position = null;
+  await pressByTestId('mark-here');
+  await act(async () => void fireEvent.press(screen.getByTestId('save-poi')));
+
+  await enterText('poi-name', 'Old oak');
+  await act(() => services.locationProvider.emitFix(FOREST_POSITION));
+
+  await waitFor(async () => expect(await readPois(services)).toMatchObject([{ name: 'Old oak' }]));
+});
+
+test('"I’m lost" keeps the nearest junction after the signal is lost', async () => {
+  const { services } = await openNavigate();
+  await screen.findByTestId('mark-here');
+  services.locationProvider.position = null;
+  services.clock.advanceTime(60_000);
+
+  await pressByTestId('open-lost');
+
+  expect(await screen.findByText('From your last known position')).toBeOnTheScreen();
+  expect(screen.getByTestId('nearest-junction')).toBeOnTheScreen();
+});
+
+test('"I’m lost" offers the start of a track that began over 24 hours ago', async () => {
+  const { services } = await openNavigate();
+  await startTrack(services);
+  await walkNorthTo(services, 500, 25 * 3600);
+
+  await pressByTestId('open-lost');
+
+  await expectText('return-to-start', /500\sm/);
 });
 
 test('a recording resumes after a restart, and "Back to start" survives stopping it', async () => {

@@ -1,4 +1,3 @@
-export { findReturnPoints } from './model/guidance';
 export { findNearestLandmarks, type LandmarkSource } from './model/landmarks';
 export {
   changeGuidance,
@@ -7,6 +6,7 @@ export {
   type GuidanceState
 } from './state/guidance-slice';
 export { useOpenGuidance, useTarget, useVisibleTrackSegments } from './state/use-guidance';
+export { useReturnPoints } from './state/use-return-points';
 export { GuidanceSummary } from './ui/GuidanceSummary';
 export { ReturnChips } from './ui/ReturnChips';
 export { useOffsetFormatter } from './ui/use-offset-formatter';

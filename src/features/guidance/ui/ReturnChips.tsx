@@ -1,16 +1,16 @@
 import CarFront from 'lucide-react-native/icons/car-front';
-import { useMemo, type ComponentProps } from 'react';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { POI_KIND_ICONS, usePois } from '@/entities/poi';
 import { useCoarsePosition } from '@/features/positioning';
-import { useFindActiveTrackQuery } from '@/features/track-recording';
-import { useAppDispatch, useDependencies } from '@/shared/store';
+import { useAppDispatch } from '@/shared/store';
 import { Chip } from '@/shared/ui';
 
-import { findReturnPoints, shouldOfferCarMarking } from '../model/guidance';
+import { shouldOfferCarMarking } from '../model/guidance';
 import { changeGuidance } from '../state/guidance-slice';
 import { useTarget } from '../state/use-guidance';
+import { useReturnPoints } from '../state/use-return-points';
 
 const POSITION_STEP_M = 100;
 
@@ -23,20 +23,12 @@ interface ReturnChipsProps extends Pick<ComponentProps<typeof Chip>, 'style'> {
 export function ReturnChips({ onMarkCar, style }: ReturnChipsProps) {
   const { t } = useTranslation('navigate');
   const dispatch = useAppDispatch();
-  const { clock } = useDependencies().services;
   const pois = usePois();
   const target = useTarget();
   const position = useCoarsePosition(POSITION_STEP_M);
-  const startPoiId = useFindActiveTrackQuery().data?.startPoiId;
-
-  const { returnPoints, isCarOffered } = useMemo(() => {
-    const points = findReturnPoints(pois, clock.getTime(), startPoiId);
-    const returnPois = points.map(({ poi }) => poi);
-    return {
-      returnPoints: points,
-      isCarOffered: position !== null && shouldOfferCarMarking(position, pois, returnPois)
-    };
-  }, [clock, pois, position, startPoiId]);
+  const returnPoints = useReturnPoints();
+  const returnPois = returnPoints.map(({ poi }) => poi);
+  const isCarOffered = position !== null && shouldOfferCarMarking(position, pois, returnPois);
 
   return (
     <>

@@ -45,6 +45,8 @@ export function usePoiForm(request: PoiFormRequest) {
   const showSnackbar = useSnackbar();
   const initialValues = useInitialValues(request);
   const [values, setValues] = useState(initialValues);
+  // Saving can wait 15 s for a fix, during which the form stays editable.
+  const latestValues = useRef(initialValues);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
   // Set before the next render, so that a double tap saves one point.
@@ -53,6 +55,11 @@ export function usePoiForm(request: PoiFormRequest) {
   const [addPoi] = useAddPoiMutation();
   const [updatePoi] = useUpdatePoiMutation();
   const parseResult = parseCoordinates(values.coordinateText);
+
+  function changeValues(changes: Partial<typeof values>) {
+    latestValues.current = { ...latestValues.current, ...changes };
+    setValues(latestValues.current);
+  }
 
   async function resolvePosition() {
     if (request.source === 'gps') return acquisition.waitForFix();
@@ -64,9 +71,9 @@ export function usePoiForm(request: PoiFormRequest) {
 
   async function savePoi(): Promise<string | undefined> {
     const position = await resolvePosition();
-    if (!position) return undefined;
+    const { kind, name, speciesIds } = latestValues.current;
+    if (!position || findNameError(name)) return undefined;
     const { lat, lon, accuracyM } = position;
-    const { kind, name, speciesIds } = values;
     const fields = { kind, name: name.trim(), speciesIds, lat, lon, accuracyM };
     if (request.source !== 'record') return (await addPoi(fields).unwrap()).id;
     await updatePoi({ id: request.poi.id, changes: fields }).unwrap();
@@ -87,7 +94,7 @@ export function usePoiForm(request: PoiFormRequest) {
 
   return {
     values,
-    changeValues: (changes: Partial<typeof values>) => setValues({ ...values, ...changes }),
+    changeValues,
     isDirty: values !== initialValues,
     isSaving,
     acquisition,

@@ -3,12 +3,10 @@ import Satellite from 'lucide-react-native/icons/satellite';
 import { useTranslation } from 'react-i18next';
 
 import { useDistanceFormatter } from '@/entities/settings';
-import { LocationNotice } from '@/features/positioning';
+import { GOOD_ACCURACY_M, LocationNotice } from '@/features/positioning';
 import { Button, Notice } from '@/shared/ui';
 
 import type { FixAcquisition } from '../state/use-fix-acquisition';
-
-const GOOD_ACCURACY_M = 25;
 
 export function AcquisitionStatus({ acquisition }: { acquisition: FixAcquisition }) {
   const { t } = useTranslation(['places', 'common']);

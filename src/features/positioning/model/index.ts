@@ -1,2 +1,2 @@
 export { acquireBestFix } from './acquire-best-fix';
-export { watchFixes } from './watch-fixes';
+export { GOOD_ACCURACY_M, watchFixes } from './watch-fixes';

@@ -1,6 +1,6 @@
 import type { LocationAccuracy, LocationFix, LocationProvider } from '@/shared/services';
 
-const ESCALATION_ACCURACY_M = 25;
+export const GOOD_ACCURACY_M = 25;
 const ESCALATION_TIMEOUT_MS = 10_000;
 
 /**
@@ -36,7 +36,7 @@ export function watchFixes(
   const subscription = provider
     .watchPosition(accuracy, (fix) => {
       if (isStopped) return;
-      if (fix.accuracyM <= ESCALATION_ACCURACY_M) restartEscalationTimer();
+      if (fix.accuracyM <= GOOD_ACCURACY_M) restartEscalationTimer();
       onFix(fix);
     })
     .catch(() => undefined);

@@ -61,7 +61,7 @@ export function usePositionWatch(accuracy: LocationAccuracy, isEnabled = true) {
   return status;
 }
 
-/** Renders the caller only when the result of `select`, a primitive or its argument, changes. */
+/** Renders the caller only when the result of `select` changes. It must not create an object. */
 export function usePositionSelector<Result>(select: (position: Position | null) => Result): Result {
   const store = usePositionStore();
   const { locationEnabled } = useSelector(selectSettings);
@@ -77,10 +77,11 @@ export function usePosition(): Position | null {
 
 export function useSharedPosition() {
   const store = usePositionStore();
-  const sharedPosition = useSharedValue<Omit<LocationFix, 'timestamp'> | null>(store.getValue());
-  useEffect(
-    () => store.subscribe(() => sharedPosition.set(store.getValue())),
-    [sharedPosition, store]
-  );
+  const sharedPosition = useSharedValue<Omit<LocationFix, 'timestamp'> | null>(null);
+  useEffect(() => {
+    const copyPosition = () => sharedPosition.set(store.getValue());
+    copyPosition();
+    return store.subscribe(copyPosition);
+  }, [sharedPosition, store]);
   return sharedPosition;
 }

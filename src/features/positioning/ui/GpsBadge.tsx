@@ -6,9 +6,8 @@ import { useDistanceFormatter } from '@/entities/settings';
 import { useFormatters } from '@/shared/i18n';
 import { Badge } from '@/shared/ui';
 
+import { GOOD_ACCURACY_M } from '../model';
 import { usePosition } from '../state/use-position';
-
-const GOOD_ACCURACY_M = 25;
 
 export function GpsBadge() {
   const { t } = useTranslation('navigate');

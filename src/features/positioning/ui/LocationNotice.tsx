@@ -20,14 +20,12 @@ export function LocationNotice() {
   const status = useSelector(selectLocationStatus);
   if (status === 'granted' || status === 'unknown') return null;
 
-  async function openSystemSettings() {
-    try {
-      if (status === 'servicesDisabled' && Platform.OS === 'android') {
-        await Linking.sendIntent(ANDROID_LOCATION_SETTINGS);
-      } else await Linking.openSettings();
-    } catch {
-      showSnackbar(t('access.settingsFailed'));
-    }
+  function openSystemSettings() {
+    const request =
+      status === 'servicesDisabled' && Platform.OS === 'android'
+        ? Linking.sendIntent(ANDROID_LOCATION_SETTINGS)
+        : Linking.openSettings();
+    request.catch(() => showSnackbar(t('access.settingsFailed')));
   }
 
   const appActions = {

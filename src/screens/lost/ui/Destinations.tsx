@@ -3,15 +3,14 @@ import Signpost from 'lucide-react-native/icons/signpost';
 import { useTranslation } from 'react-i18next';
 
 import { FOREST } from '@/entities/forest';
-import { POI_KIND_ICONS, usePois } from '@/entities/poi';
+import { POI_KIND_ICONS } from '@/entities/poi';
 import {
   findNearestLandmarks,
-  findReturnPoints,
   useOffsetFormatter,
-  useOpenGuidance
+  useOpenGuidance,
+  useReturnPoints
 } from '@/features/guidance';
-import { useCoarsePosition } from '@/features/positioning';
-import { useDependencies } from '@/shared/store';
+import { useCoarsePosition, usePositionSelector } from '@/features/positioning';
 import { AppText, ListCard, ListRow, Section } from '@/shared/ui';
 
 const POSITION_STEP_M = 10;
@@ -20,21 +19,28 @@ const LANDMARK_ICONS = { junction: Signpost, village: House };
 /** The start, the car and, inside the bundled map, the nearest junction and village. */
 export function Destinations() {
   const { t } = useTranslation('navigate');
-  const { clock } = useDependencies().services;
   const formatOffset = useOffsetFormatter();
   const openGuidance = useOpenGuidance();
-  const returnPoints = findReturnPoints(usePois(), clock.getTime());
-  const position = useCoarsePosition(POSITION_STEP_M);
+  const returnPoints = useReturnPoints();
+  // Under a dense canopy the signal drops, and the last position is the only one there is.
+  const stalePosition = usePositionSelector((fix) => (fix?.isStale ? fix : null));
+  const position = useCoarsePosition(POSITION_STEP_M) ?? stalePosition;
   if (!position) return null;
   const landmarks = findNearestLandmarks(FOREST, position);
   if (returnPoints.length + landmarks.length === 0) return null;
 
   return (
     <Section title={t('lost.guideTo')}>
+      {stalePosition && (
+        <AppText variant="captionStrong" color="warning">
+          {t('guidance.stale')}
+        </AppText>
+      )}
       <ListCard>
         {returnPoints.map(({ kind, poi }) => (
           <ListRow
             key={kind}
+            testID={`return-to-${kind}`}
             icon={POI_KIND_ICONS[kind]}
             title={poi.name}
             subtitle={formatOffset(position, poi)}
