@@ -1,5 +1,4 @@
 import { isNotNull } from 'drizzle-orm';
-import { strFromU8 } from 'fflate';
 
 import { listPois } from '@/entities/poi/model';
 import { listTracks, listTrackSegments } from '@/entities/track/model';
@@ -14,6 +13,7 @@ import {
 import type { Dependencies } from '@/shared/store';
 
 import {
+  decodeXml,
   GPX_LIMITS,
   parseGpx,
   serializeGpx,
@@ -24,23 +24,16 @@ import {
 import { mergeGpx, type MergeContext, type MergeCounts } from './merge-gpx';
 
 const STAGING_PATH: FilePath = `${TRANSFER_DIRECTORY}/import.gpx`;
-const DECLARATION_BYTE_COUNT = 200;
-const LATIN_1_DECLARATION = /^\s*<\?xml[^>]*encoding=["'](iso-8859-15?|windows-1252|latin1)["']/i;
 
 type Storage = Pick<Dependencies, 'database' | 'services'>;
 
 export type DefaultNames = Pick<MergeContext, 'defaultPoiName' | 'defaultTrackName'>;
 export type GpxImportResult = { counts: MergeCounts } | { error: GpxError };
 
-/** Older desktop programs write Latin-1; everything else is read as UTF-8. */
 async function readXml(fileStore: FileStore, path: FilePath, byteCount: number): Promise<string> {
   const reader = await fileStore.openReader(path);
   try {
-    const declaration = strFromU8(await reader.readChunk(0, DECLARATION_BYTE_COUNT), true);
-    if (LATIN_1_DECLARATION.test(declaration))
-      return strFromU8(await reader.readChunk(0, byteCount), true);
-    // iOS refuses to decode a binary file, which the parser then reports as not GPX.
-    return declaration.includes('\0') ? '' : await fileStore.readText(path);
+    return decodeXml(await reader.readChunk(0, byteCount));
   } finally {
     await reader.close();
   }

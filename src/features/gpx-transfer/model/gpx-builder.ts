@@ -1,6 +1,13 @@
-import { GPX_LIMITS, type GpxDescription, type GpxDocument, type GpxPoint } from './gpx-document';
+import {
+  GPX_CREATOR,
+  GPX_LIMITS,
+  type GpxDescription,
+  type GpxDocument,
+  type GpxPoint
+} from './gpx-document';
 import { GpxParseAbort } from './gpx-error';
 import { parsePosition, parseTime } from './gpx-values';
+import { convertHtmlToText } from './html-text';
 
 type Attributes = Record<string, string>;
 
@@ -11,14 +18,16 @@ type Attributes = Record<string, string>;
 export interface ElementReader {
   openChild?: (name: string, attributes: Attributes) => ElementReader | undefined;
   readText?: (text: string) => void;
+  /** By default, a child with a foreign namespace prefix is skipped. */
+  acceptsAnyPrefix?: boolean;
 }
 
-function openDescriptionField(target: GpxDescription, name: string): ElementReader | undefined {
-  if (name === 'name') return { readText: (text) => (target.name = text) };
-  if (name === 'desc') return { readText: (text) => (target.description = text) };
-  // Garmin devices keep the user's note in `cmt`.
-  if (name === 'cmt') return { readText: (text) => (target.description ??= text) };
-  return undefined;
+/** Exporters fill `cmt` and `desc` with two texts, with one text twice, or with the name. */
+function appendDescription(target: GpxDescription, text: string): void {
+  const { name, description } = target;
+  if (text === '' || text === description) return;
+  if (description === null || description === name) target.description = text;
+  else if (text !== name) target.description = `${description}\n\n${text}`;
 }
 
 function openTimeField(point: GpxPoint, name: string): ElementReader | undefined {
@@ -26,9 +35,24 @@ function openTimeField(point: GpxPoint, name: string): ElementReader | undefined
 }
 
 /** Returns the reader of the `gpx` element, which appends to `document` and enforces the limits. */
-export function createRootReader(document: GpxDocument): ElementReader {
+export function createRootReader(document: GpxDocument, { creator }: Attributes): ElementReader {
   let pointCount = 0;
   let lineCount = 0;
+  // OsmAnd names the file and not its track.
+  let documentName: string | null = null;
+
+  function openDescriptionField(target: GpxDescription, name: string): ElementReader | undefined {
+    if (name === 'name') return { readText: (text) => (target.name = text) };
+    if (name !== 'desc' && name !== 'cmt') return undefined;
+    return {
+      readText: (text) =>
+        appendDescription(target, creator === GPX_CREATOR ? text : convertHtmlToText(text))
+    };
+  }
+
+  function openDocumentName(name: string): ElementReader | undefined {
+    return name === 'name' ? { readText: (text) => (documentName = text) } : undefined;
+  }
 
   function countLine(): void {
     if (++lineCount > GPX_LIMITS.lineCount)
@@ -43,6 +67,25 @@ export function createRootReader(document: GpxDocument): ElementReader {
     return { openChild: (name) => openTimeField(point, name) };
   }
 
+  /** Garmin stores the path between two route points as `rpt` extensions of the first. */
+  function openRouteExtension(points: GpxPoint[]): ElementReader {
+    return {
+      acceptsAnyPrefix: true,
+      openChild: (name, attributes) =>
+        name === 'rpt' ? openPoint(points, attributes) : openRouteExtension(points)
+    };
+  }
+
+  function openRoutePoint(points: GpxPoint[], attributes: Attributes): ElementReader {
+    const pointReader = openPoint(points, attributes);
+    return {
+      openChild: (name, childAttributes) =>
+        name === 'extensions'
+          ? openRouteExtension(points)
+          : pointReader.openChild?.(name, childAttributes)
+    };
+  }
+
   function openWaypoint(attributes: Attributes): ElementReader {
     const waypoint = { ...parsePosition(attributes), name: null, description: null, time: null };
     if (document.waypoints.push(waypoint) > GPX_LIMITS.waypointCount)
@@ -54,11 +97,13 @@ export function createRootReader(document: GpxDocument): ElementReader {
 
   function openRoute(): ElementReader {
     countLine();
-    const route = { name: null, description: null, points: [] };
+    const route = { name: documentName, description: null, points: [] };
     document.routes.push(route);
     return {
       openChild: (name, attributes) =>
-        name === 'rtept' ? openPoint(route.points, attributes) : openDescriptionField(route, name)
+        name === 'rtept'
+          ? openRoutePoint(route.points, attributes)
+          : openDescriptionField(route, name)
     };
   }
 
@@ -74,7 +119,7 @@ export function createRootReader(document: GpxDocument): ElementReader {
 
   function openTrack(): ElementReader {
     countLine();
-    const track = { name: null, description: null, segments: [] };
+    const track = { name: documentName, description: null, segments: [] };
     document.tracks.push(track);
     return {
       openChild: (name) =>
@@ -86,7 +131,9 @@ export function createRootReader(document: GpxDocument): ElementReader {
     openChild(name, attributes) {
       if (name === 'wpt') return openWaypoint(attributes);
       if (name === 'rte') return openRoute();
-      return name === 'trk' ? openTrack() : undefined;
+      if (name === 'trk') return openTrack();
+      // GPX 1.0 has no `metadata` element around the name.
+      return name === 'metadata' ? { openChild: openDocumentName } : openDocumentName(name);
     }
   };
 }

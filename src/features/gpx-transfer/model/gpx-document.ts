@@ -27,6 +27,9 @@ export interface GpxDocument {
   tracks: GpxTrack[];
 }
 
+/** The `creator` attribute of the app's own files. */
+export const GPX_CREATOR = 'Boletarium';
+
 export const GPX_LIMITS = {
   /** UTF-16 code units. A file of at most this many bytes is always within the limit. */
   textLength: 25_000_000,

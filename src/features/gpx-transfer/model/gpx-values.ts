@@ -30,5 +30,6 @@ export function parseTime(text: string): number | null {
     match;
   const milliseconds = fraction.padEnd(3, '0').slice(0, 3);
   const time = Date.parse(`${date}T${clock}:${seconds}.${milliseconds}${zoneHours}:${zoneMinutes}`);
-  return Number.isNaN(time) ? null : time;
+  // Planners write the year 1970 or 0001 for a point that has no time.
+  return time > 0 ? time : null;
 }

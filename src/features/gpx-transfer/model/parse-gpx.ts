@@ -32,14 +32,15 @@ function createParser(document: GpxDocument): SaxesParser {
     if (rootPrefix === null) {
       if (localName !== 'gpx') throw new GpxParseAbort('notGpx', name);
       rootPrefix = prefix;
-      readers.push(createRootReader(document));
+      readers.push(createRootReader(document, attributes));
       return;
     }
     if (readers.length >= GPX_LIMITS.elementDepth) {
       throw new GpxParseAbort('malformedXml', `element depth exceeds ${GPX_LIMITS.elementDepth}`);
     }
-    const isGpxElement = prefix === '' || prefix === rootPrefix;
-    readers.push(isGpxElement ? readers.at(-1)?.openChild?.(localName, attributes) : undefined);
+    const parent = readers.at(-1);
+    const isAccepted = prefix === '' || prefix === rootPrefix || parent?.acceptsAnyPrefix;
+    readers.push(isAccepted ? parent?.openChild?.(localName, attributes) : undefined);
   });
   parser.on('closetag', () => {
     const readText = readers.pop()?.readText;

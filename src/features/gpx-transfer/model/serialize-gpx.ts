@@ -1,4 +1,4 @@
-import type { GpxDescription, GpxDocument, GpxPoint } from './gpx-document';
+import { GPX_CREATOR, type GpxDescription, type GpxDocument, type GpxPoint } from './gpx-document';
 
 // The complement of the Char production of XML 1.0, which includes unpaired surrogates.
 const FORBIDDEN_CHARACTERS = /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
@@ -48,7 +48,7 @@ function serializeSegment(points: GpxPoint[]): string {
 export function serializeGpx({ waypoints, routes, tracks }: GpxDocument): string {
   return [
     '<?xml version="1.0" encoding="UTF-8"?>\n',
-    '<gpx version="1.1" creator="Boletarium" xmlns="http://www.topografix.com/GPX/1/1">\n',
+    `<gpx version="1.1" creator="${GPX_CREATOR}" xmlns="http://www.topografix.com/GPX/1/1">\n`,
     ...waypoints.map((waypoint) => serializePoint('wpt', waypoint, serializeDescription(waypoint))),
     ...routes.map(
       (route) =>
