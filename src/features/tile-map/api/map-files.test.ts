@@ -2,6 +2,8 @@ import { truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 
+import BetterSqlite from 'better-sqlite3';
+
 import { createTestServices } from '../../../../test/support/test-services';
 import { writeMbtiles } from '../../../../test/support/test-tile-databases';
 import { importMap, listImportedMaps, removeMap } from './map-files';
@@ -40,8 +42,11 @@ test('lists an imported map with the bounds and attribution of its metadata', as
   ]);
 });
 
-test('measures the bounds of a file that declares none', async () => {
-  await importFile(writeMap([NORTH_EAST_TILE]));
+test.each([
+  ['none', {}],
+  ['the whole world', { bounds: '-180,-85.0511,180,85.0511' }]
+])('measures the bounds of a file that declares %s', async (_, metadata) => {
+  await importFile(writeMap([NORTH_EAST_TILE], metadata));
 
   const [map] = await listImportedMaps(services);
 
@@ -51,6 +56,13 @@ test('measures the bounds of a file that declares none', async () => {
     east: 180,
     north: expect.closeTo(85.051)
   });
+});
+
+test('imports a file without a metadata table', async () => {
+  const path = writeMap([NORTH_EAST_TILE]);
+  new BetterSqlite(path).exec('drop table metadata').close();
+
+  expect(await importFile(path)).toBe('imported');
 });
 
 test('reads rows in the TMS scheme', async () => {

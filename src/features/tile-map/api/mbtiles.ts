@@ -5,6 +5,7 @@ import type { TileCoverage } from '../model/tile-source';
 import type { TileAddress } from '../model/viewport';
 
 const MAX_TILE_LEVEL = 22;
+const MIN_WORLD_WIDTH_DEGREES = 359;
 const MAX_ATTRIBUTION_LENGTH = 300;
 const BASE64_CHUNK_SIZE = 8192;
 const IMAGE_SIGNATURES = [
@@ -57,11 +58,14 @@ export async function readTileUri(connection: SqlConnection, { level, column, ro
   return mimeType ? `data:${mimeType};base64,${btoa(data)}` : null;
 }
 
+/** Undefined also for the whole world, which exporters write by default whatever the tiles cover. */
 function parseBounds(text: string): GeoBounds | undefined {
   const [west = NaN, south = NaN, east = NaN, north = NaN] = text.split(',').map(Number);
   const isValid =
     west < east && south < north && Math.max(-west, east) < 181 && Math.max(-south, north) <= 90;
-  return isValid ? { west, south, east, north } : undefined;
+  return isValid && east - west < MIN_WORLD_WIDTH_DEGREES
+    ? { west, south, east, north }
+    : undefined;
 }
 
 async function measureBounds(connection: SqlConnection, level: number): Promise<GeoBounds> {
@@ -90,12 +94,18 @@ function stripMarkup(html: string): string {
   return text.trim().slice(0, MAX_ATTRIBUTION_LENGTH);
 }
 
-/** Formats and levels come from the tiles themselves, because many files lack that metadata. */
-export async function readCoverage(connection: SqlConnection): Promise<TileCoverage> {
-  const metadataRows = await connection.queryRows(
+async function readMetadataRows(connection: SqlConnection) {
+  const columns = await connection.queryRows('pragma table_info(metadata)', []);
+  if (columns.length === 0) return [];
+  return connection.queryRows(
     `select name, value from metadata where name in ('bounds', 'attribution', 'format')`,
     []
   );
+}
+
+/** Formats and levels come from the tiles themselves, because many files lack that metadata. */
+export async function readCoverage(connection: SqlConnection): Promise<TileCoverage> {
+  const metadataRows = await readMetadataRows(connection);
   const getMetadata = (name: string) =>
     String(metadataRows.find((row) => row[0] === name)?.[1] ?? '');
   const levels: number[] = [];

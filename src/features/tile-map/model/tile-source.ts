@@ -2,7 +2,13 @@ import { FOREST } from '@/entities/forest/model';
 import type { GeoBounds, MercatorPoint } from '@/shared/geo';
 import type { FilePath } from '@/shared/services';
 
-import { containsPoint, getBoundsExtent, intersectsExtent, type Extent } from './viewport';
+import {
+  containsPoint,
+  getBoundsExtent,
+  intersectsExtent,
+  type CameraPose,
+  type Extent
+} from './viewport';
 
 export interface TileCoverage {
   bounds: GeoBounds;
@@ -36,6 +42,11 @@ export function chooseLevel({ levels }: TileCoverage, level: number): number {
   return levels.findLast((candidate) => candidate <= level) ?? Math.min(...levels);
 }
 
+/** Two levels below its lowest, a map needs more tiles than `listTiles` returns. */
+function isDrawableAt({ levels }: TileCoverage, level: number): boolean {
+  return level >= Math.min(...levels) - 1;
+}
+
 /** The most detailed source under `center`, else in `view`. On a tie the earlier source wins. */
 export function chooseSource(sources: TileSource[], center: MercatorPoint, view: Extent) {
   const sortedSources = [...sources].sort(
@@ -45,4 +56,10 @@ export function chooseSource(sources: TileSource[], center: MercatorPoint, view:
     sortedSources.find(({ bounds }) => containsPoint(getBoundsExtent(bounds), center)) ??
     sortedSources.find(({ bounds }) => intersectsExtent(getBoundsExtent(bounds), view))
   );
+}
+
+/** Like `chooseSource`, but a source without overview levels gives way when the user zooms out. */
+export function chooseVisibleSource(sources: TileSource[], pose: CameraPose, view: Extent) {
+  const drawableSources = sources.filter((source) => isDrawableAt(source, Math.round(pose.zoom)));
+  return chooseSource(drawableSources, pose, view) ?? chooseSource(sources, pose, view);
 }

@@ -11,7 +11,7 @@ import type { Coordinates } from '@/shared/geo';
 import { ColorSchemeContext } from '@/shared/theme';
 import { Chip } from '@/shared/ui';
 
-import { BUNDLED_SOURCE, chooseSource } from '../model/tile-source';
+import { BUNDLED_SOURCE, chooseVisibleSource } from '../model/tile-source';
 import { getUncoveredExtent, zoomAround, type MapFrame } from '../model/viewport';
 import { CAMERA_DURATION_MS, getPose, moveCamera } from '../state/camera';
 import { useCameraControl, type SharedPosition } from '../state/use-camera-control';
@@ -72,7 +72,7 @@ function MapCanvas(props: Omit<TileMapProps, 'insets'> & { frame: MapFrame }) {
   const [hasTileError, setHasTileError] = useState(false);
   const [retryCount, setRetryCount] = useState(0);
 
-  const visibleSource = chooseSource(
+  const visibleSource = chooseVisibleSource(
     sources,
     viewport.pose,
     getUncoveredExtent(viewport.pose, frame)
