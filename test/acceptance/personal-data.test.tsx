@@ -2,6 +2,7 @@ import { cpSync } from 'node:fs';
 
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
+import { markOrphanedFiles } from '@/entities/user-photo';
 import { getUserDatabase, schema, writeStoredValue } from '@/shared/database';
 
 import { openSpeciesSheet } from '../support/encyclopedia-actions';
@@ -182,6 +183,20 @@ describe('photos', () => {
     expect(await readRows(services, schema.userPhotos)).toMatchObject([
       { speciesId: 'boletus-edulis' }
     ]);
+  });
+
+  test('a file that cannot be cleaned up at the start does not lose a pending photo', async () => {
+    const services = createTestServices();
+    await getUserDatabase(services).write(async (orm) => {
+      await markOrphanedFiles(orm, ['orphaned.jpg']);
+      await writeStoredValue(orm, 'pendingPhotoOwner', {});
+    });
+    services.imagePicker.pendingUris.push(writePickedImage(services.directory, 'pending'));
+    services.fileStore.deleteFile = () => Promise.reject(new Error('EBUSY'));
+
+    await renderApp({ services });
+
+    expect(await screen.findByText('Photo added')).toBeOnTheScreen();
   });
 });
 

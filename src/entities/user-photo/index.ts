@@ -1,5 +1,5 @@
 export * from './api/user-photo-api';
-export { addPhotos, purgeDeletedPhoto } from './api/user-photo-storage';
+export { addPhotos } from './api/user-photo-storage';
 export * from './model';
 export { useUserPictures, useViewerPictureFactory } from './ui/use-user-pictures';
 export { UserPhotoImage } from './ui/UserPhotoImage';

@@ -1,12 +1,10 @@
-import { existsSync, readdirSync } from 'node:fs';
-
 import { getUserDatabase, schema } from '@/shared/database';
 
 import { createNodeFileStore } from '../../../../test/support/node-file-store';
 import { createTemporaryDirectory } from '../../../../test/support/temporary-directory';
 import { createDatabaseOpener } from '../../../../test/support/test-database';
 import { writePickedImage } from '../../../../test/support/test-pickers';
-import { addPhotos, deletePhoto, purgeDeletedPhoto, restorePhoto } from './user-photo-storage';
+import { addPhotos, deletePhoto, restorePhoto } from './user-photo-storage';
 
 function createFixture() {
   const directory = createTemporaryDirectory();
@@ -15,7 +13,6 @@ function createFixture() {
   let idCount = 0;
   const services = { fileStore, clock: { getTime: () => 1000 }, createId: () => `p${++idCount}` };
   const storage = { database, services } as never;
-  const photoDirectory = fileStore.resolvePath('document/photos');
   return {
     storage,
     fileStore,
@@ -32,12 +29,10 @@ function createFixture() {
       ),
     async readState() {
       const rows = await database.read((orm) => orm.select().from(schema.userPhotos));
-      const entries = existsSync(photoDirectory)
-        ? readdirSync(photoDirectory, { recursive: true })
-        : [];
+      const files = await fileStore.listFiles('document/photos');
       return {
         rows: rows.map(({ fileUri }) => fileUri),
-        files: entries.filter((name) => String(name).endsWith('.jpg'))
+        files: files.map(({ name }) => name)
       };
     }
   };
@@ -93,17 +88,38 @@ test('a repeated deletion keeps the file that undo needs', async () => {
 
   await Promise.all([deletePhoto(storage, 'p1'), deletePhoto(storage, 'p1')]);
 
-  expect(await readState()).toEqual({ rows: [], files: ['deleted/p1.jpg'] });
+  expect(await readState()).toEqual({ rows: [], files: ['p1.jpg'] });
 });
 
-test('the purge removes the file of a deleted photo', async () => {
-  const { storage, fileStore, addImages, readState } = createFixture();
-  await addImages('a');
+test('a deletion removes the file of the previous deleted photo', async () => {
+  const { storage, addImages, readState } = createFixture();
+  await addImages('a', 'b');
   await deletePhoto(storage, 'p1');
 
-  await purgeDeletedPhoto(fileStore);
+  await deletePhoto(storage, 'p2');
 
-  expect(await readState()).toEqual({ rows: [], files: [] });
+  expect(await readState()).toEqual({ rows: [], files: ['p2.jpg'] });
+});
+
+test('a deletion keeps the file of a restored photo', async () => {
+  const { storage, addImages, readState } = createFixture();
+  await addImages('a', 'b');
+  await restorePhoto(storage, (await deletePhoto(storage, 'p1'))!);
+
+  await deletePhoto(storage, 'p2');
+
+  expect(await readState()).toEqual({ rows: ['p1.jpg'], files: ['p1.jpg', 'p2.jpg'] });
+});
+
+test('undo restores no row whose file has been removed', async () => {
+  const { storage, addImages, readState } = createFixture();
+  await addImages('a', 'b');
+  const photo = await deletePhoto(storage, 'p1');
+  await deletePhoto(storage, 'p2');
+
+  await expect(restorePhoto(storage, photo!)).rejects.toThrow('p1.jpg');
+
+  expect((await readState()).rows).toEqual([]);
 });
 
 test('a failed deletion keeps the row and the file', async () => {

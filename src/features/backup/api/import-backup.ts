@@ -1,5 +1,10 @@
-import { getUserPhotoPath, USER_PHOTO_DIRECTORY } from '@/entities/user-photo/model';
-import { deleteStoredValue, readStoredValue, writeStoredValue } from '@/shared/database';
+import {
+  deleteOrphanedFiles,
+  getUserPhotoPath,
+  markOrphanedFiles,
+  unmarkOrphanedFiles,
+  USER_PHOTO_DIRECTORY
+} from '@/entities/user-photo/model';
 import { TRANSFER_DIRECTORY, type FilePath, type PickedDocument } from '@/shared/services';
 
 import { assertArchiveSize, openBackupArchive, type BackupArchive } from '../model/backup-archive';
@@ -7,8 +12,6 @@ import { mergeRecords } from './merge-records';
 import { assertFreeSpace, type ProgressListener, type Storage } from './transfer';
 
 const IMPORT_PATH: FilePath = `${TRANSFER_DIRECTORY}/import.zip`;
-/** Lists the photo files of an import whose records are not committed yet. */
-const UNCOMMITTED_FILES_KEY = 'uncommittedImportFiles';
 
 /** Returns the number of records added or updated. A failure changes nothing. */
 export async function importBackup(
@@ -18,7 +21,7 @@ export async function importBackup(
 ) {
   const { fileStore } = storage.services;
   assertArchiveSize(document.byteCount ?? 0);
-  // A partial photo of an earlier import would otherwise count as already stored.
+  // A partial or deleted photo would otherwise count as already stored.
   await cleanUpImport(storage);
   try {
     await fileStore.importFile(document.uri, IMPORT_PATH);
@@ -38,12 +41,7 @@ export async function importBackup(
 /** Removes what a failed or interrupted import left. Runs around each import and at start-up. */
 export async function cleanUpImport({ database, services: { fileStore } }: Storage): Promise<void> {
   await fileStore.deleteFile(IMPORT_PATH);
-  const fileNames = await database.read((orm) =>
-    readStoredValue<string[]>(orm, UNCOMMITTED_FILES_KEY)
-  );
-  if (!fileNames) return;
-  for (const fileUri of fileNames) await fileStore.deleteFile(getUserPhotoPath({ fileUri }));
-  await database.write((orm) => deleteStoredValue(orm, UNCOMMITTED_FILES_KEY));
+  await database.write((orm) => deleteOrphanedFiles(orm, fileStore));
 }
 
 async function mergeArchive(
@@ -60,7 +58,7 @@ async function mergeArchive(
     .filter((fileName) => !storedNames.has(fileName));
   await assertFreeSpace(fileStore, newNames.map(archive.getPhotoByteCount));
 
-  await database.write((orm) => writeStoredValue(orm, UNCOMMITTED_FILES_KEY, newNames));
+  await database.write((orm) => markOrphanedFiles(orm, newNames));
   for (const [index, fileUri] of newNames.entries()) {
     const bytes = await archive.readPhoto(fileUri);
     const writer = await fileStore.openWriter(getUserPhotoPath({ fileUri }));
@@ -68,7 +66,7 @@ async function mergeArchive(
     await onProgress((index + 1) / newNames.length);
   }
   return database.write(async (orm) => {
-    await deleteStoredValue(orm, UNCOMMITTED_FILES_KEY);
+    await unmarkOrphanedFiles(orm, newNames);
     return mergeRecords(orm, archive);
   });
 }

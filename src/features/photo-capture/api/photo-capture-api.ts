@@ -1,5 +1,5 @@
 import type { RecordOwner } from '@/entities/record-owner';
-import { addPhotos, purgeDeletedPhoto } from '@/entities/user-photo';
+import { addPhotos, deleteOrphanedFiles } from '@/entities/user-photo';
 import { deleteStoredValue, readStoredValue, writeStoredValue } from '@/shared/database';
 import type { ImageSource } from '@/shared/services';
 import { baseApi, createQueryFn, type Dependencies } from '@/shared/store';
@@ -38,10 +38,13 @@ async function capturePhotos(dependencies: Dependencies, { owner, source }: Capt
   }
 }
 
-/** Completes what the previous run left: an interrupted pick, and a deletion open to Undo. */
+/** Completes what the previous run left: an interrupted pick, and files without a row. */
 async function recoverPhotos(dependencies: Dependencies) {
   const { database, services } = dependencies;
-  await purgeDeletedPhoto(services.fileStore);
+  // A failure must not lose the pending pick; the next start tries again.
+  await database
+    .write((orm) => deleteOrphanedFiles(orm, services.fileStore))
+    .catch(() => undefined);
   const owner = await database.read((orm) => readStoredValue<RecordOwner>(orm, PENDING_OWNER_KEY));
   if (!owner) return { addedCount: 0 };
   try {

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDeleteUserPhotoMutation, useRestoreUserPhotoMutation } from '@/entities/user-photo';
-import { useSnackbar, useUndoableDeletion } from '@/shared/ui';
+import { useSnackbar } from '@/shared/ui';
 
 import { useRecoverPhotosMutation } from '../api/photo-capture-api';
 
@@ -15,11 +14,4 @@ export function usePhotoRecovery(): () => Promise<void> {
     if (!data) showSnackbar(t('photos.addFailed'));
     else if (data.addedCount > 0) showSnackbar(t('photos.added', { count: data.addedCount }));
   };
-}
-
-export function usePhotoDeletion() {
-  const { t } = useTranslation('records');
-  const [deleteRecord] = useDeleteUserPhotoMutation();
-  const [restoreRecord] = useRestoreUserPhotoMutation();
-  return useUndoableDeletion({ deletedMessage: t('photos.deleted'), deleteRecord, restoreRecord });
 }

@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDeleteUserPhotoMutation, useRestoreUserPhotoMutation } from '@/entities/user-photo';
+import { useUndoableDeletion } from '@/shared/ui';
+
+export function usePhotoDeletion() {
+  const { t } = useTranslation('records');
+  const [deleteRecord] = useDeleteUserPhotoMutation();
+  const [restoreRecord] = useRestoreUserPhotoMutation();
+  return useUndoableDeletion({ deletedMessage: t('photos.deleted'), deleteRecord, restoreRecord });
+}
