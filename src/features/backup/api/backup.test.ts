@@ -5,6 +5,7 @@ import { pathToFileURL } from 'node:url';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
+import { deletePhoto } from '@/entities/user-photo/api/user-photo-storage';
 import { schema, USER_DATABASE_NAME } from '@/shared/database';
 
 import {
@@ -96,6 +97,15 @@ describe('merging', () => {
     expect(await readAllRows(storage)).toEqual(SAMPLE_ROWS);
   });
 
+  test('brings back the file of a photo that was just deleted', async () => {
+    const storage = await createSampleStorage();
+    await deletePhoto(storage, 'photo-1');
+
+    await importBytes(storage, backup);
+
+    expect(await listPhotoFiles(storage)).toMatchObject([{ name: 'photo-1.jpg' }]);
+  });
+
   test.each([
     ['keeps a note edited after the backup', 3000, 'Edited'],
     ['replaces a note older than the backup', 1500, SAMPLE_ROWS.notes[0].text]
@@ -138,6 +148,9 @@ describe('a refused file changes nothing', () => {
     ['an over-long name', 'damaged', () => replaceFirstRow('pois', { name: 'a'.repeat(61) })],
     ['two notes with one id', 'damaged', () => duplicateFirstRow('notes', { text: 'Other' })],
     ['two photos with one file', 'damaged', () => duplicateFirstRow('userPhotos', { id: 'b' })],
+    ['a link to a missing point', 'damaged', () => replaceFirstRow('notes', { poiId: 'b' })],
+    ['a link to a missing session', 'damaged', () => replaceFirstRow('notes', { sessionId: 'b' })],
+    ['a missing start point', 'damaged', () => replaceFirstRow('tracks', { startPoiId: 'b' })],
     ['a missing photo', 'damaged', () => replaceEntries({ 'photos/photo-1.jpg': undefined })],
     ['a damaged track', 'damaged', () => replaceEntries({ 'tracks/0.json': 'text' })]
   ])('%s', async (_title, code, createBytes) => {

@@ -5,6 +5,7 @@ import type { FileReader } from '@/shared/services';
 
 import { BackupError, type BackupErrorCode } from './backup-error';
 import {
+  assertLinksResolve,
   assertSafeEntryName,
   assertSafeFileName,
   assertUniqueKeys,
@@ -65,6 +66,7 @@ export async function openBackupArchive(reader: FileReader, fileByteCount: numbe
   const records = await readJson(RECORDS_ENTRY_NAME, recordsSchema, 'damaged');
   for (const { fileUri } of records.userPhotos) assertSafeFileName(fileUri);
   assertUniqueKeys(records);
+  assertLinksResolve(records);
 
   return {
     records,

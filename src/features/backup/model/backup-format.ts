@@ -118,6 +118,23 @@ export function assertUniqueKeys({ favourites: _favourites, ...tables }: BackupR
   }
 }
 
+/** A foreign key would refuse these records too, but as a write failure. */
+export function assertLinksResolve(records: BackupRecords): void {
+  const ownedRecords = [...records.notes, ...records.userPhotos];
+  assertIdsExist('poiId', records.pois, [
+    ...[...ownedRecords, ...records.identificationSessions].map(({ poiId }) => poiId),
+    ...records.tracks.map(({ startPoiId }) => startPoiId)
+  ]);
+  const sessionIds = ownedRecords.map(({ sessionId }) => sessionId);
+  assertIdsExist('sessionId', records.identificationSessions, sessionIds);
+}
+
+function assertIdsExist(fieldName: string, rows: { id: string }[], linkedIds: (string | null)[]) {
+  const rowIds = new Set(rows.map((row) => row.id));
+  const missingId = linkedIds.find((linkedId) => linkedId !== null && !rowIds.has(linkedId));
+  if (missingId) throw new BackupError('damaged', `no record has the ${fieldName} "${missingId}"`);
+}
+
 /** Accepts only plain segments, so that no name resolves outside the photo directory. */
 export function assertSafeEntryName(entryName: string): void {
   const hasUnsafeSegment = entryName.split('/').some((segment) => /^\.\.?$/.test(segment));
