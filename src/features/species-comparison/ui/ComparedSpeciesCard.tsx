@@ -17,24 +17,27 @@ import { AppText, Button, Card, Icon, Touchable, useIsNarrowLayout } from '@/sha
 
 interface ComparedSpeciesCardProps {
   species: Species;
-  /** The same on both sides, so that the names align. */
-  pictureCount: number;
+  /** This side of `pairPicturesByView`. The viewer also pages through the other pictures. */
+  pictureIds: string[];
   isEdibleBadgeHidden?: boolean;
   onChange: () => void;
 }
 
 export function ComparedSpeciesCard(props: ComparedSpeciesCardProps) {
-  const { species, pictureCount, isEdibleBadgeHidden, onChange } = props;
+  const { species, pictureIds, isEdibleBadgeHidden, onChange } = props;
   const { t } = useTranslation('comparison');
   const styles = useStyles();
   const language = useLanguage();
   const pictures = useSpeciesPictures(species);
+  const shownPictures = pictureIds.flatMap(
+    (id) => pictures.find((picture) => picture.id === id) ?? []
+  );
   const openSpeciesSheet = useOpenSpeciesSheet();
   const isNarrow = useIsNarrowLayout();
   return (
     <Card isFlush style={!isNarrow && styles.column}>
       <View style={[styles.pictures, isNarrow && styles.pictureRow]}>
-        {pictures.slice(0, pictureCount).map((picture) => (
+        {shownPictures.map((picture) => (
           <EnlargeablePicture
             key={picture.id}
             picture={picture}

@@ -7,6 +7,7 @@ import {
   ColumnHeadings,
   ComparedSpeciesCard,
   EmptySpeciesCard,
+  pairPicturesByView,
   TraitComparisonSections
 } from '@/features/species-comparison';
 import { SpeciesPickerSheet } from '@/features/species-search';
@@ -14,8 +15,6 @@ import type { ScreenProps } from '@/shared/navigation';
 import { useCatalog } from '@/shared/store';
 import { spacing } from '@/shared/theme';
 import { Column, Screen, Section, StackHeader, useIsNarrowLayout } from '@/shared/ui';
-
-const MAX_PICTURE_COUNT = 2;
 
 type Side = 'speciesId' | 'otherSpeciesId';
 
@@ -29,13 +28,7 @@ export function CompareScreen({ route, navigation }: ScreenProps<'Compare'>) {
   const areTraitsRendered = useDeferredValue(true, false);
   const species = catalog.getSpecies(speciesId);
   const otherSpecies = otherSpeciesId ? catalog.getSpecies(otherSpeciesId) : undefined;
-  const bundledCounts = [species, otherSpecies ?? species].map(
-    ({ id }) => catalog.getPhotos(id).filter((photo) => photo.localAsset).length
-  );
-  const cardProps = {
-    pictureCount: Math.min(MAX_PICTURE_COUNT, ...bundledCounts),
-    isEdibleBadgeHidden
-  };
+  const picturePairs = pairPicturesByView(catalog, speciesId, otherSpeciesId ?? speciesId);
 
   function selectSpecies(side: Side, selectedId: string) {
     const oppositeSide = side === 'speciesId' ? 'otherSpeciesId' : 'speciesId';
@@ -58,14 +51,16 @@ export function CompareScreen({ route, navigation }: ScreenProps<'Compare'>) {
     >
       <Column gap="md" style={[styles.cards, !isNarrow && styles.columns]}>
         <ComparedSpeciesCard
-          {...cardProps}
           species={species}
+          pictureIds={picturePairs.map(({ pictureId }) => pictureId)}
+          isEdibleBadgeHidden={isEdibleBadgeHidden}
           onChange={() => setPickedSide('speciesId')}
         />
         {otherSpecies ? (
           <ComparedSpeciesCard
-            {...cardProps}
             species={otherSpecies}
+            pictureIds={picturePairs.map(({ otherPictureId }) => otherPictureId)}
+            isEdibleBadgeHidden={isEdibleBadgeHidden}
             onChange={() => setPickedSide('otherSpeciesId')}
           />
         ) : (
