@@ -29,6 +29,7 @@ export { ProgressBar } from './primitives/ProgressBar';
 export { Column, Row } from './primitives/Stack';
 export { TextField } from './primitives/TextField';
 export { Touchable } from './primitives/Touchable';
+export { useAnnouncement } from './primitives/use-announcement';
 export { DeletableCard } from './composites/DeletableCard';
 export { useUndoableDeletion } from './composites/use-undoable-deletion';
 export { RecordLoader } from './composites/RecordLoader';

@@ -5,7 +5,16 @@ import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, BottomSheet, ListCard, ListRow, Notice, ProgressBar, Section } from '@/shared/ui';
+import {
+  AppText,
+  BottomSheet,
+  ListCard,
+  ListRow,
+  Notice,
+  ProgressBar,
+  Section,
+  useAnnouncement
+} from '@/shared/ui';
 
 import { useBackupTransfer } from '../state/use-backup-transfer';
 
@@ -15,6 +24,11 @@ export function BackupSection() {
   const isTransferring = status.phase === 'exporting' || status.phase === 'importing';
   // The screen and the sheet stay until the end, so that no record changes under the transfer.
   usePreventRemove(isTransferring, () => undefined);
+  useAnnouncement(
+    status.phase === 'finished'
+      ? [status.title, status.message].filter(Boolean).join('\n')
+      : undefined
+  );
 
   return (
     <Section title={t('backup.title')}>

@@ -15,6 +15,7 @@ import {
   Row,
   Screen,
   StackHeader,
+  useAnnouncement,
   useCloseScreen,
   useSnackbar
 } from '@/shared/ui';
@@ -38,6 +39,7 @@ export function NoteEditor({ owner = {}, note }: { owner?: RecordOwner; note?: N
   const deleteNote = useNoteDeletion();
   const discardDraft = useDraftDiscard();
   const { draft } = form;
+  useAnnouncement(form.errorMessage);
 
   const ownerLabel = note
     ? getOwnerLabel(note)

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useByteCountFormatter } from '@/shared/i18n';
 import { useAppDispatch } from '@/shared/store';
-import { AppText, BottomSheet, Button, LoadingState, Notice } from '@/shared/ui';
+import { AppText, BottomSheet, Button, LoadingState, Notice, useAnnouncement } from '@/shared/ui';
 
 import type { DownloadServices } from '../api/plan-download';
 import { startDownload } from '../state/photo-download-slice';
@@ -44,11 +44,13 @@ function DownloadOffer({
   const dispatch = useAppDispatch();
   const formatByteCount = useByteCountFormatter();
   const { plan, failure, retryPlan } = useDownloadPlan(services, speciesIds);
+  const failureMessage = failure && t(`failures.${failure}`);
+  useAnnouncement(failureMessage);
 
-  if (failure) {
+  if (failureMessage) {
     return (
       <>
-        <Notice tone="danger" icon={TriangleAlert} title={t(`failures.${failure}`)} />
+        <Notice tone="danger" icon={TriangleAlert} title={failureMessage} />
         <Button testID="retry-download" label={t('common:retry')} onPress={retryPlan} />
       </>
     );

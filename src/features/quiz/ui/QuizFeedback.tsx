@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useAnswerLabels } from '@/entities/criterion';
 import { getDisplayName } from '@/entities/species';
-import type { QuizItem, Species } from '@/shared/content';
+import type { QuizItem } from '@/shared/content';
 import { useLanguage } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
-import { AppText, Column } from '@/shared/ui';
+import { AppText, Column, useAnnouncement } from '@/shared/ui';
 
 import { findExcludingCriterion, isDangerousConfusion } from '../model';
 
@@ -22,33 +22,34 @@ export function QuizFeedback({ item, chosenSpeciesId }: QuizFeedbackProps) {
   const { formatAnswers } = useAnswerLabels();
   const correct = catalog.getSpecies(item.correctSpeciesId);
   const chosen = catalog.getSpecies(chosenSpeciesId);
+  // `generateQuizItems` keeps only the distractors that have one.
   const criterion = findExcludingCriterion(catalog, item, chosenSpeciesId);
 
-  if (!criterion) {
-    return (
-      <Column testID="quiz-feedback" role="alert">
-        <AppText variant="bodyStrong" color="edible">
-          {t('right')}
-        </AppText>
-        <AppText variant="caption">{correct.summary[language][0]}</AppText>
-      </Column>
-    );
-  }
+  const title = criterion
+    ? t(isDangerousConfusion(correct, chosen) ? 'dangerousMistake' : 'wrong', {
+        criterion: criterion.label[language].toLowerCase()
+      })
+    : t('right');
+  const details = criterion
+    ? [correct, chosen].map((species) =>
+        t('labelledValue', {
+          label: getDisplayName(species, language),
+          value: formatAnswers(criterion, catalog.getTraitValues(species.id, criterion.id))
+        })
+      )
+    : correct.summary[language].slice(0, 1);
+  useAnnouncement([title, ...details].join('\n'));
 
-  const describeSpecies = (species: Species) =>
-    t('labelledValue', {
-      label: getDisplayName(species, language),
-      value: formatAnswers(criterion, catalog.getTraitValues(species.id, criterion.id))
-    });
   return (
     <Column testID="quiz-feedback" role="alert">
-      <AppText variant="bodyStrong" color="danger">
-        {t(isDangerousConfusion(correct, chosen) ? 'dangerousMistake' : 'wrong', {
-          criterion: criterion.label[language].toLowerCase()
-        })}
+      <AppText variant="bodyStrong" color={criterion ? 'danger' : 'edible'}>
+        {title}
       </AppText>
-      <AppText variant="caption">{describeSpecies(correct)}</AppText>
-      <AppText variant="caption">{describeSpecies(chosen)}</AppText>
+      {details.map((detail) => (
+        <AppText key={detail} variant="caption">
+          {detail}
+        </AppText>
+      ))}
     </Column>
   );
 }

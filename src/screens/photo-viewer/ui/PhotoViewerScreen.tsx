@@ -9,7 +9,15 @@ import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
 import type { ScreenProps, ViewerPicture } from '@/shared/navigation';
 import { ColorSchemeContext, createStylesHook, spacing } from '@/shared/theme';
-import { AppText, BackButton, Column, IconButton, Row, useBottomClearance } from '@/shared/ui';
+import {
+  AppText,
+  BackButton,
+  Column,
+  IconButton,
+  Row,
+  useAnnouncement,
+  useBottomClearance
+} from '@/shared/ui';
 
 import { ViewerImage } from './ViewerImage';
 
@@ -41,6 +49,7 @@ function PhotoViewer({ pictures, initialIndex }: ScreenProps<'PhotoViewer'>['rou
   const galleryRef = useRef<GalleryRefType>(null);
   const [activeIndex, setActiveIndex] = useState(initialIndex);
   const activePicture = pictures[activeIndex];
+  useAnnouncement(activePicture && `${activePicture.caption}\n${activePicture.credit}`);
 
   return (
     <View testID="photo-viewer-screen" style={styles.screen}>
@@ -60,7 +69,7 @@ function PhotoViewer({ pictures, initialIndex }: ScreenProps<'PhotoViewer'>['rou
         <BackButton isModal />
       </View>
       <Column gap="xs" style={[styles.captionBar, { paddingBottom }]}>
-        <Column aria-live="polite">
+        <Column>
           <AppText {...CAPTION_PROPS} variant="captionStrong" color="onViewer">
             {activePicture?.caption}
           </AppText>

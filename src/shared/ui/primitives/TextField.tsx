@@ -4,6 +4,7 @@ import { createStylesHook, radii, textStyles, useColors } from '@/shared/theme';
 
 import { AppText } from './AppText';
 import { Column } from './Stack';
+import { useAnnouncement } from './use-announcement';
 
 interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'mode'> {
   label: string;
@@ -15,6 +16,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'mode'
 export function TextField({ label, hint, errorMessage, style, ...inputProps }: TextFieldProps) {
   const styles = useStyles();
   const colors = useColors();
+  useAnnouncement(errorMessage);
   return (
     <Column gap="xs">
       <AppText variant="captionStrong" color="textSecondary">
