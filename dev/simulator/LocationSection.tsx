@@ -1,4 +1,4 @@
-import { useReducer, useState } from 'react';
+import { useState } from 'react';
 
 import type { LocationAccess } from '@/shared/services';
 import { Chip, Row, Section } from '@/shared/ui';
@@ -91,14 +91,15 @@ function createSensorControls(services: SimulatorSectionProps['services']): Cont
 }
 
 export function LocationSection({ services }: SimulatorSectionProps) {
-  const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  // A snapshot, because the fakes are mutable and notify no subscriber.
+  const [sensorControls, setSensorControls] = useState(() => createSensorControls(services));
   const [isBusy, setIsBusy] = useState(false);
 
   async function runControl({ applyChange }: Control) {
     setIsBusy(true);
     await applyChange();
     setIsBusy(false);
-    forceRender();
+    setSensorControls(createSensorControls(services));
   }
 
   const renderControls = (title: string, controls: Control[]) => (
@@ -121,7 +122,7 @@ export function LocationSection({ services }: SimulatorSectionProps) {
   return (
     <>
       {renderControls('Movement', createMovementControls(services))}
-      {renderControls('Location and sensors', createSensorControls(services))}
+      {renderControls('Location and sensors', sensorControls)}
     </>
   );
 }

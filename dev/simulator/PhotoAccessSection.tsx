@@ -1,4 +1,4 @@
-import { useReducer } from 'react';
+import { useState } from 'react';
 
 import type { ImageSource } from '@/shared/services';
 import { Chip, Row, Section } from '@/shared/ui';
@@ -9,11 +9,12 @@ const SOURCES: ImageSource[] = ['camera', 'library'];
 
 export function PhotoAccessSection({ services }: SimulatorSectionProps) {
   const { deniedSources } = services.imagePicker;
-  const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  // A snapshot, because the fake is mutable and notifies no subscriber.
+  const [selectedSources, setSelectedSources] = useState(() => [...deniedSources]);
 
   function toggleDenial(source: ImageSource) {
     if (!deniedSources.delete(source)) deniedSources.add(source);
-    forceRender();
+    setSelectedSources([...deniedSources]);
   }
 
   return (
@@ -24,7 +25,7 @@ export function PhotoAccessSection({ services }: SimulatorSectionProps) {
             key={source}
             testID={`simulator-deny-${source}`}
             label={`Deny ${source}`}
-            isSelected={deniedSources.has(source)}
+            isSelected={selectedSources.includes(source)}
             onPress={() => toggleDenial(source)}
           />
         ))}

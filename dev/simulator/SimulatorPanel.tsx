@@ -1,25 +1,36 @@
-import { useState, type ComponentType } from 'react';
+import { useState, type ComponentType, type PropsWithChildren } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { colorsByScheme, radii, spacing } from '@/shared/theme';
 import { Button } from '@/shared/ui';
 
+import { BUILD_VARIANT_LABELS, createVariantApp, type BuildVariant } from './build-variants';
+import { ChoiceSection } from './ChoiceSection';
 import type { SimulatorSectionProps } from './section-props';
 import { SIMULATOR_SECTIONS } from './sections';
 
 /** Wraps the app of the browser preview with the controls of its fakes. */
 export function withSimulator(App: ComponentType, props: SimulatorSectionProps): ComponentType {
   return function AppWithSimulator() {
+    const [build, setBuild] = useState({ variant: 'standard' as BuildVariant, App });
     return (
       <>
-        <App />
-        <SimulatorPanel {...props} />
+        <build.App />
+        <SimulatorPanel {...props}>
+          <ChoiceSection
+            title="Restart as another build"
+            name="build"
+            labels={BUILD_VARIANT_LABELS}
+            selectedValue={build.variant}
+            onSelect={(variant) => setBuild({ variant, App: createVariantApp(variant, props) })}
+          />
+        </SimulatorPanel>
       </>
     );
   };
 }
 
-function SimulatorPanel(props: SimulatorSectionProps) {
+function SimulatorPanel({ children, ...props }: PropsWithChildren<SimulatorSectionProps>) {
   const [isOpen, setIsOpen] = useState(false);
   if (!isOpen) {
     return (
@@ -38,6 +49,7 @@ function SimulatorPanel(props: SimulatorSectionProps) {
         {SIMULATOR_SECTIONS.map((SimulatorSection, index) => (
           <SimulatorSection key={index} {...props} />
         ))}
+        {children}
       </ScrollView>
       <Button
         testID="simulator-close"

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { LocationSection } from './LocationSection';
+import { ManifestSection } from './ManifestSection';
 import { NetworkSection } from './NetworkSection';
 import { PhotoAccessSection } from './PhotoAccessSection';
 import { SampleDataSection } from './SampleDataSection';
@@ -10,5 +11,6 @@ export const SIMULATOR_SECTIONS: ComponentType<SimulatorSectionProps>[] = [
   SampleDataSection,
   LocationSection,
   NetworkSection,
+  ManifestSection,
   PhotoAccessSection
 ];
