@@ -1,4 +1,4 @@
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { getOnTop, openApp, scrollToCenter, tapOnTop } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
@@ -16,6 +16,15 @@ async function waitForSnackbarToClose(page: Page) {
 async function captureElement(page: Page, testId: string, name: string) {
   await scrollToCenter(page, testId);
   await captureScreen(page, `downloads-${name}`);
+}
+
+/** Unlike `openSpeciesSheet`, this does not reload the page, which would reset the simulator. */
+async function openCepSheetInBuild(page: Page, buildVariant: string) {
+  await openApp(page);
+  await pressSimulatorControls(page, `build-${buildVariant}`);
+  await tapOnTop(page, 'tab-Encyclopedia');
+  await page.getByTestId('species-search').fill('Boletus edulis');
+  await tapOnTop(page, 'species-boletus-edulis');
 }
 
 test('the download of one species', async ({ page }) => {
@@ -61,4 +70,40 @@ test('the downloads in Settings', async ({ page }) => {
   await waitForSnackbarToClose(page);
   await tapOnTop(page, 'remove-downloads');
   await captureScreen(page, 'downloads-settings-4-removal');
+});
+
+test('a manifest that is loading, failing or empty', async ({ page }) => {
+  await openSpeciesSheet(page, 'Boletus edulis');
+  const sheet = page.getByTestId('download-sheet');
+  const statesByResponse = {
+    stalled: sheet.getByRole('progressbar'),
+    failing: sheet.getByTestId('retry-download'),
+    empty: sheet.getByTestId('nothing-to-download')
+  };
+  for (const [response, state] of Object.entries(statesByResponse)) {
+    await pressSimulatorControls(page, `manifest-${response}`);
+    await tapOnTop(page, 'download-species');
+    await state.waitFor();
+    await captureScreen(page, `downloads-manifest-${response}`);
+    await tapOnTop(page, 'close-sheet');
+    await sheet.waitFor({ state: 'hidden' });
+  }
+});
+
+test('a build without a photo host', async ({ page }) => {
+  await openCepSheetInBuild(page, 'no-photo-host');
+  await expect(getOnTop(page, 'download-species')).toBeDisabled();
+  await captureElement(page, 'download-species', 'no-host-sheet');
+  await tapOnTop(page, 'back-button');
+  await tapOnTop(page, 'settings-button');
+  await captureElement(page, 'download-blocker', 'no-host-settings');
+});
+
+test('a build with an imported photograph', async ({ page }) => {
+  await openCepSheetInBuild(page, 'photograph');
+  await getOnTop(page, 'picture-boletus-edulis-sample-photograph').waitFor();
+  await captureScreen(page, 'sheet-photograph');
+  await tapOnTop(page, 'picture-boletus-edulis-sample-photograph');
+  await getOnTop(page, 'picture-credit').waitFor();
+  await captureScreen(page, 'sheet-photograph-viewer');
 });

@@ -7,6 +7,7 @@ import { captureScreen } from '../support/capture-screen';
 import { createForestGpx, pickFile } from '../support/map';
 import { grantLocation, openNavigate, pressSimulatorControls } from '../support/navigate';
 import { loadDataSet } from '../support/sample-data';
+import { captureMap } from './capture-map';
 
 async function scrollAndCapture(page: Page, testId: string, name: string) {
   await getOnTop(page, testId).evaluate((element) => element.scrollIntoView());
@@ -17,18 +18,14 @@ test('the map, its legend and the forest guide', async ({ page }) => {
   await openApp(page);
   await loadDataSet(page, 'sample');
   await tapOnTop(page, 'tab-Navigate');
-  await page
-    .getByTestId(/^tile-1[12]-/)
-    .nth(7)
-    .waitFor();
-  await captureScreen(page, 'map-01-forest');
+  await captureMap(page, 'map-01-forest');
   await grantLocation(page);
   await tapOnTop(page, 'start-track');
   await pressSimulatorControls(page, 'walk-out');
   await tapOnTop(page, 'back-to-start');
-  await captureScreen(page, 'map-02-walk');
+  await captureMap(page, 'map-02-walk');
   await tapOnTop(page, 'map-legend');
-  await captureScreen(page, 'map-03-legend');
+  await captureMap(page, 'map-03-legend');
   await tapOnTop(page, 'legend-forest-guide');
   await captureScreen(page, 'map-04-guide');
   await scrollAndCapture(page, 'stand-beech', 'map-05-stands');
@@ -46,7 +43,7 @@ test('GPX and map files', async ({ page }) => {
   await tapOnTop(page, 'back-button');
   // The zoom buttons are hidden when large text leaves little room for the map.
   if (!test.info().project.metadata.fontScale) await tapOnTop(page, 'map-zoom-out');
-  await captureScreen(page, 'map-08-clusters');
+  await captureMap(page, 'map-08-clusters');
   await tapOnTop(page, 'map-legend');
   await tapOnTop(page, 'legend-maps');
   await pickFile(
@@ -60,9 +57,5 @@ test('GPX and map files', async ({ page }) => {
   await page.getByTestId('map-import-outcome').getByText('MBTiles').waitFor();
   await captureScreen(page, 'map-09-files');
   await tapOnTop(page, 'imported-map');
-  await page
-    .getByTestId(/^tile-1[12]-/)
-    .nth(7)
-    .waitFor();
-  await captureScreen(page, 'map-10-imported');
+  await captureMap(page, 'map-10-imported');
 });

@@ -4,6 +4,7 @@ import { openApp, showResultsFor, tapOnTop } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
 import { grantLocation, pressSimulatorControls } from '../support/navigate';
 import { loadDataSet } from '../support/sample-data';
+import { captureMap } from './capture-map';
 
 const CEP_ANSWERS = { hymenophore: 'pores', 'pore-color': 'white', 'stipe-ornament': 'reticulum' };
 
@@ -17,6 +18,11 @@ async function tapAndCapture(page: Page, testId: string, name: string) {
   await captureScreen(page, `navigate-${name}`);
 }
 
+async function tapAndCaptureMap(page: Page, testId: string, name: string) {
+  await tapOnTop(page, testId);
+  await captureMap(page, `navigate-${name}`);
+}
+
 test('a walk', async ({ page }) => {
   await openWithSampleData(page);
   await grantLocation(page);
@@ -24,11 +30,11 @@ test('a walk', async ({ page }) => {
     .getByTestId(/^tile-1[3-5]-/)
     .first()
     .waitFor();
-  await captureScreen(page, 'navigate-walk-1-map');
+  await captureMap(page, 'navigate-walk-1-map');
   await tapOnTop(page, 'start-track');
   await expect(page.getByTestId('back-to-start')).toBeVisible();
   await pressSimulatorControls(page, 'walk-out');
-  await tapAndCapture(page, 'back-to-start', 'walk-2-guidance');
+  await tapAndCaptureMap(page, 'back-to-start', 'walk-2-guidance');
   await tapAndCapture(page, 'segment-compass', 'walk-3-compass');
   await tapAndCapture(page, 'mark-here', 'walk-4-mark');
   await tapAndCapture(page, 'save-poi', 'walk-5-arrived');
@@ -44,19 +50,19 @@ test('a walk', async ({ page }) => {
 
 test('location and sensor states', async ({ page }) => {
   await openApp(page);
-  await tapAndCapture(page, 'tab-Navigate', 'state-not-asked');
+  await tapAndCaptureMap(page, 'tab-Navigate', 'state-not-asked');
   for (const access of ['denied', 'approximate', 'servicesDisabled']) {
     await pressSimulatorControls(page, access);
     await expect(page.getByTestId(`location-${access}`)).toBeVisible();
-    await captureScreen(page, `navigate-state-${access}`);
+    await captureMap(page, `navigate-state-${access}`);
   }
   await pressSimulatorControls(page, 'no-fix', 'granted', 'magnet');
   await expect(page.getByTestId('compass-calibration')).toBeVisible();
-  await captureScreen(page, 'navigate-state-no-fix');
+  await captureMap(page, 'navigate-state-no-fix');
 
   await pressSimulatorControls(page, 'magnet', 'weak-fix', 'foreground-only');
   await tapOnTop(page, 'start-track');
-  await tapAndCapture(page, 'back-to-start', 'state-weak');
+  await tapAndCaptureMap(page, 'back-to-start', 'state-weak');
   await pressSimulatorControls(page, 'wait', 'outside', 'no-magnetometer', 'no-fix', 'wait');
   await tapOnTop(page, 'tab-Identify');
   await tapAndCapture(page, 'tab-Navigate', 'state-outside-stale');
@@ -80,7 +86,7 @@ test('places and walks in My Data', async ({ page }) => {
   await tapOnTop(page, 'back-button');
   await tapAndCapture(page, 'records-walks', 'data-walks');
   await tapAndCapture(page, 'walk-card', 'data-walk');
-  await tapAndCapture(page, 'show-walk', 'data-walk-on-map');
+  await tapAndCaptureMap(page, 'show-walk', 'data-walk-on-map');
 });
 
 test('positions in an identification', async ({ page }) => {
