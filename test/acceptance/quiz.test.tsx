@@ -54,13 +54,21 @@ test('6/10 leaves level 2 locked', async () => {
   expect((await findLevelCard(2)).getByText('Needs 7/10 at level 1')).toBeOnTheScreen();
 });
 
-test('a wrong choice gives error haptics and the separating feature', async () => {
+test('a wrong choice gives error haptics', async () => {
   const { content } = await renderApp();
   await startLevelOne();
 
   await pressByTestId(`choice-${findShownItem(content).distractorIds[0]}`);
 
   expect(notificationAsync).toHaveBeenLastCalledWith('error');
+});
+
+test('a wrong choice shows the separating feature', async () => {
+  const { content } = await renderApp();
+  await startLevelOne();
+
+  await pressByTestId(`choice-${findShownItem(content).distractorIds[0]}`);
+
   expect(screen.getByText(/The clue: /)).toBeOnTheScreen();
 });
 

@@ -55,18 +55,29 @@ test.each([
   expect(getIds(sessions)).toEqual([expectedId]);
 });
 
-test('a deletion unlinks the notes, and its undo links them again', async () => {
-  const database = createTestDatabase();
-  const readLinks = () =>
-    database.read((orm) => orm.select({ sessionId: schema.notes.sessionId }).from(schema.notes));
-  await insertSession(database, { id: 'session' });
-  await insertNote(database, { sessionId: 'session' });
+describe('a deleted session', () => {
+  async function deleteSessionWithNote() {
+    const database = createTestDatabase();
+    await insertSession(database, { id: 'session' });
+    await insertNote(database, { sessionId: 'session' });
+    const deletedSession = await database.write((orm) => deleteSession(orm, 'session'));
+    const readNotes = () => database.read((orm) => orm.select().from(schema.notes));
+    return { database, deletedSession, readNotes };
+  }
 
-  const deletedSession = await database.write((orm) => deleteSession(orm, 'session'));
-  expect(await readLinks()).toEqual([{ sessionId: null }]);
+  test('leaves its notes, unlinked', async () => {
+    const { readNotes } = await deleteSessionWithNote();
 
-  await database.write((orm) => restoreSession(orm, deletedSession!));
-  expect(await readLinks()).toEqual([{ sessionId: 'session' }]);
+    expect(await readNotes()).toMatchObject([{ sessionId: null }]);
+  });
+
+  test('is linked to its notes again by undo', async () => {
+    const { database, deletedSession, readNotes } = await deleteSessionWithNote();
+
+    await database.write((orm) => restoreSession(orm, deletedSession!));
+
+    expect(await readNotes()).toMatchObject([{ sessionId: 'session' }]);
+  });
 });
 
 test('the cover of a session is the first photo added to it', async () => {

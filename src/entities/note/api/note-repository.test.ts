@@ -64,15 +64,17 @@ test('one character does not filter', async () => {
   expect(await searchTexts('z')).toEqual(['Under beech']);
 });
 
-test('finds notes by the name of their species or point', async () => {
+test.each([
+  ['cepe bord', 'species'],
+  ['allee', 'point'],
+  ['Amanita', 'other edition']
+])('the owner name "%s" finds the note "%s"', async (searchText, expectedText) => {
   await insertPoi(database, { id: 'poi', name: 'Allée des Bœufs' });
   await insertNote(database, { text: 'species', speciesId: 'boletus-edulis' });
   await insertNote(database, { text: 'point', poiId: 'poi' });
   await insertNote(database, { text: 'other edition', speciesId: 'amanita-muscaria' });
 
-  expect(await searchTexts('cepe bord')).toEqual(['species']);
-  expect(await searchTexts('allee')).toEqual(['point']);
-  expect(await searchTexts('Amanita')).toEqual(['other edition']);
+  expect(await searchTexts(searchText)).toEqual([expectedText]);
 });
 
 test('pages hold every note once, newest first, also with equal times', async () => {
@@ -110,11 +112,14 @@ test('an edit keeps the creation time and the owner', async () => {
   });
 });
 
-test('stores 5,000 family emoji, and refuses 5,001 characters', async () => {
+test('stores 5,000 family emoji', async () => {
   await writeNote('👨‍👩‍👧'.repeat(5000));
 
-  await expect(writeNote('a'.repeat(5001))).rejects.toThrow('received 5001');
   expect((await readNote())?.text).toBe('👨‍👩‍👧'.repeat(5000));
+});
+
+test('refuses 5,001 characters', async () => {
+  await expect(writeNote('a'.repeat(5001))).rejects.toThrow('received 5001');
 });
 
 test('saves a note whose point was deleted while it was written', async () => {

@@ -19,9 +19,9 @@ const sendText =
   (text: string): Responder =>
   (response) =>
     response.end(text);
-const sendHalf: Responder = (response) =>
+const sendPartialBody: Responder = (response) =>
   response.writeHead(200, { 'Content-Length': 1000 }).write(BODY.slice(500));
-const cutOff: Responder = (response) =>
+const destroyConnection: Responder = (response) =>
   response.writeHead(200, { 'Content-Length': 1000 }).write('x', () => response.destroy());
 
 let server: Awaited<ReturnType<typeof startPhotoServer>>;
@@ -62,17 +62,24 @@ test('plans the size of the requested species without downloading a picture', as
   expect(server.requestedPaths).toEqual(['/manifest.json']);
 });
 
-test('stores each picture and reports progress up to the total', async () => {
+test('stores each picture', async () => {
   const { runDownload, listFiles, fileStore } = await createFixture(['habit', 'section']);
-  const onProgress = jest.fn();
 
-  await runDownload({ onProgress });
+  await runDownload();
 
   expect(await listFiles()).toEqual({
     complete: ['cep-habit.jpg', 'cep-section.jpg'],
     partial: []
   });
   expect(await fileStore.readText('document/hd-photos/cep-habit.jpg')).toBe(BODY);
+});
+
+test('reports progress up to the total', async () => {
+  const { runDownload } = await createFixture(['habit', 'section']);
+  const onProgress = jest.fn();
+
+  await runDownload({ onProgress });
+
   expect(onProgress).toHaveBeenLastCalledWith({ photoCount: 2, byteCount: 2000 });
 });
 
@@ -89,7 +96,7 @@ test('plans only the pictures that are missing or changed on the host', async ()
 test.each<[string, Responder, string]>([
   ['status 404', (response) => response.writeHead(404).end(), 'failed'],
   ['status 500', (response) => response.writeHead(500).end(BODY), 'failed'],
-  ['a connection cut off midway', cutOff, 'failed'],
+  ['a connection reset during the body', destroyConnection, 'failed'],
   ['a short body', sendText('x'), 'damaged'],
   ['a long body', sendText(BODY + 'x'), 'damaged'],
   ['an endless body', (response) => response.write(BODY + BODY), 'damaged']
@@ -103,7 +110,7 @@ test.each<[string, Responder, string]>([
 
 test.each<[string, Responder]>([
   ['before the headers', () => {}],
-  ['midway', sendHalf]
+  ['midway', sendPartialBody]
 ])('times out when the server stalls %s', async (_, responder) => {
   const { runDownload, listFiles } = await createFixture(['habit', 'section']);
   server.responders[HABIT_PATH] = responder;
@@ -123,7 +130,7 @@ test('leaves no file when the connection is refused', async () => {
 test('keeps the earlier version of a picture when its update fails', async () => {
   const { runDownload, fileStore } = await createFixture();
   await fileStore.writeText('document/hd-photos/cep-habit.jpg', 'earlier version');
-  server.responders[HABIT_PATH] = cutOff;
+  server.responders[HABIT_PATH] = destroyConnection;
 
   await expect(runDownload()).rejects.toBeDefined();
 
@@ -149,7 +156,7 @@ test('stops after three consecutive failures', async () => {
 
 test('a cancellation keeps the finished pictures and requests no more', async () => {
   const { runDownload, listFiles, controller } = await createFixture(SLOT_NAMES);
-  server.responders['/cep-section.jpg'] = sendHalf;
+  server.responders['/cep-section.jpg'] = sendPartialBody;
   const onProgress = ({ byteCount }) => byteCount > 1000 && controller.abort();
 
   await expect(runDownload({ onProgress })).rejects.toBeDefined();
@@ -160,7 +167,7 @@ test('a cancellation keeps the finished pictures and requests no more', async ()
 
 test('a restart midway removes the partial file, which never counted as a picture', async () => {
   const { runDownload, listFiles, controller, fileStore } = await createFixture();
-  server.responders[HABIT_PATH] = sendHalf;
+  server.responders[HABIT_PATH] = sendPartialBody;
   await new Promise((onProgress) => runDownload({ onProgress }).catch(() => {}));
   expect(await listFiles()).toEqual({ complete: [], partial: [expect.any(String)] });
 
@@ -193,7 +200,7 @@ test.each<[string, Responder, string]>([
 
 test('times out on a stalled manifest', async () => {
   const { createPlan } = await createFixture();
-  server.responders['/manifest.json'] = sendHalf;
+  server.responders['/manifest.json'] = sendPartialBody;
 
   expect(await createPlan({ timeoutMs: 100 }).catch(getFailureReason)).toBe('timeout');
 });
