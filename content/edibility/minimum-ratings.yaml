@@ -163,3 +163,6 @@
 - rating: toxic
   reason: Reported gastrointestinal poisoning; rated only suspect by the tables.
   species: [Hygrocybe punicea]
+- rating: toxic
+  reason: Monomethylhydrazine reported; no qualifying table rates it as poisonous.
+  species: [Leotia lubrica]

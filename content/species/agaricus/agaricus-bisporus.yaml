@@ -30,8 +30,8 @@ lookAlikes:
   - id: agaricus-xanthodermus
     isExpertOnly: true
     distinguishingFeature:
-      en: "A usually bulbous base that turns chrome yellow when cut, and a smell of ink; both the yellow and the smell can fail in old ones."
-      fr: "Une base souvent bulbeuse, jaune de chrome à la coupe, et une odeur d’encre ; jaunissement et odeur peuvent manquer chez les vieux sujets."
+      en: "A usually bulbous base that turns chrome yellow when cut, and a smell of ink; old ones may neither yellow nor smell."
+      fr: "Une base d’ordinaire bulbeuse, jaune de chrome à la coupe, et une odeur d’encre ; jaunissement et odeur peuvent manquer chez les vieux sujets."
     reverseFeature:
       en: "Flesh that turns faintly pink, and a pleasant smell."
       fr: "Une chair faiblement rosissante et une odeur agréable."

@@ -31,22 +31,22 @@ lookAlikes:
       en: "A tapering base that never turns yellow, and a thin ring."
       fr: "Une base atténuée, jamais jaunissante, et un anneau mince."
     reverseFeature:
-      en: "A usually bulbous base that turns chrome yellow when cut, and a smell of ink; both the yellow and the smell can fail in old ones."
-      fr: "Une base souvent bulbeuse, jaune de chrome à la coupe, et une odeur d’encre ; jaunissement et odeur peuvent manquer chez les vieux sujets."
+      en: "A usually bulbous base that turns chrome yellow when cut, and a smell of ink; old ones may neither yellow nor smell."
+      fr: "Une base d’ordinaire bulbeuse, jaune de chrome à la coupe, et une odeur d’encre ; jaunissement et odeur peuvent manquer chez les vieux sujets."
   - id: agaricus-arvensis
     distinguishingFeature:
       en: "An aniseed smell and slow yellowing that spares the flesh of the base."
       fr: "Une odeur d’anis et un jaunissement lent qui épargne la chair de la base."
     reverseFeature:
-      en: "A usually bulbous base that turns chrome yellow when cut, and a smell of ink; both the yellow and the smell can fail in old ones."
-      fr: "Une base souvent bulbeuse, jaune de chrome à la coupe, et une odeur d’encre ; jaunissement et odeur peuvent manquer chez les vieux sujets."
+      en: "A usually bulbous base that turns chrome yellow when cut, and a smell of ink; old ones may neither yellow nor smell."
+      fr: "Une base d’ordinaire bulbeuse, jaune de chrome à la coupe, et une odeur d’encre ; jaunissement et odeur peuvent manquer chez les vieux sujets."
   - id: agaricus-sylvicola
     distinguishingFeature:
       en: "An aniseed smell and lasting yellow stains on the surface only."
       fr: "Une odeur d’anis et un jaunissement durable, seulement en surface."
     reverseFeature:
-      en: "A usually bulbous base that turns chrome yellow when cut, and a smell of ink; both the yellow and the smell can fail in old ones."
-      fr: "Une base souvent bulbeuse, jaune de chrome à la coupe, et une odeur d’encre ; jaunissement et odeur peuvent manquer chez les vieux sujets."
+      en: "A usually bulbous base that turns chrome yellow when cut, and a smell of ink; old ones may neither yellow nor smell."
+      fr: "Une base d’ordinaire bulbeuse, jaune de chrome à la coupe, et une odeur d’encre ; jaunissement et odeur peuvent manquer chez les vieux sujets."
   - id: agaricus-essettei
     distinguishingFeature:
       en: "An aniseed smell, and no chrome yellow inside the bulb."

@@ -65,7 +65,7 @@ traits:
   cap-shape: [umbonate, convex, bell]
   cap-margin: [striate]
   stipe-width: [over-10, 3-to-10]
-  stipe-surface: [smooth, banded]
+  stipe-surface: [smooth]
   smell: [mild]
   spore-print: [white]
 morphology:

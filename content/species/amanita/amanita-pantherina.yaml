@@ -53,8 +53,8 @@ lookAlikes:
       en: "A tall sac, no bulb and never a ring."
       fr: "Une haute volve en gaine, ni bulbe ni anneau."
     reverseFeature:
-      en: "A bulb with a gutter-like rim; its edge is lined too, and its white warts and ring can be lost."
-      fr: "Un bulbe à bourrelet net ; sa marge est striée elle aussi, et ses flocons blancs comme son anneau peuvent disparaître."
+      en: "A bulb with a gutter-like rim; the cap edge is lined too, and the white warts and the ring can be lost."
+      fr: "Un bulbe à bourrelet net ; la marge du chapeau est striée elle aussi, et les flocons blancs comme l’anneau peuvent disparaître."
   - id: amanita-crocea
     isExpertOnly: true
     distinguishingFeature:

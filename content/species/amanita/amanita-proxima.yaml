@@ -16,11 +16,11 @@ franceRecordCount: 42
 fruitingMonths: [8, 9, 10, 11, 12]
 edibility: toxic
 edibilityNote:
-  en: "Causes acute kidney failure: vomiting starts after about 2 to 24 hours or more, and kidney damage follows within days. Hospital care is urgent."
-  fr: "Provoque le syndrome proximien : troubles digestifs après 2 à 24 heures ou davantage, puis insuffisance rénale aiguë en quelques jours. L’hospitalisation est urgente."
+  en: "Causes acute kidney failure: vomiting starts after about 2 to 24 hours or more, and kidney damage follows within days. It can require dialysis and be life-threatening, so hospital care is urgent."
+  fr: "Provoque le syndrome proximien : troubles digestifs après 2 à 24 heures ou davantage, puis insuffisance rénale aiguë en quelques jours. Il peut imposer une dialyse et engager le pronostic vital : l’hospitalisation est urgente."
 description:
-  en: "The ivory cap, 5 to 12 cm across, is smooth and unlined, occasionally with a rusty patch of veil. Below the white to cream gills hangs a membranous ring, on a slightly fleecy stem. The key feature is the ochre to rusty sac around the often rooting base, although its colour can be weak. It grows in autumn on Mediterranean limestone, under holm oak and pine."
-  fr: "Chapeau de 5 à 12 cm, blanc ivoire, lisse, non strié, portant parfois un lambeau de voile roux. Sous les lames blanches à crème pend un anneau membraneux ; le pied est un peu floconneux. Le caractère essentiel est la volve ocre à rousse, parfois pâle, qui engaine une base souvent radicante. En automne, sur calcaire, sous chênes verts et pins de la région méditerranéenne."
+  en: "The ivory cap, 5 to 12 cm across, is smooth and unlined, occasionally with a rusty patch of veil. Below the white to pinkish-cream gills hangs a membranous ring, on a slightly fleecy stem. The key feature is the ochre to rusty sac around the often rooting base, although its colour can be weak. It grows in autumn on Mediterranean limestone, under holm oak and pine."
+  fr: "Chapeau de 5 à 12 cm, blanc ivoire, lisse, non strié, portant parfois un lambeau de voile roux. Sous les lames blanches à crème rosé pend un anneau membraneux ; le pied est un peu floconneux. Le caractère essentiel est la volve ocre à rousse, parfois pâle, qui engaine une base souvent radicante. En automne, sur calcaire, sous chênes verts et pins de la région méditerranéenne."
 summary:
   en: ["Ivory cap", "Ochre to rusty sac", "Membranous ring"]
   fr: ["Chapeau ivoire", "Volve ocre à rousse", "Anneau membraneux"]

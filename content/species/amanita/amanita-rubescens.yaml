@@ -68,8 +68,8 @@ lookAlikes:
   - id: lepiota-helveola
     isExpertOnly: true
     distinguishingFeature:
-      en: "A small, scaly, pinkish-ochre cap and a thin stem with a fragile ring."
-      fr: "Un petit chapeau écailleux ocre incarnat et un pied grêle à anneau fragile."
+      en: "A small, scaly, pinkish-ochre cap and a short stem with a fragile ring."
+      fr: "Un petit chapeau écailleux ocre incarnat et un pied court à anneau fragile."
     reverseFeature:
       en: "A fleshy cap with loose patches, a large grooved ring and wine-red stains in wounds."
       fr: "Un chapeau charnu à plaques détersiles, un ample anneau strié et des blessures vineuses."
@@ -84,8 +84,8 @@ lookAlikes:
   - id: lepiota-subincarnata
     isExpertOnly: true
     distinguishingFeature:
-      en: "A small, pinkish cap and a thin stem with woolly bands instead of a ring."
-      fr: "Un petit chapeau rosâtre et un pied grêle à guirlandes laineuses, sans véritable anneau."
+      en: "A small, pinkish cap and a short stem with woolly bands instead of a ring."
+      fr: "Un petit chapeau rosâtre et un pied court à guirlandes laineuses, sans véritable anneau."
     reverseFeature:
       en: "A fleshy cap with loose patches, a large grooved ring and wine-red stains in wounds."
       fr: "Un chapeau charnu à plaques détersiles, un ample anneau strié et des blessures vineuses."

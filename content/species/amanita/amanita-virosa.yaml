@@ -106,7 +106,7 @@ traits:
   cap-diameter: [6-to-12, over-12, under-6]
   stipe-position: [central]
   stipe-ring: [present, absent]
-  stipe-color: [white, yellow]
+  stipe-color: [white]
   stipe-shape: [swollen, cylindrical]
   stipe-interior: [solid, hollow]
   substrate: [soil]

@@ -55,7 +55,7 @@ traits:
   flesh-color-change: [none]
   flesh-color: [white, orange-red]
   pore-size: [wide, fine]
-  cap-surface: [dry, cracked, viscid]
+  cap-surface: [dry, cracked]
   cap-diameter: [6-to-12, over-12, under-6]
   stipe-color: [brown, red, yellow-and-red]
   stipe-shape: [cylindrical, swollen]

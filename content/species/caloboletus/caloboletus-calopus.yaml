@@ -31,7 +31,7 @@ description:
     Pores fins, jaune citron puis olivâtres, tachés de bleu-vert au toucher. Tout l’éclat est dans le pied,
     jaune au sommet, rouge carmin au-dessous, orné d’un réseau bien net, blanchâtre en haut et plus rosé vers
     le bas. Le rouge peut s’effacer avec l’âge. Chair crème, bleu pâle à la coupe, d’odeur un peu acide.
-    Acidophile, il vient sous épicéas, sapins et hêtres, plus rarement sous chênes ; fréquent en montagne, il
+    Plutôt acidophile, il vient sous épicéas, sapins et hêtres, plus rarement sous chênes ; fréquent en montagne, il
     se raréfie en plaine. Été et automne.
 summary:
   en: ["Pale grey-beige cap", "Yellow pores that bruise blue", "Carmine stem, yellow at the top, with a pale net"]
@@ -71,8 +71,8 @@ lookAlikes:
       en: "A brown cap, a stem without red, and flesh that hardly blues."
       fr: "Un chapeau brun, un pied sans rouge et une chair à peine bleuissante."
     reverseFeature:
-      en: "A pale grey-beige cap, and a carmine stem with a pale net."
-      fr: "Un chapeau gris-beige pâle et un pied carmin à réseau clair."
+      en: "A pale grey-beige cap, and a carmine stem whose red can fade with age."
+      fr: "Un chapeau gris-beige pâle et un pied carmin dont le rouge peut s’effacer avec l’âge."
     isExpertOnly: true
   - id: suillellus-luridus
     distinguishingFeature:

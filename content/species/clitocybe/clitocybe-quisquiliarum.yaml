@@ -16,8 +16,8 @@ franceRecordCount: 784
 fruitingMonths: [8, 9, 10, 11, 12]
 edibility: toxic
 edibilityNote:
-  en: "Causes muscarine poisoning, with heavy sweating, narrowed pupils and a slow heart, usually within 2 hours. It needs urgent medical care."
-  fr: "Provoque un syndrome muscarinien (sueurs profuses, myosis, cœur ralenti), en général dans les 2 heures. Il impose des soins urgents."
+  en: "Causes muscarine poisoning, with heavy sweating, narrowed pupils and a slow heart, usually within 2 hours. It needs urgent medical care: funnels of this kind have, rarely, caused death."
+  fr: "Provoque un syndrome muscarinien (sueurs profuses, myosis, cœur ralenti), en général dans les 2 heures. Il impose des soins urgents : de rares décès sont dus à des clitocybes de ce groupe."
 description:
   en: >-
     Long known as Clitocybe dealbata, this small grassland funnel has a matt, ivory cap of 2 to 5 cm, flat then shallowly dished, with watery beige patches where rubbed. Its close, cream gills barely run down a slim, whitish stem. The smell is faint or somewhat mealy. It appears in groups in meadows and gardens in autumn; many authors merge it with the Fool’s Funnel.

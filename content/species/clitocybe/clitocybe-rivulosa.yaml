@@ -16,8 +16,8 @@ franceRecordCount: 301
 fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11, 12]
 edibility: toxic
 edibilityNote:
-  en: "Rich in muscarine: sweating, drooling, vomiting and a slow pulse start within 15 minutes to 2 hours. Severe cases are life-threatening."
-  fr: "Riche en muscarine : sueurs, salivation, vomissements et ralentissement du cœur surviennent en 15 minutes à 2 heures. Les cas graves engagent le pronostic vital."
+  en: "Rich in muscarine: sweating, drooling, vomiting and a slow pulse start within 15 minutes to 2 hours. Severe cases are life-threatening, and funnels of this kind have, rarely, caused death."
+  fr: "Riche en muscarine : sueurs, salivation, vomissements et ralentissement du cœur surviennent en 15 minutes à 2 heures. Les cas graves engagent le pronostic vital, et de rares décès sont dus à des clitocybes de ce groupe."
 description:
   en: >-
     The flat to slightly sunken cap, 2 to 6 cm wide, is coated with a white frosting that cracks in concentric lines over a pinkish-buff ground. The gills are crowded, whitish, and broadly attached or shortly decurrent. The short, fibrous stem has no ring, and the smell is faintly sweetish. It forms troops and rings on lawns, verges and dunes, sometimes mixed with Fairy Ring Champignons.

@@ -43,7 +43,7 @@ lookAlikes:
   - id: chlorophyllum-molybdites
     distinguishingFeature:
       en: "A rounded button that opens flat, and gills that end up greenish and never dissolve."
-      fr: "Un bouton arrondi qui s’étale, et des lames finissant verdâtres, jamais déliquescentes."
+      fr: "Un chapeau globuleux puis étalé, et des lames finissant verdâtres, jamais déliquescentes."
     reverseFeature:
       en: "A tall, shaggy cylinder whose gills turn pink, then dissolve into black ink."
       fr: "Un haut cylindre méchuleux dont les lames rosissent, puis se liquéfient en encre noire."

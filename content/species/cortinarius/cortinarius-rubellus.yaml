@@ -31,7 +31,7 @@ lookAlikes:
       fr: "Un chapeau percé et des plis grisâtres fourchus, décurrents."
     reverseFeature:
       en: "An unpierced, usually pointed cap and true rusty gills; its stem can be hollow too."
-      fr: "Un chapeau non percé, souvent pointu, et de vraies lames rouille ; son pied peut être creux lui aussi."
+      fr: "Un chapeau non percé, d’ordinaire pointu, et de vraies lames rouille ; son pied peut être creux lui aussi."
   - id: craterellus-lutescens
     distinguishingFeature:
       en: "A hollow trumpet with a barely veined underside."

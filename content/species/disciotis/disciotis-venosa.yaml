@@ -17,8 +17,8 @@ fruitingMonths: [3, 4, 5]
 edibility: edible
 isToxicRaw: true
 edibilityNote:
-  en: "A good edible once thoroughly cooked, when the smell of bleach disappears. It is poisonous raw; leave any with no such smell or growing on conifer wood, which may be the suspect Gyromitra ancilis."
-  fr: "Bon comestible après une cuisson complète, qui fait disparaître l’odeur de Javel. Elle est toxique crue ; laissez tout sujet sans cette odeur ou poussant sur bois de conifère, qui peut être Gyromitra ancilis, suspect."
+  en: "Poisonous raw, but a good edible once thoroughly cooked, when the smell of bleach disappears. Leave any that lacks this smell when fresh or grows on conifer wood: it may be Gyromitra ancilis, a false morel."
+  fr: "Toxique crue, mais bon comestible après une cuisson complète, qui fait disparaître l’odeur de Javel. Laissez tout sujet frais dépourvu de cette odeur ou venant sur bois de conifère : ce peut être un gyromitre, Gyromitra ancilis."
 description:
   en: >-
     A large cup, 5 to 15 cm or more across, that soon spreads flat on the ground. The brown inner face is puckered into radiating veins; the outside is whitish and scurfy, gathered into a short, ribbed base. The thick, brittle flesh smells clearly of bleach when broken. It grows in spring on rich, damp, chalky soil under ash, in the same places as morels.

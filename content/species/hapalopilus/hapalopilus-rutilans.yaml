@@ -51,11 +51,10 @@ lookAlikes:
     reverseFeature:
       en: Small, with cinnamon pores and cinnamon flesh, and no sulphur yellow anywhere.
       fr: Petit, à pores et à chair cannelle, sans aucune trace de jaune soufre.
-    isExpertOnly: true
 traits:
   hymenophore: [pores]
   cap-color: [light-brown, orange]
-  pore-color: [brown, orange, yellow]
+  pore-color: [brown, orange]
   pore-bruising: [none, brown]
   host-tree: [oak, hornbeam, beech, birch, other-broadleaf, chestnut, alder, poplar, spruce]
   flesh-color-change: [none]

@@ -95,7 +95,7 @@ traits:
   cap-bruising: [blue-black]
   region: [mediterranean, lowland]
   cap-shade: [deep]
-  reticulum-mesh: [fine, coarse]
+  reticulum-mesh: [fine]
   line-above-tubes: [none]
 morphology:
   cap: { diameter: 13, heightRatio: 0.64, waviness: 0.95, colors: ['#b86434', '#c47836', '#d09038', '#d8a63c', '#dcb642'], mottleColor: '#a05434', velvet: 0.35, wrinkles: 0.45 }

@@ -33,7 +33,7 @@ lookAlikes:
       fr: "Un chapeau lisse et arrondi, des lames restant blanches, une forte odeur de farine et aucun rougissement."
     reverseFeature:
       en: "A conical, fibrous cap, gills turning brown and no mealy smell; young ones are white and may not redden yet."
-      fr: "Un chapeau conique et fibrilleux, des lames brunissantes, pas d’odeur de farine ; les jeunes sont blancs et ne rougissent pas toujours."
+      fr: "Un chapeau conique et fibrilleux, des lames brunissantes, pas d’odeur de farine ; les jeunes sont blancs et peuvent ne pas rougir encore."
   - id: agaricus-campestris
     isExpertOnly: true
     distinguishingFeature:

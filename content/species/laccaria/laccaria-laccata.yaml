@@ -41,8 +41,8 @@ lookAlikes:
       fr: "Un chapeau plus petit, presque lisse."
   - id: galerina-marginata
     distinguishingFeature:
-      en: "Crowded brown gills, rusty spores and a ring that often vanishes; its wood may be buried."
-      fr: "Des lames brunes serrées, une sporée rouille et un anneau souvent fugace ; son bois peut être enterré."
+      en: "Crowded brown gills, rusty spores and a ring that often vanishes, on wood that may be buried."
+      fr: "Des lames brunes serrées, une sporée rouille et un anneau souvent fugace, sur du bois parfois enterré."
     reverseFeature:
       en: "No ring, and thick pink gills with white spores."
       fr: "Pas d’anneau, et d’épaisses lames roses à sporée blanche."

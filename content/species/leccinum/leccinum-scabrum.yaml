@@ -60,7 +60,7 @@ lookAlikes:
       fr: "Une chair molle, presque immuable ; sous bouleaux."
 traits:
   hymenophore: [pores]
-  cap-color: [light-brown, dark-brown, gray, black]
+  cap-color: [light-brown, dark-brown, gray]
   pore-color: [white, gray, brown]
   pore-bruising: [brown, none]
   stipe-ornament: [scabers]

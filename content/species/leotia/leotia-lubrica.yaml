@@ -14,10 +14,10 @@ commonNames:
 references: [dgfm-taxref, fongibase, svampeatlas, wikipedia-mycomorphbox]
 franceRecordCount: 1208
 fruitingMonths: [8, 9, 10, 11]
-edibility: unknown
+edibility: toxic
 edibilityNote:
-  en: "Of doubtful edibility, and suspected of containing traces of false morel toxins. Keep it out of a chanterelle harvest."
-  fr: "De comestibilité douteuse, et soupçonnée de contenir des traces de toxines des gyromitres. Écartez-la des récoltes de chanterelles."
+  en: "Treated as poisonous, because it is reported to contain small amounts of false morel toxins. Keep it out of a chanterelle harvest."
+  fr: "Tenue pour toxique, car elle renfermerait de faibles quantités de toxines des gyromitres. Écartez-la des récoltes de chanterelles."
 description:
   en: >-
     A slippery, rubbery head, 1 to 2 cm across, olive yellow and irregularly lobed with an inrolled edge, sits on an ochre-yellow stem 2 to 6 cm tall. The underside is smooth, without gills or ridges. The stem is finely granular and filled with jelly or hollow. It grows in clusters on damp, mossy woodland soil and banks, in late summer and autumn.

@@ -40,7 +40,6 @@ lookAlikes:
       en: "A small chestnut cap and a flecked stem with no true ring."
       fr: "Un petit chapeau châtain et un pied moucheté sans véritable anneau."
   - id: chlorophyllum-olivieri
-    isExpertOnly: true
     distinguishingFeature:
       en: "A large, shaggy, grey-brown cap and a smooth stem with a movable double ring."
       fr: "Un grand chapeau pelucheux gris-brun et un pied lisse à anneau double mobile."
@@ -49,10 +48,10 @@ lookAlikes:
       fr: "Un chapeau de 4 cm au plus, à fines squames châtain, et un pied grêle, moucheté, sans véritable anneau."
 traits:
   hymenophore: [gills]
-  cap-color: [dark-brown, orange, light-brown, red, white]
+  cap-color: [dark-brown, orange, light-brown, red]
   host-tree: [oak, beech, chestnut, hornbeam, birch, other-broadleaf, poplar, alder, spruce, pine]
-  flesh-color-change: [none, pink-red]
-  flesh-color: [white, yellow, brown, orange-red]
+  flesh-color-change: [none]
+  flesh-color: [white, yellow, brown]
   cap-surface: [scaly, dry, cracked]
   cap-diameter: [under-6]
   stipe-position: [central]

@@ -19,8 +19,8 @@ edibilityNote:
   en: "Causes the same liver-destroying amatoxin poisoning as the death cap, after a delay of 6 to 24 hours. Call emergency services at once."
   fr: "Provoque un syndrome phalloïdien, avec destruction du foie, après un délai de 6 à 24 heures. Appelez immédiatement les secours."
 description:
-  en: "The cap, 2 to 6 cm across, is pinkish ochre to reddish brown, felty at first and then finely scaly. The gills are free and creamy white. The stem, sometimes stout and tinted like the cap, has a small, fragile ring, and the flesh turns slightly pink in the air. It is a rare, mainly southern species of grassy places and open woods. The name has been used for several relatives that only a microscope separates."
-  fr: "Chapeau de 2 à 6 cm, ocre incarnat à brun rougeâtre, feutré puis finement écailleux. Lames libres, blanc crème. Le pied, parfois robuste, subconcolore, porte un petit anneau fragile ; la chair rosit légèrement à l’air. Espèce rare, surtout méridionale, des lieux herbeux et des bois clairs. Ce nom a été appliqué à plusieurs lépiotes voisines que seul le microscope sépare."
+  en: "The cap, 2 to 6 cm across, is pinkish ochre to reddish brown, felty at first and then finely scaly. The gills are free and creamy white. The stem, tinted like the cap and sometimes stout, has a small, fragile ring, and the flesh turns slightly pink in the air. It is a rare, mainly southern species of grassy places and open woods. The name has been used for several relatives that only a microscope separates."
+  fr: "Chapeau de 2 à 6 cm, ocre incarnat à brun rougeâtre, feutré puis finement écailleux. Lames libres, blanc crème. Le pied, subconcolore et parfois robuste, porte un petit anneau fragile ; la chair rosit légèrement à l’air. Espèce rare, surtout méridionale, des lieux herbeux et des bois clairs. Ce nom a été appliqué à plusieurs lépiotes voisines que seul le microscope sépare."
 summary:
   en: ["Small pinkish-ochre, scaly cap", "Small, fragile ring", "Flesh turning slightly pink"]
   fr: ["Petit chapeau écailleux ocre incarnat", "Petit anneau fragile", "Chair un peu rosissante"]

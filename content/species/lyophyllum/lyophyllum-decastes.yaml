@@ -15,13 +15,12 @@ references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxre
 franceRecordCount: 1343
 fruitingMonths: [9, 10, 11]
 edibility: edible
-isToxicRaw: true
 edibilityNote:
-  en: "Good and firm when thoroughly cooked, never raw. Check that the spores are white, to exclude pinkgills, and avoid roadsides and polluted ground."
-  fr: "Bon comestible ferme, à bien cuire, jamais cru. Vérifiez que la sporée est blanche pour écarter les entolomes, et évitez bords de route et sols pollués."
+  en: "Good and firm when thoroughly cooked, never raw. Take only fused clumps with white spores, to exclude pinkgills and poisonous knights, and avoid roadsides and polluted ground."
+  fr: "Bon comestible ferme, à bien cuire, jamais cru. Ne prenez que des touffes soudées à sporée blanche, pour écarter entolomes et tricholomes toxiques, et évitez bords de route et sols pollués."
 description:
-  en: "Dense clumps of smooth, grey-brown to hazel caps, each 4 to 12 cm wide, rise from stems fused at the base. The crowded gills are whitish and never turn pink. The pale, fibrous stems are often bent, and the flesh is notably elastic, with little smell. It favours disturbed soil along paths and in parks, gardens and open woods in autumn."
-  fr: "Des touffes denses de chapeaux lisses, gris-brun à noisette, de 4 à 12 cm, naissent de pieds soudés à la base. Les lames serrées sont blanchâtres et ne rosissent jamais. Les pieds pâles et fibreux sont souvent courbés ; la chair, remarquablement élastique, est peu odorante. Il affectionne en automne les sols remués des chemins, parcs, jardins et bois clairs."
+  en: "Dense clumps of smooth, grey-brown to hazel caps, each 4 to 12 cm wide, rise from stems fused at the base; it occasionally grows singly. The crowded gills are whitish and never turn pink. The pale, fibrous stems are often bent, and the flesh is notably elastic, with little smell. It favours disturbed soil along paths and in parks, gardens and open woods in autumn."
+  fr: "Des touffes denses de chapeaux lisses, gris-brun à noisette, de 4 à 12 cm, naissent de pieds soudés à la base ; les sujets isolés sont plus rares. Les lames serrées sont blanchâtres et ne rosissent jamais. Les pieds pâles et fibreux sont souvent courbés ; la chair, remarquablement élastique, est peu odorante. Il affectionne en automne les sols remués des chemins, parcs, jardins et bois clairs."
 summary:
   en: ["Dense clumps of grey-brown caps", "Whitish gills that never turn pink", "Elastic flesh"]
   fr: ["Touffes denses de chapeaux gris-brun", "Lames blanchâtres, jamais roses", "Chair élastique"]
@@ -64,13 +63,109 @@ lookAlikes:
       en: "Smooth grey-brown caps and whitish gills."
       fr: "Des chapeaux gris-brun lisses et des lames blanchâtres."
     isExpertOnly: true
+  - id: clitocybe-nebularis
+    distinguishingFeature:
+      en: "A cloud-grey cap with a bloom, cream gills running down a spongy stem, and a heavy, sweetish smell."
+      fr: "Un chapeau gris pruineux, des lames crème décurrentes, un pied spongieux et une odeur forte, douceâtre."
+    reverseFeature:
+      en: "Whitish gills and a firm, elastic stem, usually in fused clumps; leave any that grows singly."
+      fr: "Des lames blanchâtres et un pied ferme et élastique, d’ordinaire en touffes soudées ; laissez les sujets isolés."
+    isExpertOnly: true
+  - id: ampulloclitocybe-clavipes
+    distinguishingFeature:
+      en: "A spongy, club-shaped stem base, and creamy yellow gills running far down the stem."
+      fr: "Un pied en massue spongieuse et des lames jaune crème, longuement décurrentes."
+    reverseFeature:
+      en: "Whitish gills and a firm, elastic stem, usually in fused clumps; leave any that grows singly."
+      fr: "Des lames blanchâtres et un pied ferme et élastique, d’ordinaire en touffes soudées ; laissez les sujets isolés."
+    isExpertOnly: true
+  - id: clitocybe-rivulosa
+    distinguishingFeature:
+      en: "A small cap frosted with white over pinkish buff, on a slim stem."
+      fr: "Un petit chapeau givré de blanc sur fond carné et un pied mince."
+    reverseFeature:
+      en: "A grey-brown to hazel cap with no white frosting, usually in fused clumps; leave any that grows singly."
+      fr: "Un chapeau gris-brun à noisette, non givré, d’ordinaire en touffes soudées ; laissez les sujets isolés."
+    isExpertOnly: true
+  - id: clitocybe-quisquiliarum
+    distinguishingFeature:
+      en: "A small, matt ivory cap on a slim stem."
+      fr: "Un petit chapeau ivoire mat et un pied mince."
+    reverseFeature:
+      en: "A grey-brown to hazel cap with no white frosting, usually in fused clumps; leave any that grows singly."
+      fr: "Un chapeau gris-brun à noisette, non givré, d’ordinaire en touffes soudées ; laissez les sujets isolés."
+    isExpertOnly: true
+  - id: tricholoma-pardinum
+    distinguishingFeature:
+      en: "Grey-brown scales on a silvery cap, and a smell of flour."
+      fr: "Un chapeau argenté à écailles gris-brun et une odeur de farine."
+    reverseFeature:
+      en: "A smooth cap and elastic flesh, usually in fused clumps; leave any that grows singly."
+      fr: "Un chapeau lisse et une chair élastique, d’ordinaire en touffes soudées ; laissez les sujets isolés."
+    isExpertOnly: true
+  - id: tricholoma-filamentosum
+    distinguishingFeature:
+      en: "A grey cap covered in radial fibres, and a smell of flour."
+      fr: "Un chapeau gris couvert de fibrilles radiales et une odeur de farine."
+    reverseFeature:
+      en: "A smooth cap and elastic flesh, usually in fused clumps; leave any that grows singly."
+      fr: "Un chapeau lisse et une chair élastique, d’ordinaire en touffes soudées ; laissez les sujets isolés."
+    isExpertOnly: true
+  - id: tricholoma-josserandii
+    distinguishingFeature:
+      en: "A dry, silky, mouse-grey cap and a smell of rancid flour and shield bug."
+      fr: "Un chapeau gris souris, sec et soyeux, et une odeur de farine rance et de punaise."
+    reverseFeature:
+      en: "A smooth cap and elastic flesh, usually in fused clumps; leave any that grows singly."
+      fr: "Un chapeau lisse et une chair élastique, d’ordinaire en touffes soudées ; laissez les sujets isolés."
+    isExpertOnly: true
+  - id: tricholoma-pessundatum
+    distinguishingFeature:
+      en: "A slimy red-brown cap, rust-stained gills and a strong smell of flour."
+      fr: "Un chapeau brun-roux visqueux, des lames tachées de rouille et une forte odeur de farine."
+    reverseFeature:
+      en: "Gills without rusty spots, and elastic flesh, usually in fused clumps; leave any that grows singly."
+      fr: "Des lames sans taches rouille et une chair élastique, d’ordinaire en touffes soudées ; laissez les sujets isolés."
+    isExpertOnly: true
+  - id: tricholoma-ustale
+    distinguishingFeature:
+      en: "A sticky chestnut cap that blackens, and rust-spotted gills, under beech."
+      fr: "Un chapeau châtain visqueux, noircissant, et des lames tachées de rouille, sous les hêtres."
+    reverseFeature:
+      en: "Gills without rusty spots, and elastic flesh, usually in fused clumps; leave any that grows singly."
+      fr: "Des lames sans taches rouille et une chair élastique, d’ordinaire en touffes soudées ; laissez les sujets isolés."
+    isExpertOnly: true
+  - id: amanita-franchetii
+    distinguishingFeature:
+      en: "Yellow warts, a yellow-edged ring and a bulb circled with yellow crumbs; warts and ring can be lost."
+      fr: "Des verrues jaunes, un anneau bordé de jaune et un bulbe cerclé de flocons jaunes ; verrues et anneau peuvent disparaître."
+    reverseFeature:
+      en: "No warts, ring or rimmed bulb, and usually fused clumps; leave any that grows singly."
+      fr: "Ni verrues, ni anneau, ni bulbe marginé, et d’ordinaire des touffes soudées ; laissez les sujets isolés."
+    isExpertOnly: true
+  - id: amanita-gemmata
+    distinguishingFeature:
+      en: "A pale yellow cap with a lined edge, and a rimmed bulb; its white patches and ring are often lost."
+      fr: "Un chapeau jaune pâle à marge striée et un bulbe marginé ; ses plaques blanches et son anneau disparaissent souvent."
+    reverseFeature:
+      en: "No warts, ring or rimmed bulb, and usually fused clumps; leave any that grows singly."
+      fr: "Ni verrues, ni anneau, ni bulbe marginé, et d’ordinaire des touffes soudées ; laissez les sujets isolés."
+    isExpertOnly: true
+  - id: amanita-solitaria
+    distinguishingFeature:
+      en: "Pointed warts on a whitish cap, a ring and a scaly, rooting bulb; warts and ring can be lost."
+      fr: "Des verrues pointues sur un chapeau blanchâtre, un anneau et un bulbe radicant, écailleux ; verrues et anneau peuvent disparaître."
+    reverseFeature:
+      en: "No warts, ring or rimmed bulb, and usually fused clumps; leave any that grows singly."
+      fr: "Ni verrues, ni anneau, ni bulbe marginé, et d’ordinaire des touffes soudées ; laissez les sujets isolés."
+    isExpertOnly: true
 traits:
   hymenophore: [gills]
   flesh-color-change: [none]
   stipe-position: [central]
   stipe-ring: [absent]
   substrate: [soil]
-  clustering: [tufted]
+  clustering: [tufted, single]
   flesh-texture: [fleshy]
   gill-attachment: [attached, decurrent]
   latex: [none]

@@ -17,8 +17,8 @@ fruitingMonths: [3, 4, 5]
 edibility: edible
 isToxicRaw: true
 edibilityNote:
-  en: "Excellent, but poisonous raw or undercooked: cook it thoroughly, for at least 20 minutes. Dry it first if you can: large helpings of fresh ones, even cooked, can cause dizziness and trembling."
-  fr: "Excellente, mais toxique crue ou mal cuite : faites-la cuire à cœur, au moins 20 minutes. Séchez-la de préférence : fraîche et en grande quantité, même cuite, elle peut causer vertiges et tremblements."
+  en: "Excellent, but poisonous raw or undercooked: cook it thoroughly, for at least 20 minutes. Dry it first if you can, and keep portions modest: even cooked, large helpings, especially of fresh ones, can cause dizziness and trembling."
+  fr: "Excellente, mais toxique crue ou mal cuite : faites-la cuire à cœur, au moins 20 minutes. Séchez-la de préférence et limitez les portions : même cuite, en grande quantité et surtout fraîche, elle peut causer vertiges et tremblements."
 description:
   en: >-
     The rounded to egg-shaped head, 4 to 12 cm tall, is honey yellow to grey-brown and pitted like a sponge, with irregular hollows that do not line up. Its edge joins the cream, granular stem directly. The whole fungus is hollow in one piece, with thin, waxy flesh. It grows in spring on chalky or alluvial soil, under ash and elm and in old orchards.

@@ -44,8 +44,8 @@ lookAlikes:
       en: "A velvety dark brown cap, and a stem dotted with red, without a net."
       fr: "Un chapeau brun sombre velouté et un pied ponctué de rouge, sans réseau."
     reverseFeature:
-      en: "A pale cap flushed pink, a fine red net, and a smell of chicory."
-      fr: "Un chapeau pâle lavé de rose, un fin réseau rouge et une odeur de chicorée."
+      en: "A pale cap flushed pink, a smell of chicory, and a fine red net at the top of a stem that can be dotted lower down."
+      fr: "Un chapeau pâle lavé de rose, une odeur de chicorée et un fin réseau rouge au sommet du pied, qui peut être ponctué plus bas."
   - id: suillellus-luridus
     distinguishingFeature:
       en: "A coarse, long-meshed net, an olive to ochre cap, and usually a red line above the tubes."

@@ -96,7 +96,7 @@ traits:
   cap-bruising: [none]
   region: [mediterranean]
   cap-shade: [pale, deep]
-  reticulum-mesh: [fine, coarse]
+  reticulum-mesh: [fine]
 morphology:
   cap: { diameter: 14, heightRatio: 0.65, waviness: 1, colors: ['#c6b6a2', '#ccbaa8', '#d0b4aa', '#d29ca2', '#cc7c96'], mottleColor: '#bcaa94', velvet: 0.35, wrinkles: 0.3 }
   hymenophore: { kind: pores, youngColor: '#e8d05c', color: '#e0a43e', marginColor: '#e4c452', tubeColor: '#c8ba4c', bruiseColor: '#44687c', poreSize: 0.07, angularity: 0.1, bulge: 0.07 }

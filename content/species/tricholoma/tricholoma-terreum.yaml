@@ -16,8 +16,8 @@ franceRecordCount: 1178
 fruitingMonths: [9, 10, 11, 12]
 edibility: edible
 edibilityNote:
-  en: "Traditionally eaten cooked. Keep to moderate, occasional meals, as high-dose extracts damaged muscle in mice, and reject any stout or mealy-smelling specimen. Free gills or a scaly stem can mean a deadly dapperling."
-  fr: "Comestible traditionnel, une fois cuit. Tenez-vous-en à des repas modérés et espacés, des extraits à forte dose ayant lésé les muscles de souris, et rejetez tout exemplaire robuste ou à odeur de farine. Des lames libres ou un pied écailleux peuvent trahir une lépiote mortelle."
+  en: "Traditionally eaten cooked, but keep to moderate, occasional meals, as high-dose extracts damaged muscle in mice. Reject any stout or mealy-smelling specimen, and any with free gills or a scaly stem, which can mean a deadly dapperling."
+  fr: "Comestible traditionnel, une fois cuit, mais en repas modérés et espacés, des extraits à forte dose ayant lésé les muscles de souris. Rejetez tout exemplaire robuste ou à odeur de farine, et tout sujet à lames libres ou à pied écailleux, qui peuvent trahir une lépiote mortelle."
 description:
   en: >-
     The mouse-grey cap, 3 to 8 cm wide, is dry and felted with dark fibres, conical at first and then flat with a low boss. The notched, fairly distant gills are greyish white and do not yellow. Its silky white stem is fragile and often hollow. The thin flesh has almost no smell. It grows in large troops under pines, especially on lime, until early winter.
