@@ -25,6 +25,14 @@ description:
 summary:
   en: ["Apricot cap with a grooved edge", "Ringless stem with orange zigzags", "Thick white sac"]
   fr: ["Chapeau abricot à marge cannelée", "Pied chiné d’orange, sans anneau", "Volve blanche épaisse"]
+lookAlikes:
+  - id: amanita-phalloides
+    distinguishingFeature:
+      en: "A smooth cap edge and a bulb, even when the ring is lost."
+      fr: "Une marge lisse et un bulbe, même si l’anneau est tombé."
+    reverseFeature:
+      en: "A deeply grooved, orange cap and a ringless stem with no bulb; leave unopened or faded ones."
+      fr: "Un chapeau orangé à marge cannelée, un pied sans anneau ni bulbe ; laissez les sujets fermés ou décolorés."
 traits:
   hymenophore: [gills]
   cap-color: [orange, yellow]

@@ -35,11 +35,11 @@ lookAlikes:
   - id: amanita-crocea
     isExpertOnly: true
     distinguishingFeature:
-      en: "An orange cap and a zigzagged stem in a tall sac."
-      fr: "Un chapeau orangé et un pied chiné dans une haute volve."
+      en: "An orange cap and a zigzagged stem in a tall sac, with no bulb."
+      fr: "Un chapeau orangé et un pied chiné, sans bulbe, dans une haute volve."
     reverseFeature:
-      en: "A lined cap edge, a fleeting ring and a small rimmed bulb."
-      fr: "Une marge striée, un anneau fugace et un petit bulbe marginé."
+      en: "A pale yellow cap and a plain white stem with a small rimmed bulb; the ring is often lost."
+      fr: "Un chapeau jaune pâle et un pied blanc uni à petit bulbe marginé ; l’anneau disparaît souvent."
   - id: amanita-ceciliae
     isExpertOnly: true
     distinguishingFeature:

@@ -30,15 +30,15 @@ lookAlikes:
       en: "Golden gills, ring and stem, rising from a large white sac."
       fr: "Des lames, un anneau et un pied jaune d’or, une ample volve blanche."
     reverseFeature:
-      en: "White gills and stem, and a warty bulb with no sac."
-      fr: "Des lames et un pied blancs, un bulbe verruqueux sans sac."
+      en: "White gills, even in orange forms with a bare cap, a yellowish stem or a sac-like bulb."
+      fr: "Des lames blanches, même chez les formes orangées à chapeau nu, à pied jaunâtre ou à bulbe simulant un sac."
   - id: amanita-crocea
     distinguishingFeature:
-      en: "A ringless, zigzagged stem in a tall sac."
-      fr: "Un pied chiné, sans anneau, dans une haute volve."
+      en: "A ringless, zigzagged stem with no bulb, in a tall sac."
+      fr: "Un pied chiné, sans anneau ni bulbe, dans une haute volve."
     reverseFeature:
-      en: "A warty bulb and usually a ring."
-      fr: "Un bulbe verruqueux et ordinairement un anneau."
+      en: "A bulb, usually ringed with warts, and usually a ring; its cap too can be orange and bare."
+      fr: "Un bulbe, d’ordinaire verruqueux, et en général un anneau ; son chapeau peut lui aussi être orange et nu."
   - id: lycoperdon-perlatum
     distinguishingFeature:
       en: "Uniform white flesh when young and halved."
@@ -52,16 +52,16 @@ lookAlikes:
       en: "Grey patches, and a ringless, grey-patterned stem with no true bulb."
       fr: "Des plaques grises et un pied chiné de gris, sans anneau ni vrai bulbe."
     reverseFeature:
-      en: "A red to orange cap, yellow under the skin, and a bulb ringed with white warts."
-      fr: "Un chapeau rouge à orange, jaune sous la cuticule, un bulbe cerclé de verrues blanches."
+      en: "A red to orange cap, yellow under the skin, and a bulb ringed with white or yellow warts."
+      fr: "Un chapeau rouge à orange, jaune sous la cuticule, un bulbe cerclé de verrues blanches ou jaunes."
   - id: amanita-rubescens
     isExpertOnly: true
     distinguishingFeature:
       en: "Wine-red stains in wounds, a grooved ring and a bare bulb with no sac."
       fr: "Des blessures vineuses, un anneau strié et un bulbe nu, sans volve en sac."
     reverseFeature:
-      en: "A red to orange cap, yellow under the skin, and a bulb ringed with white warts."
-      fr: "Un chapeau rouge à orange, jaune sous la cuticule, un bulbe cerclé de verrues blanches."
+      en: "A red to orange cap, yellow under the skin, and a bulb ringed with white or yellow warts."
+      fr: "Un chapeau rouge à orange, jaune sous la cuticule, un bulbe cerclé de verrues blanches ou jaunes."
 traits:
   hymenophore: [gills]
   cap-color: [red, orange, yellow, white]

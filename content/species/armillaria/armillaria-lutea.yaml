@@ -44,7 +44,7 @@ lookAlikes:
 traits:
   hymenophore: [gills]
   cap-color: [light-brown, dark-brown, yellow, pink]
-  host-tree: [oak, beech, hornbeam, chestnut, birch, other-broadleaf, alder, poplar]
+  host-tree: [oak, beech, hornbeam, chestnut, birch, other-broadleaf, alder, poplar, spruce]
   flesh-color-change: [none]
   flesh-color: [white]
   cap-surface: [scaly]

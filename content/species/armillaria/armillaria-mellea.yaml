@@ -32,8 +32,8 @@ lookAlikes:
       en: "A bald, often wrinkled cap, and gills and spores that turn tobacco brown."
       fr: "Un chapeau nu, souvent ridé, des lames et une sporée tabac."
     reverseFeature:
-      en: "Tiny scales at the cap centre, a yellow-edged ring and white spores."
-      fr: "De fines mèches au centre du chapeau, un anneau bordé de jaune et une sporée blanche."
+      en: "White spores, a yellow-edged ring and, unless worn off, tiny scales at the cap centre."
+      fr: "Une sporée blanche, un anneau bordé de jaune et de fines mèches, parfois disparues, au centre du chapeau."
   - id: armillaria-ostoyae
     distinguishingFeature:
       en: "A red-brown, distinctly scaly cap and dark scales under the ring."
@@ -53,8 +53,8 @@ lookAlikes:
       en: "A smooth, two-toned cap, cinnamon gills and brown spores."
       fr: "Un chapeau lisse et bicolore, des lames cannelle et des spores brunes."
     reverseFeature:
-      en: "Tiny scales on the cap, pale gills and white spores."
-      fr: "De fines mèches sur le chapeau, des lames pâles et des spores blanches."
+      en: "White spores, pale gills and, unless worn off, tiny scales on the cap."
+      fr: "Des spores blanches, des lames pâles et de fines mèches, parfois disparues, sur le chapeau."
 traits:
   hymenophore: [gills]
   cap-color: [yellow, light-brown, olive, dark-brown]

@@ -25,6 +25,14 @@ description:
 summary:
   en: ["Dull grey-brown, shaggy cap", "Smooth stem with a double ring", "Reddening flesh, under conifers"]
   fr: ["Chapeau pelucheux gris-brun terne", "Pied lisse à anneau double", "Chair rougissante, sous conifères"]
+lookAlikes:
+  - id: lepiota-aspera
+    distinguishingFeature:
+      en: "Pointed warts, a limp, hanging ring, flesh that stays white and an unpleasant smell."
+      fr: "Des verrues pointues, un anneau mou et pendant, une chair restant blanche et une odeur désagréable."
+    reverseFeature:
+      en: "Flat, shaggy scales, a movable double ring and flesh that reddens when cut."
+      fr: "Des écailles plates et pelucheuses, un anneau double mobile et une chair rougissant à la coupe."
 traits:
   hymenophore: [gills]
   cap-color: [gray, light-brown, olive, dark-brown]

@@ -38,8 +38,8 @@ lookAlikes:
       en: "Grey-olive scales on a ground of the same colour."
       fr: "Des écailles gris olivâtre sur fond de même teinte."
     reverseFeature:
-      en: "Brown scales on cream, a smooth stem and reddening flesh."
-      fr: "Des écailles brunes sur fond crème, un pied lisse et une chair rougissante."
+      en: "Brown scales that stand out on a cream ground; both have a smooth stem and reddening flesh."
+      fr: "Des écailles brunes tranchant sur un fond crème ; les deux ont le pied lisse et la chair rougissante."
 traits:
   hymenophore: [gills]
   cap-color: [light-brown, white, dark-brown]

@@ -33,8 +33,8 @@ lookAlikes:
       en: "A suede-like cap, fragile flesh smelling of dough, and deeply decurrent pink gills."
       fr: "Un chapeau suédé, une chair fragile à odeur de farine et des lames roses très décurrentes."
     reverseFeature:
-      en: "A glazed cap, elastic flesh with a sweetish smell, and barely decurrent gills."
-      fr: "Un chapeau glacé, une chair élastique à odeur douceâtre et des lames peu décurrentes."
+      en: "A glazed cap, elastic flesh and barely decurrent gills; it too can have pinkish gills and smell of flour."
+      fr: "Un chapeau glacé, une chair élastique, des lames peu décurrentes ; lui aussi peut avoir des lames rosées et sentir la farine."
   - id: aspropaxillus-giganteus
     distinguishingFeature:
       en: "A funnel of 15 to 40 cm on a short, thick stem, usually in grass."

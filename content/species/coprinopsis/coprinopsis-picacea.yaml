@@ -20,9 +20,9 @@ edibilityNote:
   fr: "Peut causer des troubles digestifs, et figure parmi les espèces réagissant avec l’alcool."
 description:
   en: >-
-    As the tall, egg-shaped cap expands, its white veil breaks into patches on a glossy, blackish-brown ground, like a magpie’s plumage. The cap, 5 to 10 cm high, becomes a bell and dissolves into ink. The white stem may reach 25 cm and has no ring. It smells unpleasantly of tar or mothballs, and grows singly in beech woods on chalky soil in autumn.
+    The tall, egg-shaped cap starts all white; as it expands, its veil breaks into patches on a glossy, blackish-brown ground, like a magpie’s plumage. The cap, 5 to 10 cm high, becomes a bell and dissolves into ink. The white stem may reach 25 cm and has no ring. It smells unpleasantly of tar or mothballs, and grows singly in beech woods on chalky soil in autumn.
   fr: >-
-    À mesure que grandit le haut chapeau ovoïde, son voile blanc se rompt en plaques sur un fond brun-noir luisant, comme un plumage de pie. Haut de 5 à 10 cm, il s’ouvre en cloche puis se liquéfie. Le pied blanc, sans anneau, peut atteindre 25 cm. Odeur désagréable de bitume ou de naphtaline. Isolé dans les hêtraies calcaires, en automne.
+    À mesure que grandit le haut chapeau ovoïde, d’abord tout blanc, son voile se rompt en plaques sur un fond brun-noir luisant, comme un plumage de pie. Haut de 5 à 10 cm, il s’ouvre en cloche puis se liquéfie. Le pied blanc, sans anneau, peut atteindre 25 cm. Odeur désagréable de bitume ou de naphtaline. Isolé dans les hêtraies calcaires, en automne.
 summary:
   en: ["Blackish cap with white patches", "Tall white stem without a ring", "Dissolves into ink"]
   fr: ["Chapeau noirâtre à plaques blanches", "Long pied blanc sans anneau", "Se liquéfie en encre"]
@@ -32,8 +32,8 @@ lookAlikes:
       en: "A white cap with upturned scales, and a loose ring."
       fr: "Un chapeau blanc à mèches retroussées et un anneau mobile."
     reverseFeature:
-      en: "White patches on a dark ground, and a tarry smell."
-      fr: "Des plaques blanches sur fond sombre et une odeur de bitume."
+      en: "A dark cap under a white veil that rubs off, and a tarry smell; buttons can be all white."
+      fr: "Un chapeau sombre sous un voile blanc détachable, une odeur de bitume ; les jeunes sont parfois tout blancs."
 traits:
   hymenophore: [gills]
   flesh-color-change: [none]

@@ -36,11 +36,11 @@ lookAlikes:
       fr: "Des lames larmoyantes et un chapeau plus pâle."
   - id: calocybe-gambosa
     distinguishingFeature:
-      en: "White gills and a mealy smell, in spring."
-      fr: "Des lames blanches et une odeur de farine, au printemps."
+      en: "A mealy smell, and white gills and spores, in spring."
+      fr: "Une odeur de farine, des lames et une sporée blanches, au printemps."
     reverseFeature:
-      en: "Clay-brown gills and a radish smell."
-      fr: "Des lames argile et une odeur de radis."
+      en: "A radish smell, brown spores, and whitish gills that slowly turn clay brown."
+      fr: "Une odeur de radis, une sporée brune et des lames blanchâtres devenant lentement argile."
   - id: lepista-irina
     distinguishingFeature:
       en: "A sweet floral scent and pinkish-cream spores."

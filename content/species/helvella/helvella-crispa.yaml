@@ -16,8 +16,8 @@ franceRecordCount: 1337
 fruitingMonths: [8, 9, 10, 11, 12]
 edibility: toxic
 edibilityNote:
-  en: "Traditionally eaten after long cooking, and one list still rates it edible, but it is poisonous raw and suspected of containing gyromitrin-like compounds."
-  fr: "Traditionnellement consommée après une longue cuisson, et encore dite comestible par une liste, elle est toxique crue et suspectée de renfermer des composés proches de la gyromitrine."
+  en: "Traditionally eaten after long cooking, and one list still rates it edible, but it is poisonous raw, can be so even cooked, and is suspected of containing gyromitrin-like compounds."
+  fr: "Traditionnellement consommée après une longue cuisson, et encore dite comestible par une liste, elle est toxique crue, parfois même cuite, et suspectée de renfermer des composés proches de la gyromitrine."
 description:
   en: >-
     The cream to pale buff head, 2 to 6 cm across, is a thin, crumpled saddle with curled lobes that stay free of the stem. The white stem, up to 12 cm tall, is deeply ribbed and pocketed, and chambered inside. The flesh is brittle in the head and gristly below. It grows along grassy woodland paths, under broadleaved trees on chalky soil, in autumn.

@@ -47,6 +47,13 @@ lookAlikes:
       en: "An apricot cap without scales and a tapering stem without veil."
       fr: "Un chapeau abricot sans mèches et un pied atténué sans voile."
     isExpertOnly: true
+  - id: entoloma-sinuatum
+    distinguishingFeature:
+      en: "Notched gills, yellow and then salmon, and pink spores; both smell of flour."
+      fr: "Des lames échancrées, jaunes puis saumon, et une sporée rose ; les deux sentent la farine."
+    reverseFeature:
+      en: "An apricot cap, gills running down the stem, and white spores."
+      fr: "Un chapeau abricot, des lames décurrentes et une sporée blanche."
 traits:
   hymenophore: [gills]
   flesh-color-change: [none]

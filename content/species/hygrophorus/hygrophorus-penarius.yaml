@@ -27,8 +27,8 @@ summary:
 lookAlikes:
   - id: amanita-virosa
     distinguishingFeature:
-      en: "Free, crowded gills, a ring and a sac at the base."
-      fr: "Des lames libres et serrées, un anneau et une volve en sac."
+      en: "Free, crowded gills and a sac at the base, often buried; the fragile ring can be lost."
+      fr: "Des lames libres et serrées, une volve en sac souvent enterrée ; l’anneau, fragile, peut disparaître."
     reverseFeature:
       en: "Spaced gills running down a bare, tapering stem."
       fr: "Des lames espacées, décurrentes sur un pied nu et atténué."

@@ -37,11 +37,11 @@ lookAlikes:
   - id: hypholoma-capnoides
     isExpertOnly: true
     distinguishingFeature:
-      en: "Smoke-grey gills with no yellow or green, and pale flesh."
-      fr: "Des lames gris fumée, sans jaune ni vert, et une chair pâle."
+      en: "Smoke-grey gills with no yellow or green, and pale flesh; leave old specimens."
+      fr: "Des lames gris fumée, sans jaune ni vert, et une chair pâle ; laissez les vieux exemplaires."
     reverseFeature:
-      en: "Yellow-green gills and sulphur-yellow flesh."
-      fr: "Des lames jaune-vert et une chair jaune soufre."
+      en: "Sulphur-yellow flesh and yellow-green gills that darken to grey-brown; both can share one stump."
+      fr: "Une chair jaune soufre et des lames jaune-vert, gris-brun avec l’âge ; les deux peuvent partager une souche."
   - id: kuehneromyces-mutabilis
     distinguishingFeature:
       en: "Cinnamon gills and a scaly brown stem with a ring."

@@ -20,20 +20,21 @@ edibilityNote:
   fr: "Consommé au Japon et en Amérique du Nord, il est tenu pour toxique en Europe : il peut causer des troubles digestifs."
 description:
   en: >-
-    The fleshiest of the tufts has a brick-red cap, 4 to 10 cm wide, paler at the edge where wisps of veil cling. Its gills turn from pale yellow to olive-grey and then purple-brown. The firm stem is cream above and rusty below, with a cobwebby zone. It clusters on stumps and roots of oak, beech and other broadleaf trees, late into autumn.
+    The fleshiest of the tufts has a brick-red cap, 4 to 10 cm wide, paler at the edge where wisps of veil cling. Its gills turn from pale yellow to olive-grey and then purple-brown. The firm stem is cream above and rusty below, with a cobwebby zone. It clusters on stumps and roots of oak, beech and other broadleaf trees, rarely conifers, late into autumn.
   fr: >-
-    Le plus charnu des hypholomes montre un chapeau rouge brique de 4 à 10 cm, plus pâle à la marge où s’accrochent des flocons de voile. Lames jaune pâle, puis gris olive et brun violacé. Pied ferme, crème en haut, rouille en bas, à zone cortinale. En touffes sur souches et racines de chênes, hêtres et autres feuillus, tard en automne.
+    Le plus charnu des hypholomes montre un chapeau rouge brique de 4 à 10 cm, plus pâle à la marge où s’accrochent des flocons de voile. Lames jaune pâle, puis gris olive et brun violacé. Pied ferme, crème en haut, rouille en bas, à zone cortinale. En touffes sur souches et racines de chênes, hêtres et autres feuillus, rarement de conifères, tard en automne.
 summary:
   en: ["Brick-red cap with a pale, wispy edge", "Olive-grey gills", "Tufts on broadleaf stumps"]
   fr: ["Chapeau brique à marge pâle floconneuse", "Lames gris olive", "Touffes sur souches de feuillus"]
 lookAlikes:
   - id: hypholoma-capnoides
+    isExpertOnly: true
     distinguishingFeature:
       en: "A smaller ochre cap and pure grey gills, on conifers."
       fr: "Un chapeau ocre plus petit et des lames d’un gris pur, sur conifères."
     reverseFeature:
-      en: "A brick-red cap and olive-tinged gills, on broadleaf wood."
-      fr: "Un chapeau brique et des lames olivacées, sur feuillus."
+      en: "A brick-red cap that can fade, and gills tinged yellow or olive; it sometimes grows on conifers too."
+      fr: "Un chapeau brique pouvant pâlir et des lames teintées de jaune ou d’olive ; il vient parfois aussi sur conifères."
   - id: hypholoma-fasciculare
     distinguishingFeature:
       en: "A thin, sulphur-yellow cap and greenish gills."
@@ -48,7 +49,7 @@ traits:
   latex: [none]
   volva: [none]
   cap-color: [red, orange, light-brown, yellow]
-  host-tree: [beech, oak, birch, hornbeam, chestnut, poplar, alder, other-broadleaf]
+  host-tree: [beech, oak, birch, hornbeam, chestnut, poplar, alder, other-broadleaf, spruce]
   flesh-color: [white, yellow, brown]
   cap-surface: [dry]
   cap-diameter: [6-to-12, under-6]

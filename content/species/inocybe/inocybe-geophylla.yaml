@@ -20,9 +20,9 @@ edibilityNote:
   fr: "Riche en muscarine : sueurs, salivation, vomissements et pouls ralenti surviennent en 15 minutes à 2 heures."
 description:
   en: >-
-    A small, very common fibrecap with a silky cap of 1 to 4 cm, conical and then flat with a neat boss. It is white, or lilac with an ochre centre in a frequent form. The gills turn from cream to clay brown. The slender stem has a fleeting cobweb veil, and the smell is spermatic. It lines woodland paths under all kinds of trees in summer and autumn.
+    A small, very common fibrecap with a silky cap of 1 to 4 cm, conical and then flat with a neat boss. It is white, or lilac with an ochre centre in a frequent form. The gills turn from cream to clay brown. The slender stem has a fleeting cobweb veil, and the smell is spermatic, sometimes earthy or mealy. It lines woodland paths under all kinds of trees in summer and autumn.
   fr: >-
-    Petit inocybe très commun, à chapeau soyeux de 1 à 4 cm, conique puis étalé et nettement mamelonné. Il est blanc, ou lilas à centre ocre dans une forme fréquente. Lames crème puis couleur de terre. Pied grêle à cortine fugace ; odeur spermatique. Le long des chemins forestiers, sous feuillus comme sous conifères, en été et en automne.
+    Petit inocybe très commun, à chapeau soyeux de 1 à 4 cm, conique puis étalé et nettement mamelonné. Il est blanc, ou lilas à centre ocre dans une forme fréquente. Lames crème puis couleur de terre. Pied grêle à cortine fugace ; odeur spermatique, parfois terreuse ou farineuse. Le long des chemins forestiers, sous feuillus comme sous conifères, en été et en automne.
 summary:
   en: ["Silky white or lilac cap with a boss", "Clay-brown gills", "Small, along woodland paths"]
   fr: ["Chapeau soyeux mamelonné, blanc ou lilas", "Lames couleur de terre", "Petit, au bord des chemins"]
@@ -32,8 +32,8 @@ lookAlikes:
       en: "Thick, spaced white gills running down the stem."
       fr: "Des lames blanches épaisses, espacées et décurrentes."
     reverseFeature:
-      en: "A silky cap and crowded gills turning clay brown."
-      fr: "Un chapeau soyeux et des lames serrées devenant argile."
+      en: "A silky cap and crowded gills that do not run down the stem, whitish at first and then clay brown."
+      fr: "Un chapeau soyeux et des lames serrées, non décurrentes, d’abord blanchâtres puis argile."
   - id: laccaria-amethystina
     distinguishingFeature:
       en: "Thick, spaced violet gills and white spores."
@@ -43,11 +43,11 @@ lookAlikes:
       fr: "Des lames argile et un mamelon soyeux, même chez la forme lilas."
   - id: tricholoma-scalpturatum
     distinguishingFeature:
-      en: "A finely scaly cap, white gills that yellow, and a mealy smell."
-      fr: "Un chapeau méchuleux, des lames blanches jaunissantes et une odeur de farine."
+      en: "A finely scaly cap, white gills that yellow, and white spores."
+      fr: "Un chapeau méchuleux, des lames blanches jaunissantes et une sporée blanche."
     reverseFeature:
-      en: "Gills turning clay brown, and a spermatic smell."
-      fr: "Des lames devenant argile et une odeur spermatique."
+      en: "A silky cap, whitish gills turning clay brown, and brown spores; its spermatic smell can seem mealy."
+      fr: "Un chapeau soyeux, des lames blanchâtres puis argile, une sporée brune ; son odeur spermatique peut sembler farineuse."
 traits:
   hymenophore: [gills]
   flesh-color-change: [none]
@@ -73,7 +73,7 @@ traits:
   cap-margin: [plain]
   stipe-width: [3-to-10, under-3]
   stipe-surface: [smooth]
-  smell: [foul, mild]
+  smell: [foul, mild, mealy]
   spore-print: [brown]
 morphology:
   form: gilled

@@ -16,8 +16,8 @@ franceRecordCount: 130
 fruitingMonths: [7, 8, 9, 10]
 edibility: edible
 edibilityNote:
-  en: "Edible cooked, but modest. As its milk is white like that of the toxic milkcaps, it needs a careful identification."
-  fr: "Comestible modeste, à cuire. Son lait étant blanc comme celui des lactaires toxiques, il exige une détermination soignée."
+  en: "Edible cooked, but modest, and some guides advise against it as it can upset the stomach. As its milk is white like that of the toxic milkcaps, it needs a careful identification."
+  fr: "Comestible modeste, à cuire, que certains guides déconseillent car il peut être indigeste. Son lait étant blanc comme celui des lactaires toxiques, il exige une détermination soignée."
 description:
   en: >-
     From above it resembles a Saffron Milkcap, with a sticky orange cap 4 to 10 cm wide, zoned towards a hairless edge. But its milk is white and unchanging, and nothing turns green. The gills are pale ochre and the stem is lighter than the cap. The slightly bitter flesh smells of orange peel or apples. It grows only with larch, mainly in the Alps.

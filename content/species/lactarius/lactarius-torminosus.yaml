@@ -20,9 +20,9 @@ edibilityNote:
   fr: "Provoque coliques, vomissements et diarrhées dans les trois heures environ. Il n’est consommé en Finlande et en Russie qu’après ébullition prolongée et salage."
 description:
   en: >-
-    The salmon-pink cap, 5 to 12 cm wide, is ringed with darker zones and its inrolled edge is thickly bearded with woolly hairs. Crowded pinkish-cream gills bleed a very acrid white milk that does not change colour. The pale stem soon hollows and may carry a few pits. It always grows with birch, in woods, heaths and parks, in late summer and autumn.
+    The salmon-pink cap, 5 to 12 cm wide, is ringed with darker zones and its inrolled edge is thickly bearded with woolly hairs, which old caps can lose. Crowded pinkish-cream gills bleed a very acrid white milk that does not change colour. The pale stem soon hollows and may carry a few pits. It always grows with birch, in woods, heaths and parks, in late summer and autumn.
   fr: >-
-    Le chapeau, de 5 à 12 cm, rose saumoné, est cerclé de zones plus foncées, et sa marge enroulée porte une épaisse toison laineuse. Les lames serrées, crème rosé, laissent couler un lait blanc immuable, très âcre. Le pied pâle, vite creux, montre parfois quelques fossettes. Toujours lié aux bouleaux, il vient en fin d’été et en automne dans les bois, landes et parcs.
+    Le chapeau, de 5 à 12 cm, rose saumoné, est cerclé de zones plus foncées, et sa marge enroulée porte une épaisse toison laineuse, qui peut disparaître avec l’âge. Les lames serrées, crème rosé, laissent couler un lait blanc immuable, très âcre. Le pied pâle, vite creux, montre parfois quelques fossettes. Toujours lié aux bouleaux, il vient en fin d’été et en automne dans les bois, landes et parcs.
 summary:
   en: ["Zoned salmon-pink cap", "Shaggy inrolled edge", "White milk, under birch"]
   fr: ["Chapeau rose saumoné zoné", "Marge enroulée laineuse", "Lait blanc, sous bouleaux"]
@@ -53,8 +53,8 @@ lookAlikes:
       en: "A hairless orange cap, under larch."
       fr: "Un chapeau orange et glabre, sous mélèzes."
     reverseFeature:
-      en: "A woolly pink cap, under birch."
-      fr: "Un chapeau rose et laineux, sous bouleaux."
+      en: "A pink cap, woolly at the edge until old, under birch; both have white milk."
+      fr: "Un chapeau rose, à marge laineuse sauf chez les vieux sujets, sous bouleaux ; les deux ont le lait blanc."
 traits:
   hymenophore: [gills]
   cap-color: [pink, orange, red, light-brown]

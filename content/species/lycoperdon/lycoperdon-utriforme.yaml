@@ -36,8 +36,8 @@ lookAlikes:
       fr: "Une peau en mosaïque, sans ébauche de champignon à l’intérieur."
   - id: scleroderma-citrinum
     distinguishingFeature:
-      en: "A hard ochre ball with a thick rind, blackish inside, near trees."
-      fr: "Une boule ocre et dure, à enveloppe épaisse, noirâtre dedans, près des arbres."
+      en: "A hard ochre ball with a thick rind, near trees; its firm flesh is white at first, then blackish."
+      fr: "Une boule ocre et dure, à enveloppe épaisse, près des arbres ; sa chair ferme est d’abord blanche, puis noirâtre."
     reverseFeature:
       en: "A soft white ball, white inside when young, in open grass."
       fr: "Une boule blanche et molle, blanche dedans à l’état jeune, en prairie."

@@ -36,11 +36,11 @@ lookAlikes:
       fr: "Un pied brun-rouge luisant et une odeur d’ail."
   - id: galerina-marginata
     distinguishingFeature:
-      en: "Brown gills and spores, a ring zone and a mealy smell."
-      fr: "Des lames et des spores brunes, une trace d’anneau et une odeur farineuse."
+      en: "Brown spores, a silky stem and no garlic smell; the ring can vanish and young gills are pale."
+      fr: "Une sporée brune, un pied soyeux, aucune odeur d’ail ; l’anneau peut disparaître et les jeunes lames sont pâles."
     reverseFeature:
-      en: "White gills, a bare wiry stem and a garlic smell."
-      fr: "Des lames blanches, un pied corné et nu, une odeur d’ail."
+      en: "White spores, a polished wiry stem and a strong garlic smell."
+      fr: "Une sporée blanche, un pied corné et luisant, une forte odeur d’ail."
 traits:
   hymenophore: [gills]
   cap-color: [light-brown, white, pink]

@@ -32,8 +32,8 @@ lookAlikes:
       en: "A smooth cap, spaced cream gills and a very tough stem."
       fr: "Un chapeau lisse, des lames crème espacées et un pied très tenace."
     reverseFeature:
-      en: "A fibrous, splitting cap and crowded olive-brown gills."
-      fr: "Un chapeau fibrilleux fendillé et des lames brun olive serrées."
+      en: "A fibrous, splitting cap and crowded gills, pale at first and then olive-brown."
+      fr: "Un chapeau fibrilleux fendillé et des lames serrées, pâles puis brun olive."
   - id: inosperma-cookei
     distinguishingFeature:
       en: "A rimmed bulb and a smell of honey."

@@ -29,11 +29,11 @@ summary:
 lookAlikes:
   - id: russula-paludosa
     distinguishingFeature:
-      en: "Butter-yellow gills and a tall, firm stem flushed pink."
-      fr: "Des lames jaune beurre et un grand pied ferme lavé de rose."
+      en: "Butter-yellow gills and a tall, firm stem, often flushed pink; leave young ones with white gills."
+      fr: "Des lames jaune beurre et un grand pied ferme, souvent lavé de rose ; laissez les jeunes à lames blanches."
     reverseFeature:
-      en: "Pure white gills and a soft white stem."
-      fr: "Des lames blanc pur et un pied blanc et mou."
+      en: "White gills, at most yellowish when old, and a soft white stem."
+      fr: "Des lames blanches, au plus jaunâtres avec l’âge, et un pied blanc et mou."
   - id: russula-vesca
     isExpertOnly: true
     distinguishingFeature:

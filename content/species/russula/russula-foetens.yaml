@@ -29,8 +29,8 @@ summary:
 lookAlikes:
   - id: russula-mustelina
     distinguishingFeature:
-      en: "A smooth margin, a solid hard stem and no bad smell."
-      fr: "Une marge lisse, un pied dur et plein, aucune mauvaise odeur."
+      en: "A smooth margin, a hard stem and no bad smell."
+      fr: "Une marge lisse, un pied dur et aucune mauvaise odeur."
     reverseFeature:
       en: "A furrowed, slimy cap and a rancid smell."
       fr: "Un chapeau cannelé, visqueux, et une odeur rance."

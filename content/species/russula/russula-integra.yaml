@@ -16,8 +16,8 @@ franceRecordCount: 1520
 fruitingMonths: [7, 8, 9, 10, 11]
 edibility: edible
 edibilityNote:
-  en: "A good, crunchy edible when cooked, but acrid species of the same colour share its woods."
-  fr: "Bon comestible croquant, à cuire, mais des espèces âcres de même couleur partagent ses bois."
+  en: "A good, crunchy edible when cooked, but acrid, poisonous species share its woods and can match it in cap, gills and white stem. Have it checked by an expert."
+  fr: "Bon comestible croquant, à cuire, mais des espèces âcres et toxiques partagent ses bois, parfois avec le même chapeau, les mêmes lames et le même pied blanc. Faites-la contrôler par un expert."
 description:
   en: >-
     The shiny cap, 6 to 12 cm wide, is very variable, mostly brown mixed with purple, olive or yellow, and often paler in the middle. Thick, broad gills ripen to a rich yellow. The stout stem stays white, without any pink, and the flesh is hard and mild. It is abundant in mountain forests of spruce and fir from summer on.

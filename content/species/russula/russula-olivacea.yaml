@@ -20,9 +20,9 @@ edibilityNote:
   fr: "Les listes divergent et certains la mangent bien cuite, mais elle a causé de sévères gastro-entérites plusieurs heures après le repas, surtout mal cuite."
 description:
   en: >-
-    One of the largest brittlegills, with a hard, matt cap of 8 to 18 cm, olive at first, then wine red or mixed, and finely wrinkled in rings near the edge. The broad gills become egg yellow. The thick stem is flushed pink, particularly at the very top. The flesh is mild and almost odourless. It grows with beech and spruce.
+    One of the largest brittlegills, with a hard, matt cap of 8 to 18 cm, olive at first, then wine red or mixed, and finely wrinkled in rings near the edge. The broad gills turn from cream to egg yellow. The thick stem is usually flushed pink, particularly at the very top, but can stay white. The flesh is mild and almost odourless. It grows with beech and spruce.
   fr: >-
-    L’une des plus grandes russules, à chapeau dur et mat de 8 à 18 cm, d’abord olive, puis vineux ou panaché, finement ridé en cercles vers le bord. Les lames, larges, deviennent jaune d’œuf. Le pied, épais, est lavé de rose, en particulier tout en haut. La chair est douce, presque inodore. Elle pousse sous les hêtres et les épicéas.
+    L’une des plus grandes russules, à chapeau dur et mat de 8 à 18 cm, d’abord olive, puis vineux ou panaché, finement ridé en cercles vers le bord. Les lames, larges, passent du crème au jaune d’œuf. Le pied, épais, est d’ordinaire lavé de rose, en particulier tout en haut, mais peut rester blanc. La chair est douce, presque inodore. Elle pousse sous les hêtres et les épicéas.
 summary:
   en: ["Large matt cap, olive to wine", "Fine concentric wrinkles", "Yellow gills, stem pink at the top"]
   fr: ["Grand chapeau mat, olive à vineux", "Fines rides concentriques", "Lames jaunes, pied rose au sommet"]
@@ -33,87 +33,87 @@ lookAlikes:
       en: "A glossy cap and a wholly white stem."
       fr: "Un chapeau luisant et un pied tout blanc."
     reverseFeature:
-      en: "A matt, wrinkled cap and a pink stem top."
-      fr: "Un chapeau mat, ridé, et un pied rose au sommet."
+      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the pink stem top can be missing."
+      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le rose du haut du pied peut manquer."
   - id: russula-cyanoxantha
     distinguishingFeature:
       en: "White, flexible, greasy gills."
       fr: "Des lames blanches, souples et lardacées."
     reverseFeature:
-      en: "Brittle yellow gills."
-      fr: "Des lames jaunes et cassantes."
+      en: "Brittle gills, cream and then yellow."
+      fr: "Des lames cassantes, crème puis jaunes."
   - id: russula-aurea
     isExpertOnly: true
     distinguishingFeature:
       en: "A red and gold cap, with bright yellow on the gill edges and under the skin."
       fr: "Un chapeau rouge et or, du jaune vif sur l’arête des lames et sous la cuticule."
     reverseFeature:
-      en: "A large, hard, matt cap with fine concentric wrinkles, egg-yellow gills and a stem pink at the top."
-      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames jaune d’œuf et un pied rose au sommet."
+      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the pink stem top can be missing."
+      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le rose du haut du pied peut manquer."
   - id: russula-decolorans
     isExpertOnly: true
     distinguishingFeature:
       en: "A coppery orange cap, and a white stem and flesh that turn grey."
       fr: "Un chapeau orangé cuivré, un pied et une chair blancs qui grisonnent."
     reverseFeature:
-      en: "A large, hard, matt cap with fine concentric wrinkles, egg-yellow gills and a stem pink at the top."
-      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames jaune d’œuf et un pied rose au sommet."
+      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the pink stem top can be missing."
+      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le rose du haut du pied peut manquer."
   - id: russula-grisea
     isExpertOnly: true
     distinguishingFeature:
       en: "A smaller, steel-grey cap and gills no darker than cream."
       fr: "Un chapeau plus petit, gris acier, et des lames restant crème."
     reverseFeature:
-      en: "A large, hard, matt cap with fine concentric wrinkles, egg-yellow gills and a stem pink at the top."
-      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames jaune d’œuf et un pied rose au sommet."
+      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the pink stem top can be missing."
+      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le rose du haut du pied peut manquer."
   - id: russula-mustelina
     isExpertOnly: true
     distinguishingFeature:
       en: "A smooth hazel-brown cap, cream gills and a hard stem with no pink or violet."
       fr: "Un chapeau lisse brun noisette, des lames crème et un pied dur, sans rose ni violet."
     reverseFeature:
-      en: "A large, hard, matt cap with fine concentric wrinkles, egg-yellow gills and a stem pink at the top."
-      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames jaune d’œuf et un pied rose au sommet."
+      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the pink stem top can be missing."
+      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le rose du haut du pied peut manquer."
   - id: russula-paludosa
     isExpertOnly: true
     distinguishingFeature:
       en: "A shiny, bright apple-red cap and pale butter-yellow gills, on peaty ground."
       fr: "Un chapeau brillant, rouge pomme vif, et des lames beurre pâle, sur sol tourbeux."
     reverseFeature:
-      en: "A large, hard, matt cap with fine concentric wrinkles, egg-yellow gills and a stem pink at the top."
-      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames jaune d’œuf et un pied rose au sommet."
+      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the pink stem top can be missing."
+      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le rose du haut du pied peut manquer."
   - id: russula-turci
     isExpertOnly: true
     distinguishingFeature:
       en: "A white stem smelling of iodine at the base."
       fr: "Un pied blanc à base sentant l’iode."
     reverseFeature:
-      en: "A large, hard, matt cap with fine concentric wrinkles, egg-yellow gills and a stem pink at the top."
-      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames jaune d’œuf et un pied rose au sommet."
+      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the pink stem top can be missing."
+      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le rose du haut du pied peut manquer."
   - id: russula-vinosa
     isExpertOnly: true
     distinguishingFeature:
       en: "A white stem and flesh that turn grey to black."
       fr: "Un pied et une chair blancs qui grisonnent puis noircissent."
     reverseFeature:
-      en: "A large, hard, matt cap with fine concentric wrinkles, egg-yellow gills and a stem pink at the top."
-      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames jaune d’œuf et un pied rose au sommet."
+      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the pink stem top can be missing."
+      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le rose du haut du pied peut manquer."
   - id: russula-violeipes
     isExpertOnly: true
     distinguishingFeature:
       en: "A velvety cap, often partly yellow, greasy cream gills and a faint shellfish smell."
       fr: "Un chapeau velouté, souvent en partie jaune, des lames crème un peu grasses et une légère odeur de crustacés."
     reverseFeature:
-      en: "A large, hard, matt cap with fine concentric wrinkles, egg-yellow gills and a stem pink at the top."
-      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames jaune d’œuf et un pied rose au sommet."
+      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the pink stem top can be missing."
+      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le rose du haut du pied peut manquer."
   - id: russula-xerampelina
     isExpertOnly: true
     distinguishingFeature:
       en: "A shellfish smell, and a red stem that bruises brown."
       fr: "Une odeur de crustacés et un pied rouge brunissant."
     reverseFeature:
-      en: "A large, hard, matt cap with fine concentric wrinkles, egg-yellow gills and a stem pink at the top."
-      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames jaune d’œuf et un pied rose au sommet."
+      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the pink stem top can be missing."
+      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le rose du haut du pied peut manquer."
 traits:
   hymenophore: [gills]
   cap-color: [olive, purple, red, light-brown, dark-brown]

@@ -43,7 +43,7 @@ lookAlikes:
       fr: "Une odeur de compote."
 traits:
   hymenophore: [gills]
-  cap-color: [purple, red, olive]
+  cap-color: [purple, red, olive, yellow]
   host-tree: [spruce, pine]
   cap-surface: [viscid, dry]
   cap-diameter: [under-6, 6-to-12]

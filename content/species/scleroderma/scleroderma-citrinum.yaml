@@ -28,13 +28,13 @@ summary:
   fr: ["Boule dure, ocre, à grosses écailles", "Enveloppe épaisse", "Intérieur noir violacé"]
 lookAlikes:
   - id: lycoperdon-perlatum
+    isExpertOnly: true
     distinguishingFeature:
       en: "A soft, thin-skinned pear with loose conical warts, pure white and spongy inside when young."
       fr: "Une poire molle à peau mince et verrues coniques caduques, d’un blanc pur et spongieuse dedans à l’état jeune."
     reverseFeature:
-      en: "A hard ball with a thick, scaly rind, soon purple-black inside."
-      fr: "Une boule dure à enveloppe épaisse et écailleuse, vite noir violacé dedans."
-    isExpertOnly: true
+      en: "A hard ball with a thick, scaly rind; its firm flesh is white at first, then purple-black."
+      fr: "Une boule dure à enveloppe épaisse et écailleuse ; sa chair ferme est d’abord blanche, puis noir violacé."
   - id: tuber-aestivum
     distinguishingFeature:
       en: "An underground lump with black pyramidal warts and marbled hazel flesh."

@@ -13,7 +13,7 @@ commonNames:
   es: []
 references: [dgfm-lists, dgfm-taxref, fongibase, inaturalist, svampeatlas, taxref-v18]
 franceRecordCount: 398
-fruitingMonths: [2, 3, 4, 5, 9, 10, 11, 12]
+fruitingMonths: [1, 2, 3, 4, 5, 9, 10, 11, 12]
 edibility: edible
 edibilityNote:
   en: "The tiny caps are edible cooked but hardly worth gathering; other small species, some poisonous, grow among them."

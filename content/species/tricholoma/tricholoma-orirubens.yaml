@@ -16,13 +16,13 @@ franceRecordCount: 681
 fruitingMonths: [9, 10, 11]
 edibility: edible
 edibilityNote:
-  en: "Edible cooked. Its reddening can take a day to appear, and fresh specimens are easily confused with the poisonous Tiger Tricholoma."
-  fr: "Comestible cuit. Le rougissement peut demander une journée, et les exemplaires frais se confondent aisément avec le tricholome tigré, toxique."
+  en: "Edible cooked. Its reddening can take days or never appear, and fresh specimens are easily confused with the poisonous Tiger Tricholoma."
+  fr: "Comestible cuit. Le rougissement peut demander des jours ou manquer, et les exemplaires frais se confondent aisément avec le tricholome tigré, toxique."
 description:
   en: >-
-    The dark grey cap, 4 to 10 cm wide, is covered in blackish, felty scales. Its whitish, notched gills turn pink with age or many hours after picking. The white stem often shows blue-green spots at the base and rises from pale yellow mycelium. The smell is sweet and honeyed, mealy once cut. It grows in groups on limestone, mostly under beech and oak.
+    The dark grey cap, 4 to 10 cm wide, is covered in blackish, felty scales. Its whitish, notched gills usually turn pink with age or many hours after picking. The white stem often shows blue-green spots at the base and rises from pale yellow mycelium. The smell is sweet and honeyed, mealy once cut. It grows in groups on limestone, mostly under beech and oak.
   fr: >-
-    Chapeau de 4 à 10 cm, gris sombre, couvert de mèches feutrées noirâtres. Les lames, blanchâtres et échancrées, rosissent avec l’âge ou de longues heures après la cueillette. Pied blanc, souvent taché de bleu-vert à la base, issu d’un mycélium jaune pâle. Odeur suave de miel, farineuse à la coupe. En groupes sur calcaire, surtout sous hêtres et chênes.
+    Chapeau de 4 à 10 cm, gris sombre, couvert de mèches feutrées noirâtres. Les lames, blanchâtres et échancrées, rosissent d’ordinaire avec l’âge ou de longues heures après la cueillette. Pied blanc, souvent taché de bleu-vert à la base, issu d’un mycélium jaune pâle. Odeur suave de miel, farineuse à la coupe. En groupes sur calcaire, surtout sous hêtres et chênes.
 summary:
   en: ["Dark, scaly cap", "Gills slowly turning pink", "Blue-green spots and yellow mycelium at the base"]
   fr: ["Chapeau sombre, écailleux", "Lames rosissant lentement", "Base tachée de bleu-vert, à mycélium jaune"]

@@ -20,9 +20,9 @@ edibilityNote:
   fr: "Jugé immangeable ou comestible selon les sources, il peut provoquer nausées et vomissements en quelques heures."
 description:
   en: >-
-    Very variable in colour, the smooth, greasy cap of 4 to 12 cm may be olive grey, brown, yellowish or nearly white, always paler at the edge. The fairly distant gills are cream with a greenish cast. Its spindle-shaped stem, smooth or darkly scaly, slowly turns pink at the base. The smell of unscented soap is the best clue. It is common under broadleaved trees and conifers.
+    Very variable in colour, the smooth, greasy cap of 4 to 12 cm may be olive grey, brown, yellowish or nearly white, always paler at the edge. The fairly distant gills are cream with a greenish cast. Its spindle-shaped stem, smooth or darkly scaly, slowly turns pink at the base. The smell of unscented soap is the best clue, but can be missing. It is common under broadleaved trees and conifers.
   fr: >-
-    De couleur très variable, le chapeau de 4 à 12 cm, lisse et gras, peut être gris olive, brun, jaunâtre ou presque blanc, toujours plus pâle au bord. Lames assez espacées, crème à reflet verdâtre. Pied fusiforme, lisse ou squamuleux, rosissant lentement à la base. L’odeur de savon de Marseille reste le meilleur indice. Commun sous feuillus et conifères.
+    De couleur très variable, le chapeau de 4 à 12 cm, lisse et gras, peut être gris olive, brun, jaunâtre ou presque blanc, toujours plus pâle au bord. Lames assez espacées, crème à reflet verdâtre. Pied fusiforme, lisse ou squamuleux, rosissant lentement à la base. L’odeur de savon de Marseille reste le meilleur indice, mais peut manquer. Commun sous feuillus et conifères.
 summary:
   en: ["Smell of plain soap", "Greasy, olive-grey cap with a pale edge", "Tapering stem that slowly turns pink"]
   fr: ["Odeur de savon", "Chapeau gras, gris olive, à marge pâle", "Pied fusiforme rosissant lentement"]
@@ -35,12 +35,53 @@ lookAlikes:
       en: "An unstreaked cap, a soapy smell and a reddening stem base."
       fr: "Un chapeau non vergeté, une odeur de savon et une base rougissante."
   - id: tricholoma-terreum
+    isExpertOnly: true
     distinguishingFeature:
-      en: "A dry, felted cap and no smell."
-      fr: "Un chapeau sec, feutré, et aucune odeur."
+      en: "A dry, felted cap, fragile flesh that never turns pink, and no smell."
+      fr: "Un chapeau sec, feutré, une chair fragile ne rosissant jamais et aucune odeur."
     reverseFeature:
-      en: "A smooth, greasy cap and a soapy smell."
-      fr: "Un chapeau lisse, gras, et une odeur de savon."
+      en: "Firm flesh that slowly turns pink at the base; the cap can be dry and scaly, and the soapy smell faint."
+      fr: "Une chair ferme rosissant lentement à la base ; le chapeau peut être sec et squamuleux, l’odeur de savon faible."
+  - id: hygrophorus-limacinus
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "Thick slime on both cap and stem, and waxy gills running down the stem."
+      fr: "Une épaisse viscosité sur le chapeau et le pied, des lames cireuses décurrentes."
+    reverseFeature:
+      en: "Notched gills and flesh that slowly turns pink at the base; the soapy smell can be faint."
+      fr: "Des lames échancrées et une chair rosissant lentement à la base ; l’odeur de savon peut être faible."
+  - id: hygrophorus-marzuolus
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "Very thick, waxy gills that turn grey, from late winter to spring."
+      fr: "Des lames très épaisses, cireuses, devenant grises, de la fin de l’hiver au printemps."
+    reverseFeature:
+      en: "Notched gills and flesh that slowly turns pink at the base; the soapy smell can be faint."
+      fr: "Des lames échancrées et une chair rosissant lentement à la base ; l’odeur de savon peut être faible."
+  - id: hygrophorus-penarius
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "Waxy gills running slightly down the stem, and flesh that never turns pink."
+      fr: "Des lames cireuses un peu décurrentes et une chair ne rosissant jamais."
+    reverseFeature:
+      en: "Notched gills and flesh that slowly turns pink at the base; the soapy smell can be faint."
+      fr: "Des lames échancrées et une chair rosissant lentement à la base ; l’odeur de savon peut être faible."
+  - id: hygrophorus-pustulatus
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A small cap, and pure white, waxy gills running down a black-dotted stem."
+      fr: "Un petit chapeau et des lames cireuses blanc pur, décurrentes sur un pied ponctué de noir."
+    reverseFeature:
+      en: "Notched gills and flesh that slowly turns pink at the base; the soapy smell can be faint."
+      fr: "Des lames échancrées et une chair rosissant lentement à la base ; l’odeur de savon peut être faible."
+  - id: tricholoma-columbetta
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A pure white, radially silky cap and closer, pure white gills."
+      fr: "Un chapeau blanc pur à fibrilles radiales soyeuses et des lames plus serrées, blanc pur."
+    reverseFeature:
+      en: "A cap with no silky fibres, even when white, and spaced, greenish-cream gills; the soapy smell can be faint."
+      fr: "Un chapeau sans fibrilles soyeuses, même blanc, et des lames espacées crème verdâtre ; l’odeur de savon peut être faible."
 traits:
   hymenophore: [gills]
   cap-color: [olive, gray, light-brown, dark-brown, white, yellow]
@@ -49,7 +90,7 @@ traits:
   cap-diameter: [6-to-12, under-6, over-12]
   gill-color: [white, yellow, olive]
   gill-spacing: [distant]
-  smell: [chemical]
+  smell: [chemical, mild]
   stipe-color: [white, gray, red, brown]
   stipe-shape: [rooting, cylindrical, swollen]
   stipe-interior: [solid, hollow]

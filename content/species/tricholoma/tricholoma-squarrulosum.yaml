@@ -16,8 +16,8 @@ franceRecordCount: 285
 fruitingMonths: [9, 10, 11, 12]
 edibility: edible
 edibilityNote:
-  en: "Eaten cooked with the other small grey knights. Check the dark scales on every stem to exclude their poisonous relatives."
-  fr: "Se consomme cuit, avec les autres petits-gris. Vérifiez les squamules sombres de chaque pied pour écarter leurs parents toxiques."
+  en: "Eaten cooked with the other small grey knights. Some poisonous relatives also have a scaly stem, so have it checked by an expert."
+  fr: "Se consomme cuit, avec les autres petits-gris. Certains de leurs parents toxiques ont aussi le pied squamuleux ; faites-le contrôler par un expert."
 description:
   en: >-
     Both cap and stem of this dark little knight are covered in blackish scales. The cap, 3 to 8 cm wide, has a woolly edge when young, and the greyish, notched gills are often black-dotted. The stem is usually a little swollen at the base. The flesh smells of ground pepper. It favours warm woods of oak, beech or pine on lime-rich soil.
