@@ -156,7 +156,9 @@
     - Chlorophyllum rachodes
     - Tricholoma pessundatum
     - Tricholoma saponaceum
+    - Tricholoma sciodes
     - Tricholoma ustale
+    - Tricholoma virgatum
 - rating: toxic
   reason: Gastrointestinal poisoning when raw or undercooked, and in some people when cooked.
   genera: [Armillaria, Desarmillaria]

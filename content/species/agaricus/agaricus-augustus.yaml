@@ -35,8 +35,8 @@ lookAlikes:
   - id: agaricus-bresadolanus
     isExpertOnly: true
     distinguishingFeature:
-      en: "A swollen, slightly yellowing base with a root-like cord, a thin ring and little smell."
-      fr: "Une base renflée, un peu jaunissante, à cordon mycélien, un anneau mince et peu d’odeur."
+      en: "A swollen, slightly yellowing base with a root-like cord, and a thin ring; it can smell faintly of aniseed."
+      fr: "Une base renflée, un peu jaunissante, à cordon mycélien, et un anneau mince ; il peut sentir faiblement l’anis."
     reverseFeature:
       en: "A large cap with golden-brown scales, a fleecy stem and an almond smell."
       fr: "Un grand chapeau à squames brun doré, un pied floconneux, une odeur d’amande."

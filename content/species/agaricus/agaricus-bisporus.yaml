@@ -57,13 +57,13 @@ lookAlikes:
       en: "Pink to dark brown gills, with no sac."
       fr: "Des lames roses à brun sombre, sans volve."
   - id: agaricus-bresadolanus
-    distinguishingFeature:
-      en: "A bulbous, slightly yellowing stem base with root-like cords."
-      fr: "Une base bulbeuse, un peu jaunissante, à cordons mycéliens."
-    reverseFeature:
-      en: "An even stem with a thick ring and no yellowing."
-      fr: "Un pied égal, à anneau épais, sans jaunissement."
     isExpertOnly: true
+    distinguishingFeature:
+      en: "A swollen, slightly yellowing base with a root-like cord, and a thin ring; its flesh too can redden a little."
+      fr: "Une base renflée, un peu jaunissante, à cordon mycélien, et un anneau mince ; sa chair aussi peut rougir un peu."
+    reverseFeature:
+      en: "An even stem with a thick ring, no yellowing and no cord: dig up the whole base."
+      fr: "Un pied égal, à anneau épais, sans jaunissement ni cordon : déterrez la base entière."
   - id: agaricus-campestris
     distinguishingFeature:
       en: "A thin, fleeting ring and a tapering stem, in pasture."

@@ -19,8 +19,8 @@ edibilityNote:
   en: "Causes stomach pain, vomiting and diarrhoea. It is picked by mistake for the field mushroom in parks and gardens."
   fr: "Provoque douleurs abdominales, vomissements et diarrhées. Il est ramassé par erreur pour le rosé des prés dans les parcs et les jardins."
 description:
-  en: "It looks like a field mushroom, with a whitish cap of 4 to 10 cm bearing faint grey-brown scales and gills that pass from pink to dark brown. The stem, however, has a swollen base that yellows a little and ends in a white, root-like cord. The ring is thin and the smell slight. It grows in parks, gardens and trodden grass, often near false acacia."
-  fr: "Il évoque un rosé des prés par son chapeau blanchâtre de 4 à 10 cm, à fines squames gris-brun, et ses lames roses puis brun foncé. Mais le pied a une base renflée, un peu jaunissante, prolongée par un cordon mycélien blanc. Anneau mince, odeur faible. Il pousse dans les parcs, les jardins et les pelouses piétinées, souvent près des robiniers."
+  en: "It looks like a field mushroom, with a whitish cap of 4 to 10 cm bearing faint grey-brown scales and gills that pass from pink to dark brown. The stem, however, has a swollen base that yellows a little and ends in a white, root-like cord. The ring is thin, the smell is slight and the cut flesh can redden a little. It grows in parks, gardens and trodden grass, often near false acacia."
+  fr: "Il évoque un rosé des prés par son chapeau blanchâtre de 4 à 10 cm, à fines squames gris-brun, et ses lames roses puis brun foncé. Mais le pied a une base renflée, un peu jaunissante, prolongée par un cordon mycélien blanc. Anneau mince, odeur faible, chair parfois un peu rougissante. Il pousse dans les parcs, les jardins et les pelouses piétinées, souvent près des robiniers."
 summary:
   en: ["Whitish cap with faint scales", "Root-like cord at the base", "In parks and gardens"]
   fr: ["Chapeau blanchâtre à fines squames", "Cordon mycélien à la base", "Parcs et jardins"]

@@ -28,8 +28,8 @@ lookAlikes:
   - id: agaricus-bresadolanus
     isExpertOnly: true
     distinguishingFeature:
-      en: "A swollen, slightly yellowing base with a root-like cord, a thin ring and little smell."
-      fr: "Une base renflée, un peu jaunissante, à cordon mycélien, un anneau mince et peu d’odeur."
+      en: "A swollen, slightly yellowing base with a root-like cord, and a thin ring; its flesh too can redden a little."
+      fr: "Une base renflée, un peu jaunissante, à cordon mycélien, et un anneau mince ; sa chair aussi peut rougir un peu."
     reverseFeature:
       en: "Rusty brown scales, gills that ripen blackish brown, and flesh that turns blood red."
       fr: "Des squames brun-roux, des lames devenant brun-noir et une chair virant au rouge sang."

@@ -42,8 +42,8 @@ lookAlikes:
   - id: agaricus-bresadolanus
     isExpertOnly: true
     distinguishingFeature:
-      en: "A swollen, slightly yellowing base with a root-like cord, a thin ring and little smell."
-      fr: "Une base renflée, un peu jaunissante, à cordon mycélien, un anneau mince et peu d’odeur."
+      en: "A swollen, slightly yellowing base with a root-like cord, and a thin ring; its flesh too can redden a little."
+      fr: "Une base renflée, un peu jaunissante, à cordon mycélien, et un anneau mince ; sa chair aussi peut rougir un peu."
     reverseFeature:
       en: "Reddish-brown scales and flesh that quickly turns red, in conifer litter."
       fr: "Des squames brun-roux et une chair vite rougissante, dans la litière de conifères."

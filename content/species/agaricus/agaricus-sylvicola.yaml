@@ -35,8 +35,8 @@ lookAlikes:
   - id: agaricus-bresadolanus
     isExpertOnly: true
     distinguishingFeature:
-      en: "A swollen, slightly yellowing base with a root-like cord, a thin ring and little smell."
-      fr: "Une base renflée, un peu jaunissante, à cordon mycélien, un anneau mince et peu d’odeur."
+      en: "A swollen, slightly yellowing base with a root-like cord, and a thin ring; it can smell faintly of aniseed."
+      fr: "Une base renflée, un peu jaunissante, à cordon mycélien, et un anneau mince ; il peut sentir faiblement l’anis."
     reverseFeature:
       en: "A smooth, yellowing cap, a large, floppy ring and a clear aniseed smell."
       fr: "Un chapeau lisse, jaunissant, un anneau ample et une nette odeur d’anis."

@@ -30,8 +30,8 @@ lookAlikes:
       en: "Golden gills, ring and stem, rising from a large white sac."
       fr: "Des lames, un anneau et un pied jaune d’or, une ample volve blanche."
     reverseFeature:
-      en: "White gills, even in orange forms with a bare cap, a yellowish stem or a sac-like bulb."
-      fr: "Des lames blanches, même chez les formes orangées à chapeau nu, à pied jaunâtre ou à bulbe simulant un sac."
+      en: "White gills, even in orange forms with a bare cap; a white or faintly yellow stem, and a bulb with warts or ragged rings instead of a large sac."
+      fr: "Des lames blanches, même chez les formes orangées à chapeau nu ; un pied blanc ou à peine jaunâtre, et un bulbe à verrues ou à bourrelets au lieu d’une ample volve."
   - id: amanita-crocea
     distinguishingFeature:
       en: "A ringless, zigzagged stem with no bulb, in a tall sac."

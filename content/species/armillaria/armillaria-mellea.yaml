@@ -33,7 +33,7 @@ lookAlikes:
       fr: "Un chapeau nu, souvent ridé, des lames et une sporée tabac."
     reverseFeature:
       en: "White spores, a yellow-edged ring and, unless worn off, tiny scales at the cap centre."
-      fr: "Une sporée blanche, un anneau bordé de jaune et de fines mèches, parfois disparues, au centre du chapeau."
+      fr: "Une sporée blanche, un anneau bordé de jaune et de fines mèches, parfois fugaces, au centre du chapeau."
   - id: armillaria-ostoyae
     distinguishingFeature:
       en: "A red-brown, distinctly scaly cap and dark scales under the ring."
@@ -54,7 +54,7 @@ lookAlikes:
       fr: "Un chapeau lisse et bicolore, des lames cannelle et des spores brunes."
     reverseFeature:
       en: "White spores, pale gills and, unless worn off, tiny scales on the cap."
-      fr: "Des spores blanches, des lames pâles et de fines mèches, parfois disparues, sur le chapeau."
+      fr: "Des spores blanches, des lames pâles et de fines mèches, parfois fugaces, sur le chapeau."
 traits:
   hymenophore: [gills]
   cap-color: [yellow, light-brown, olive, dark-brown]

@@ -35,11 +35,11 @@ lookAlikes:
   - id: chlorophyllum-olivieri
     isExpertOnly: true
     distinguishingFeature:
-      en: "A dull grey-brown cap with little contrast, in woodland."
-      fr: "Un chapeau gris-brun terne, peu contrasté, en forêt."
+      en: "A dull grey-brown cap with little contrast, and a rounded bulb, in woodland."
+      fr: "Un chapeau gris-brun terne, peu contrasté, et un bulbe arrondi, en forêt."
     reverseFeature:
-      en: "Contrasting scales, a smooth stem with a rimmed bulb, and reddening flesh."
-      fr: "Des écailles contrastées, un pied lisse à bulbe marginé et une chair rougissante."
+      en: "Brown scales that stand out on a whitish ground, and an abruptly rimmed bulb; both have a smooth stem and reddening flesh."
+      fr: "Des écailles brunes tranchant sur un fond blanchâtre et un bulbe nettement marginé ; les deux ont le pied lisse et la chair rougissante."
   - id: chlorophyllum-rachodes
     distinguishingFeature:
       en: "A double ring and a rounded bulb without a rim."

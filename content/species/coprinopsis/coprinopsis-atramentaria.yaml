@@ -17,7 +17,7 @@ fruitingMonths: [4, 5, 6, 7, 8, 9, 10, 11]
 edibility: toxic
 edibilityNote:
   en: "Contains coprine: alcohol drunk shortly before it, with it or up to three days later quickly brings on flushing, palpitations and vomiting."
-  fr: "Contient de la coprine : l’alcool bu peu avant le repas, pendant ou jusqu’à trois jours après déclenche rapidement rougeurs, palpitations et vomissements."
+  fr: "Contient de la coprine : l’alcool bu peu avant, pendant ou jusqu’à trois jours après le repas déclenche rapidement rougeurs, palpitations et vomissements."
 description:
   en: >-
     The grey to grey-brown cap is egg-shaped and furrowed, 3 to 7 cm tall, with only a few tiny brown scales at the top. It opens into a bell and dissolves into ink. The packed gills pass from white to black, and the hollow white stem has a ridge near its base. Tufts rise from buried wood in gardens, verges and woods, from spring to autumn.

@@ -16,8 +16,8 @@ franceRecordCount: 323
 fruitingMonths: [9, 10, 11]
 edibility: edible
 edibilityNote:
-  en: "Eaten cooked in the Jura and Switzerland, but only after expert checking, since other webcaps are deadly. Some specialists advise eating no webcap at all, and it is scarce in many regions."
-  fr: "Consommé cuit dans le Jura et en Suisse, mais seulement après contrôle par un expert, d’autres cortinaires étant mortels. Des spécialistes déconseillent tous les cortinaires, et il est rare dans bien des régions."
+  en: "Eaten cooked in the Jura and Switzerland, but only after expert checking, since other webcaps are deadly. Some specialists advise against all webcaps, and this one is also scarce in many regions."
+  fr: "Consommé cuit dans le Jura et en Suisse, mais seulement après contrôle par un expert, d’autres cortinaires étant mortels. Certains spécialistes déconseillent tous les cortinaires ; celui-ci est en outre rare dans bien des régions."
 description:
   en: "The giant of the webcaps reaches 20 cm or more. Its sticky, chocolate to wine-brown cap carries whitish veil patches and becomes deeply furrowed at the edge. The gills turn from greyish lilac to clay. The massive, swollen stem is belted with silky bluish-white veil, and the flesh is pale and almost odourless. It forms rings in broadleaved woods on limestone."
   fr: "Ce géant des cortinaires atteint 20 cm et plus. Le chapeau visqueux, chocolat à brun vineux, porte des plaques de voile blanchâtres et se cannelle fortement à la marge. Lames gris lilacin puis argile. Le pied massif, renflé, est guirlandé d’un voile soyeux blanc bleuté ; chair pâle, presque inodore. Il forme des cercles sous les feuillus, en terrain calcaire."

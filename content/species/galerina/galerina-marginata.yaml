@@ -86,13 +86,13 @@ lookAlikes:
       en: "A thin brown stem with a flimsy ring, and thin brownish flesh."
       fr: "Un pied brun grêle à anneau ténu et une chair mince, brunâtre."
   - id: phylloporus-pelletieri
+    isExpertOnly: true
     distinguishingFeature:
       en: "A velvety cap and thick, golden, cross-veined gills, on soil."
       fr: "Un chapeau velouté et d’épaisses lames dorées anastomosées, au sol."
     reverseFeature:
-      en: "A greasy cap, thin rusty gills and a small ring, on wood."
-      fr: "Un chapeau gras, de fines lames rouille et un petit anneau, sur bois."
-    isExpertOnly: true
+      en: "A smooth, greasy cap and thin, cream to rusty gills, on wood that may be buried; the small ring can vanish."
+      fr: "Un chapeau lisse et gras, de fines lames crème puis rouille, sur bois parfois enfoui ; le petit anneau peut disparaître."
 traits:
   hymenophore: [gills]
   flesh-color-change: [none]

@@ -40,7 +40,7 @@ lookAlikes:
       fr: "Une odeur de farine, des lames et une sporée blanches, au printemps."
     reverseFeature:
       en: "A radish smell, brown spores, and whitish gills that slowly turn clay brown."
-      fr: "Une odeur de radis, une sporée brune et des lames blanchâtres devenant lentement argile."
+      fr: "Une odeur de radis, une sporée brune et des lames blanchâtres prenant lentement une teinte argile."
   - id: lepista-irina
     distinguishingFeature:
       en: "A sweet floral scent and pinkish-cream spores."

@@ -16,7 +16,7 @@ franceRecordCount: 1337
 fruitingMonths: [8, 9, 10, 11, 12]
 edibility: toxic
 edibilityNote:
-  en: "Traditionally eaten after long cooking, and one list still rates it edible, but it is poisonous raw, can be so even cooked, and is suspected of containing gyromitrin-like compounds."
+  en: "Traditionally eaten after long cooking, and one list still rates it edible, but it is poisonous raw, sometimes even when cooked, and is suspected of containing gyromitrin-like compounds."
   fr: "Traditionnellement consommée après une longue cuisson, et encore dite comestible par une liste, elle est toxique crue, parfois même cuite, et suspectée de renfermer des composés proches de la gyromitrine."
 description:
   en: >-

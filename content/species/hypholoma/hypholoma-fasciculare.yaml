@@ -41,7 +41,7 @@ lookAlikes:
       fr: "Des lames gris fumée, sans jaune ni vert, et une chair pâle ; laissez les vieux exemplaires."
     reverseFeature:
       en: "Sulphur-yellow flesh and yellow-green gills that darken to grey-brown; both can share one stump."
-      fr: "Une chair jaune soufre et des lames jaune-vert, gris-brun avec l’âge ; les deux peuvent partager une souche."
+      fr: "Une chair jaune soufre et des lames jaune-vert, gris-brun avec l’âge ; les deux poussent parfois sur la même souche."
   - id: kuehneromyces-mutabilis
     distinguishingFeature:
       en: "Cinnamon gills and a scaly brown stem with a ring."

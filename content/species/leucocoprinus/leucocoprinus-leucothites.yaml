@@ -19,8 +19,8 @@ edibilityNote:
   en: "Once eaten, it causes stomach upsets and is extremely easy to confuse with the deadly white amanitas."
   fr: "Autrefois consommée, elle provoque des troubles digestifs et se confond très facilement avec les amanites blanches mortelles."
 description:
-  en: "The smooth cap, 4 to 10 cm across, is white or slightly greyish and feels like kid leather. The free gills are white, turning faintly pink only with age. The hollow stem has a narrow ring that may come loose, and a club-shaped base with no sac. It can bruise yellow or brown. The white flesh has little smell. It is common in lawns, meadows, gardens and on roadsides in autumn."
-  fr: "Chapeau de 4 à 10 cm, lisse, blanc ou un peu grisâtre, doux comme une peau de chevreau. Les lames, libres et blanches, ne rosissent que tardivement. Le pied, creux, porte un anneau étroit, parfois mobile, et s’épaissit en massue, sans volve. Il peut jaunir ou brunir au toucher. Chair blanche, presque inodore. Commune en automne dans les pelouses, les prés, les jardins et au bord des routes."
+  en: "The smooth cap, 4 to 10 cm across, is white or slightly greyish and feels like kid leather. The free gills are white, turning faintly pink only with age. The hollow stem has a narrow ring that may come loose, and a club-shaped base with no sac. It can bruise yellow and turns brownish with age. The white flesh has little smell. It is common in lawns, meadows, gardens and on roadsides in autumn."
+  fr: "Chapeau de 4 à 10 cm, lisse, blanc ou un peu grisâtre, doux comme une peau de chevreau. Les lames, libres et blanches, ne rosissent que tardivement. Le pied, creux, porte un anneau étroit, parfois mobile, et s’épaissit en massue, sans volve. Il peut jaunir au toucher et brunit avec l’âge. Chair blanche, presque inodore. Commune en automne dans les pelouses, les prés, les jardins et au bord des routes."
 summary:
   en: ["Smooth white cap", "White gills, late turning pinkish", "Club-shaped base with no sac"]
   fr: ["Chapeau blanc et lisse", "Lames blanches tardivement rosées", "Base en massue sans volve"]
@@ -73,7 +73,7 @@ traits:
   cap-diameter: [6-to-12, under-6]
   stipe-position: [central]
   stipe-ring: [present, absent]
-  stipe-color: [white, yellow, brown]
+  stipe-color: [white, brown]
   stipe-shape: [swollen, cylindrical]
   stipe-interior: [hollow]
   substrate: [soil]

@@ -50,11 +50,11 @@ lookAlikes:
       fr: "Un pied central lisse, en général au sol."
   - id: phylloporus-pelletieri
     distinguishingFeature:
-      en: "Thick, spaced, golden gills with cross-veins."
-      fr: "Des lames dorées, épaisses, espacées et interveinées."
+      en: "Thick, widely spaced, bright golden gills, and a cap edge that is not rolled under."
+      fr: "Des lames épaisses, très espacées, d’un jaune d’or vif, et une marge non enroulée."
     reverseFeature:
-      en: "Crowded dull gills that bruise brown, and a rolled edge."
-      fr: "Des lames ternes, serrées, brunissantes, et une marge enroulée."
+      en: "Crowded, dull ochre gills that bruise brown, and a rolled edge; its gills too can be cross-veined near the stem."
+      fr: "Des lames serrées, ocre terne, brunissant au toucher, et une marge enroulée ; ses lames aussi peuvent s’anastomoser près du pied."
   - id: lepista-flaccida
     distinguishingFeature:
       en: "A thin, bald cap, gills that do not bruise and white spores."

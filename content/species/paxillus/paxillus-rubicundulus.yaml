@@ -29,11 +29,11 @@ summary:
 lookAlikes:
   - id: phylloporus-pelletieri
     distinguishingFeature:
-      en: "A velvety cap and thick, spaced, golden gills with cross-veins."
-      fr: "Un chapeau velouté et des lames dorées, épaisses, espacées et interveinées."
+      en: "A velvety cap and thick, widely spaced, bright golden gills."
+      fr: "Un chapeau velouté et des lames épaisses, très espacées, d’un jaune d’or vif."
     reverseFeature:
-      en: "A scaly cap and crowded gills that stain rusty, under alder."
-      fr: "Un chapeau méchuleux et des lames serrées se tachant de rouille, sous les aulnes."
+      en: "A scaly cap and crowded gills that stain rusty, under alder; its gills too can be yellow and cross-veined."
+      fr: "Un chapeau méchuleux et des lames serrées se tachant de rouille, sous les aulnes ; elles aussi peuvent être jaunes et anastomosées."
 traits:
   hymenophore: [gills]
   flesh-color-change: [none, pink-red]

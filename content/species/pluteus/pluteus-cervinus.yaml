@@ -35,11 +35,11 @@ lookAlikes:
   - id: pluteus-salicinus
     isExpertOnly: true
     distinguishingFeature:
-      en: "A smaller grey cap and a blue-green tinge at the stem base."
-      fr: "Un chapeau gris plus petit et une base teintée de bleu-vert."
+      en: "A smaller grey cap, minutely scaly at the centre; the stem base is often, but not always, blue-green."
+      fr: "Un chapeau gris plus petit, finement squamuleux au centre ; la base du pied est souvent, mais pas toujours, bleu-vert."
     reverseFeature:
-      en: "A brown cap, free pink gills with pale edges and a radish smell, on broadleaved wood."
-      fr: "Un chapeau brun, des lames libres roses à arête pâle, une odeur de radis, sur bois de feuillus."
+      en: "A usually larger, brown cap and a stem streaked with dark fibres; leave small grey specimens."
+      fr: "Un chapeau brun, d’ordinaire plus grand, et un pied rayé de fibrilles sombres ; laissez les petits sujets gris."
   - id: pluteus-nigrofloccosus
     distinguishingFeature:
       en: "Black-edged gills, on conifer wood."

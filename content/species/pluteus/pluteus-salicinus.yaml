@@ -19,8 +19,8 @@ edibilityNote:
   en: "Can contain psilocybin, which causes anxiety, confusion and hallucinations within about an hour."
   fr: "Peut contenir de la psilocybine, cause d’anxiété, de confusion et d’hallucinations en une heure environ."
 description:
-  en: "The ash-grey cap, 3 to 7 cm across, often has a bluish or greenish cast and a darker, minutely scaly centre. The gills are free, white and then pink. The white stem may turn blue-green at the base with age or handling, but not in every specimen. It smells faintly of radish or geranium leaves. It grows singly on dead willow, alder, beech and other broadleaved wood in damp places."
-  fr: "Chapeau de 3 à 7 cm, gris cendré, souvent à reflet bleuté ou verdâtre, à centre plus sombre et finement squamuleux. Lames libres, blanches puis roses. Le pied, blanc, peut se teinter de bleu-vert à la base avec l’âge ou au toucher, mais pas toujours. Faible odeur de radis ou de pélargonium. Isolé sur le bois mort de saules, d’aulnes, de hêtres et d’autres feuillus, dans les lieux humides."
+  en: "The ash-grey cap, 3 to 7 cm across, often has a bluish or greenish cast and a darker, minutely scaly centre. The gills are free, white and then pink. The white stem often, but not always, turns blue-green at the base with age or handling. It smells faintly of radish or geranium leaves. It grows singly on dead willow, alder, beech and other broadleaved wood in damp places."
+  fr: "Chapeau de 3 à 7 cm, gris cendré, souvent à reflet bleuté ou verdâtre, à centre plus sombre et finement squamuleux. Lames libres, blanches puis roses. Le pied, blanc, se teinte souvent, mais pas toujours, de bleu-vert à la base avec l’âge ou au toucher. Faible odeur de radis ou de pélargonium. Isolé sur le bois mort de saules, d’aulnes, de hêtres et d’autres feuillus, dans les lieux humides."
 summary:
   en: ["Grey cap with a darker centre", "Free pink gills", "Blue-green stem base"]
   fr: ["Chapeau gris à centre sombre", "Lames libres roses", "Base du pied bleu-vert"]

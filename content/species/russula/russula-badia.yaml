@@ -20,9 +20,9 @@ edibilityNote:
   fr: "Extrêmement âcre et irritante, elle peut causer vomissements et diarrhées en quelques heures."
 description:
   en: >-
-    A sturdy species with a dark brownish-red to purple cap 6 to 12 cm wide, often blackish in the middle. The crowded gills ripen ochre and smell of cedar pencils when rubbed. The firm white stem is usually touched with pink. Its flesh is among the most burning in the genus. It grows under spruce and pine on acid soil, chiefly in the mountains.
+    A sturdy species with a dark brownish-red to purple cap 6 to 12 cm wide, often blackish in the middle, sometimes a brighter carmine. The crowded gills ripen ochre and smell of cedar pencils when rubbed, at times only faintly. The firm white stem is usually touched with pink. Its flesh is among the most burning in the genus. It grows under spruce and pine on acid soil, chiefly in the mountains.
   fr: >-
-    Espèce robuste, à chapeau de 6 à 12 cm, brun-rouge sombre à pourpre, souvent noirâtre au centre. Les lames, serrées, deviennent ocre et sentent le bois de cèdre au froissement. Le pied, blanc et ferme, est d’ordinaire touché de rose. Sa chair compte parmi les plus brûlantes du genre. Elle pousse sous épicéas et pins, sur sol acide, surtout en montagne.
+    Espèce robuste, à chapeau de 6 à 12 cm, brun-rouge sombre à pourpre, souvent noirâtre au centre, parfois d’un carmin plus vif. Les lames, serrées, deviennent ocre et sentent plus ou moins nettement le bois de cèdre au froissement. Le pied, blanc et ferme, est d’ordinaire touché de rose. Sa chair compte parmi les plus brûlantes du genre. Elle pousse sous épicéas et pins, sur sol acide, surtout en montagne.
 summary:
   en: ["Dark brownish-red cap", "Ochre gills smelling of cedar wood", "Pink-flushed stem, under conifers"]
   fr: ["Chapeau brun-rouge sombre", "Lames ocre à odeur de cèdre", "Pied lavé de rose, sous conifères"]
@@ -30,11 +30,11 @@ lookAlikes:
   - id: russula-integra
     isExpertOnly: true
     distinguishingFeature:
-      en: "A stem that is never pink, and no cedar smell."
-      fr: "Un pied jamais rose et aucune odeur de cèdre."
+      en: "A shiny, mostly brown cap, a white stem and no cedar smell; none of these alone rules out the poisonous species."
+      fr: "Un chapeau luisant, surtout brun, un pied blanc et aucune odeur de cèdre ; aucun de ces caractères ne suffit à écarter l’espèce toxique."
     reverseFeature:
-      en: "A cedar smell, and often pink on the stem."
-      fr: "Une odeur de cèdre et un pied souvent rosé."
+      en: "Rubbed gills smell of cedar, sometimes faintly; the stem is often pink but can be pure white."
+      fr: "Des lames sentant le cèdre au froissement, parfois faiblement ; le pied, souvent rosé, peut être tout blanc."
   - id: russula-xerampelina
     isExpertOnly: true
     distinguishingFeature:
@@ -78,11 +78,11 @@ lookAlikes:
   - id: russula-paludosa
     isExpertOnly: true
     distinguishingFeature:
-      en: "A shiny, bright apple-red cap and pale butter-yellow gills, on peaty ground."
-      fr: "Un chapeau brillant, rouge pomme vif, et des lames beurre pâle, sur sol tourbeux."
+      en: "A shiny, apple-red cap, often orange at the centre, a long stem and no cedar smell."
+      fr: "Un chapeau brillant, rouge pomme, souvent orangé au centre, un long pied et aucune odeur de cèdre."
     reverseFeature:
-      en: "A dark brownish-red cap, ochre gills smelling of cedar wood, and often a pink-flushed stem."
-      fr: "Un chapeau brun-rouge sombre, des lames ocre à odeur de cèdre et un pied souvent lavé de rose."
+      en: "A usually darker, duller cap and rubbed gills that smell of cedar, sometimes faintly; it too can be bright red, with butter-yellow gills, on peat."
+      fr: "Un chapeau d’ordinaire plus sombre et plus mat, des lames sentant le cèdre au froissement, parfois faiblement ; elle aussi peut être rouge vif, à lames jaune beurre, sur tourbe."
   - id: russula-turci
     isExpertOnly: true
     distinguishingFeature:

@@ -33,8 +33,8 @@ lookAlikes:
       en: "A glossy cap and a wholly white stem."
       fr: "Un chapeau luisant et un pied tout blanc."
     reverseFeature:
-      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the pink stem top can be missing."
-      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le rose du haut du pied peut manquer."
+      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the stem top is not always pink."
+      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le sommet du pied n’est pas toujours rose."
   - id: russula-cyanoxantha
     distinguishingFeature:
       en: "White, flexible, greasy gills."
@@ -48,72 +48,72 @@ lookAlikes:
       en: "A red and gold cap, with bright yellow on the gill edges and under the skin."
       fr: "Un chapeau rouge et or, du jaune vif sur l’arête des lames et sous la cuticule."
     reverseFeature:
-      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the pink stem top can be missing."
-      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le rose du haut du pied peut manquer."
+      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the stem top is not always pink."
+      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le sommet du pied n’est pas toujours rose."
   - id: russula-decolorans
     isExpertOnly: true
     distinguishingFeature:
       en: "A coppery orange cap, and a white stem and flesh that turn grey."
       fr: "Un chapeau orangé cuivré, un pied et une chair blancs qui grisonnent."
     reverseFeature:
-      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the pink stem top can be missing."
-      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le rose du haut du pied peut manquer."
+      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the stem top is not always pink."
+      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le sommet du pied n’est pas toujours rose."
   - id: russula-grisea
     isExpertOnly: true
     distinguishingFeature:
       en: "A smaller, steel-grey cap and gills no darker than cream."
       fr: "Un chapeau plus petit, gris acier, et des lames restant crème."
     reverseFeature:
-      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the pink stem top can be missing."
-      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le rose du haut du pied peut manquer."
+      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the stem top is not always pink."
+      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le sommet du pied n’est pas toujours rose."
   - id: russula-mustelina
     isExpertOnly: true
     distinguishingFeature:
       en: "A smooth hazel-brown cap, cream gills and a hard stem with no pink or violet."
       fr: "Un chapeau lisse brun noisette, des lames crème et un pied dur, sans rose ni violet."
     reverseFeature:
-      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the pink stem top can be missing."
-      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le rose du haut du pied peut manquer."
+      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the stem top is not always pink."
+      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le sommet du pied n’est pas toujours rose."
   - id: russula-paludosa
     isExpertOnly: true
     distinguishingFeature:
       en: "A shiny, bright apple-red cap and pale butter-yellow gills, on peaty ground."
       fr: "Un chapeau brillant, rouge pomme vif, et des lames beurre pâle, sur sol tourbeux."
     reverseFeature:
-      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the pink stem top can be missing."
-      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le rose du haut du pied peut manquer."
+      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the stem top is not always pink."
+      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le sommet du pied n’est pas toujours rose."
   - id: russula-turci
     isExpertOnly: true
     distinguishingFeature:
       en: "A white stem smelling of iodine at the base."
       fr: "Un pied blanc à base sentant l’iode."
     reverseFeature:
-      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the pink stem top can be missing."
-      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le rose du haut du pied peut manquer."
+      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the stem top is not always pink."
+      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le sommet du pied n’est pas toujours rose."
   - id: russula-vinosa
     isExpertOnly: true
     distinguishingFeature:
       en: "A white stem and flesh that turn grey to black."
       fr: "Un pied et une chair blancs qui grisonnent puis noircissent."
     reverseFeature:
-      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the pink stem top can be missing."
-      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le rose du haut du pied peut manquer."
+      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the stem top is not always pink."
+      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le sommet du pied n’est pas toujours rose."
   - id: russula-violeipes
     isExpertOnly: true
     distinguishingFeature:
       en: "A velvety cap, often partly yellow, greasy cream gills and a faint shellfish smell."
       fr: "Un chapeau velouté, souvent en partie jaune, des lames crème un peu grasses et une légère odeur de crustacés."
     reverseFeature:
-      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the pink stem top can be missing."
-      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le rose du haut du pied peut manquer."
+      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the stem top is not always pink."
+      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le sommet du pied n’est pas toujours rose."
   - id: russula-xerampelina
     isExpertOnly: true
     distinguishingFeature:
       en: "A shellfish smell, and a red stem that bruises brown."
       fr: "Une odeur de crustacés et un pied rouge brunissant."
     reverseFeature:
-      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the pink stem top can be missing."
-      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le rose du haut du pied peut manquer."
+      en: "A large, hard, matt cap finely wrinkled in rings, and cream gills turning egg yellow; the stem top is not always pink."
+      fr: "Un grand chapeau dur et mat, finement ridé en cercles, des lames crème puis jaune d’œuf ; le sommet du pied n’est pas toujours rose."
 traits:
   hymenophore: [gills]
   cap-color: [olive, purple, red, light-brown, dark-brown]

@@ -16,8 +16,8 @@ franceRecordCount: 681
 fruitingMonths: [9, 10, 11]
 edibility: edible
 edibilityNote:
-  en: "Edible cooked. Its reddening can take days or never appear, and fresh specimens are easily confused with the poisonous Tiger Tricholoma."
-  fr: "Comestible cuit. Le rougissement peut demander des jours ou manquer, et les exemplaires frais se confondent aisément avec le tricholome tigré, toxique."
+  en: "Edible cooked. Its reddening can take days or fail to appear, and fresh specimens are easily confused with the poisonous Tiger Tricholoma."
+  fr: "Comestible cuit. Le rougissement peut demander plusieurs jours, voire faire défaut, et les exemplaires frais se confondent aisément avec le tricholome tigré, toxique."
 description:
   en: >-
     The dark grey cap, 4 to 10 cm wide, is covered in blackish, felty scales. Its whitish, notched gills usually turn pink with age or many hours after picking. The white stem often shows blue-green spots at the base and rises from pale yellow mycelium. The smell is sweet and honeyed, mealy once cut. It grows in groups on limestone, mostly under beech and oak.

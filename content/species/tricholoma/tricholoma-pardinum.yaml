@@ -21,9 +21,9 @@ edibilityNote:
   fr: "Provoque une gastro-entérite violente, en général 15 minutes à 3 heures après le repas, qui peut durer plusieurs jours et nécessiter une hospitalisation."
 description:
   en: >-
-    A stout knight whose cap, 5 to 15 cm wide, bears grey-brown scales in roughly concentric rows on a silvery ground. The broad, notched gills are cream, sometimes faintly sea-green, and weep droplets when young, as does the top of the thick, solid, club-shaped stem. The firm flesh smells of flour. It grows with beech, fir and spruce on limestone, mainly in the mountains.
+    A stout knight whose cap, 5 to 15 cm wide, bears grey-brown scales in roughly concentric rows on a silvery ground, or occasionally just fibres. The broad, notched gills are cream, sometimes faintly sea-green, and weep droplets when young, as does the top of the thick, solid, club-shaped stem. The firm flesh smells of flour. It grows with beech, fir and spruce on limestone, mainly in the mountains.
   fr: >-
-    Tricholome robuste, à chapeau de 5 à 15 cm couvert d’écailles gris-brun plus ou moins concentriques sur fond argenté. Lames larges, échancrées, crème à reflet parfois glauque, larmoyantes dans la jeunesse, comme le sommet du pied, qui est épais, plein et clavé. Chair ferme à odeur de farine. Sous hêtres, sapins et épicéas, sur calcaire, surtout en montagne.
+    Tricholome robuste, à chapeau de 5 à 15 cm couvert d’écailles gris-brun plus ou moins concentriques sur fond argenté, parfois simplement fibrilleux. Lames larges, échancrées, crème à reflet parfois glauque, larmoyantes dans la jeunesse, comme le sommet du pied, qui est épais, plein et clavé. Chair ferme à odeur de farine. Sous hêtres, sapins et épicéas, sur calcaire, surtout en montagne.
 summary:
   en: ["Large silvery cap with concentric grey scales", "Thick, solid, club-shaped stem", "Mealy smell"]
   fr: ["Grand chapeau argenté à écailles grises concentriques", "Pied épais, plein, en massue", "Odeur de farine"]
@@ -33,8 +33,8 @@ lookAlikes:
       en: "A small, fragile, felted cap, greyish gills and no mealy smell."
       fr: "Un petit chapeau fragile et feutré, des lames grisâtres, pas d’odeur de farine."
     reverseFeature:
-      en: "A stout build, distinct scales and a mealy smell."
-      fr: "Un port robuste, des écailles nettes et une odeur de farine."
+      en: "A stout build, thick firm flesh and a mealy smell; the cap is usually scaly but can be merely fibrous."
+      fr: "Un port robuste, une chair épaisse et ferme à odeur de farine ; le chapeau, d’ordinaire écailleux, peut n’être que fibrilleux."
   - id: tricholoma-portentosum
     distinguishingFeature:
       en: "A sticky, streaked cap with no scales, and yellow tints on stem and gills."
@@ -67,13 +67,13 @@ lookAlikes:
       fr: "Une chair épaisse et un pied large le plus souvent de 2 cm ou davantage."
     isExpertOnly: true
   - id: tricholoma-squarrulosum
-    distinguishingFeature:
-      en: "A slim stem covered in blackish scales."
-      fr: "Un pied mince couvert de squamules noirâtres."
-    reverseFeature:
-      en: "A thick, whitish stem with no black scales."
-      fr: "Un pied épais, blanchâtre, sans squamules noires."
     isExpertOnly: true
+    distinguishingFeature:
+      en: "A slim stem densely covered in blackish scales, and a peppery smell."
+      fr: "Un pied mince densément couvert de squamules noirâtres et une odeur poivrée."
+    reverseFeature:
+      en: "A thick, whitish stem, at most dotted with small brownish scales, and a purely mealy smell."
+      fr: "Un pied épais, blanchâtre, tout au plus ponctué de squamules brunâtres, et une odeur purement farineuse."
   - id: tricholoma-columbetta
     distinguishingFeature:
       en: "A satiny white cap with no scales or warts, notched gills, and no ring or bulb."

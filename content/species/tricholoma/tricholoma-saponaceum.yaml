@@ -22,7 +22,7 @@ description:
   en: >-
     Very variable in colour, the smooth, greasy cap of 4 to 12 cm may be olive grey, brown, yellowish or nearly white, always paler at the edge. The fairly distant gills are cream with a greenish cast. Its spindle-shaped stem, smooth or darkly scaly, slowly turns pink at the base. The smell of unscented soap is the best clue, but can be missing. It is common under broadleaved trees and conifers.
   fr: >-
-    De couleur très variable, le chapeau de 4 à 12 cm, lisse et gras, peut être gris olive, brun, jaunâtre ou presque blanc, toujours plus pâle au bord. Lames assez espacées, crème à reflet verdâtre. Pied fusiforme, lisse ou squamuleux, rosissant lentement à la base. L’odeur de savon de Marseille reste le meilleur indice, mais peut manquer. Commun sous feuillus et conifères.
+    De couleur très variable, le chapeau de 4 à 12 cm, lisse et gras, peut être gris olive, brun, jaunâtre ou presque blanc, toujours plus pâle au bord. Lames assez espacées, crème à reflet verdâtre. Pied fusiforme, lisse ou squamuleux, rosissant lentement à la base. L’odeur de savon de Marseille reste le meilleur indice, mais fait parfois défaut. Commun sous feuillus et conifères.
 summary:
   en: ["Smell of plain soap", "Greasy, olive-grey cap with a pale edge", "Tapering stem that slowly turns pink"]
   fr: ["Odeur de savon", "Chapeau gras, gris olive, à marge pâle", "Pied fusiforme rosissant lentement"]
@@ -46,7 +46,7 @@ lookAlikes:
     isExpertOnly: true
     distinguishingFeature:
       en: "Thick slime on both cap and stem, and waxy gills running down the stem."
-      fr: "Une épaisse viscosité sur le chapeau et le pied, des lames cireuses décurrentes."
+      fr: "Un épais mucus sur le chapeau et le pied, des lames cireuses décurrentes."
     reverseFeature:
       en: "Notched gills and flesh that slowly turns pink at the base; the soapy smell can be faint."
       fr: "Des lames échancrées et une chair rosissant lentement à la base ; l’odeur de savon peut être faible."
@@ -77,11 +77,11 @@ lookAlikes:
   - id: tricholoma-columbetta
     isExpertOnly: true
     distinguishingFeature:
-      en: "A pure white, radially silky cap and closer, pure white gills."
-      fr: "Un chapeau blanc pur à fibrilles radiales soyeuses et des lames plus serrées, blanc pur."
+      en: "A pure white, satiny cap, closer white gills, and often a blue-green stain at the base."
+      fr: "Un chapeau blanc pur et satiné, des lames blanches plus serrées et une base souvent tachée de bleu-vert."
     reverseFeature:
-      en: "A cap with no silky fibres, even when white, and spaced, greenish-cream gills; the soapy smell can be faint."
-      fr: "Un chapeau sans fibrilles soyeuses, même blanc, et des lames espacées crème verdâtre ; l’odeur de savon peut être faible."
+      en: "Spaced, cream to greenish gills, even in white forms, and flesh that slowly turns pink at the base; the soapy smell can be faint."
+      fr: "Des lames espacées, crème à verdâtres même chez les formes blanches, et une chair rosissant lentement à la base ; l’odeur de savon peut être faible."
 traits:
   hymenophore: [gills]
   cap-color: [olive, gray, light-brown, dark-brown, white, yellow]

@@ -14,10 +14,10 @@ commonNames:
 references: [dgfm-taxref, fongibase, inaturalist, svampeatlas]
 franceRecordCount: 562
 fruitingMonths: [9, 10, 11]
-edibility: inedible
+edibility: toxic
 edibilityNote:
-  en: "Bitter then acrid, and listed as possibly poisonous."
-  fr: "Amer puis âcre, il est signalé comme peut-être toxique."
+  en: "Bitter then acrid, it can cause stomach and bowel upsets within a few hours. It is picked by mistake for the edible grey knights."
+  fr: "Amer puis âcre, il peut provoquer des troubles gastro-intestinaux en quelques heures. Il est ramassé par erreur pour les petits-gris comestibles."
 description:
   en: >-
     This grey knight of beech woods has a dry cap of 4 to 8 cm with a blunt boss, darkly streaked or finely scaly and sometimes tinged violet. The greyish gills often have a pink cast, and their edges become dotted with black. The solid stem is pale grey and fibrous. The flesh smells earthy rather than mealy. It appears in autumn, usually in small groups.
@@ -41,6 +41,22 @@ lookAlikes:
     reverseFeature:
       en: "Black-dotted gill edges, under beech."
       fr: "Des arêtes ponctuées de noir, sous les hêtres."
+  - id: lyophyllum-decastes
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A smooth cap and elastic flesh, usually in fused clumps; leave any that grows singly."
+      fr: "Un chapeau lisse et une chair élastique, d’ordinaire en touffes soudées ; laissez les sujets isolés."
+    reverseFeature:
+      en: "A darkly streaked cap with a boss, and notched gills whose edges become dotted with black."
+      fr: "Un chapeau mamelonné, vergeté de sombre, et des lames échancrées dont l’arête se ponctue de noir."
+  - id: hygrophorus-marzuolus
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "Very thick, waxy, widely spaced gills, from late winter to spring."
+      fr: "Des lames très épaisses, cireuses et espacées, de la fin de l’hiver au printemps."
+    reverseFeature:
+      en: "A streaked cap and thin, notched gills whose edges become dotted with black, in autumn."
+      fr: "Un chapeau vergeté et des lames minces, échancrées, dont l’arête se ponctue de noir, en automne."
 traits:
   hymenophore: [gills]
   cap-color: [gray, dark-brown]

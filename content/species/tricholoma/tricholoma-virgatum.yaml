@@ -14,10 +14,10 @@ commonNames:
 references: [dgfm-taxref, fongibase, svampeatlas, taxref-v18]
 franceRecordCount: 327
 fruitingMonths: [8, 9, 10, 11]
-edibility: inedible
+edibility: toxic
 edibilityNote:
-  en: "Burning and acrid, and suspected of causing digestive upset."
-  fr: "Âcre et brûlant, il est soupçonné de provoquer des troubles digestifs."
+  en: "Burning and acrid, it is reported to cause nausea, vomiting and other digestive upsets. It resembles the edible grey knights."
+  fr: "Âcre et brûlant, il est tenu pour responsable de nausées, de vomissements et d’autres troubles digestifs. Il ressemble aux petits-gris comestibles."
 description:
   en: >-
     The silvery-grey cap, 3 to 8 cm wide, is conical with a sharp point, dry and shiny, and finely streaked with darker fibres. Its notched gills are greyish white, and the smooth, white stem is often swollen at the base. The smell is faint and earthy or radish-like. It grows singly or in small groups with spruce, pine and birch on acid soil.
@@ -28,6 +28,7 @@ summary:
   fr: ["Chapeau conique et pointu", "Gris argenté, finement vergeté", "Sous conifères, en sol acide"]
 lookAlikes:
   - id: tricholoma-terreum
+    isExpertOnly: true
     distinguishingFeature:
       en: "A matt, felted cap with a blunt boss."
       fr: "Un chapeau mat, feutré, à mamelon obtus."
@@ -48,6 +49,14 @@ lookAlikes:
     reverseFeature:
       en: "A sharply pointed, silvery cap, under conifers."
       fr: "Un chapeau argenté très pointu, sous conifères."
+  - id: lyophyllum-decastes
+    isExpertOnly: true
+    distinguishingFeature:
+      en: "A smooth cap and elastic flesh, usually in fused clumps; leave any that grows singly."
+      fr: "Un chapeau lisse et une chair élastique, d’ordinaire en touffes soudées ; laissez les sujets isolés."
+    reverseFeature:
+      en: "A silvery, finely streaked cap with a sharp point."
+      fr: "Un chapeau argenté, finement vergeté, à mamelon aigu."
 traits:
   hymenophore: [gills]
   cap-color: [gray]
