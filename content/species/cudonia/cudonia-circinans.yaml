@@ -59,4 +59,6 @@ traits:
   clustering: [tufted, single]
   flesh-texture: [fleshy, leathery]
   growth-form: [lobed-head, club, cap-and-stem]
+  head-pattern: [knob, brain, saddle]
+  head-attachment: [top-only, halfway, lower-edge]
 morphology: { form: club, shape: round-head, height: 4.5, width: 1.6, color: '#dcc8a0', stipeColor: '#ac8c78', flesh: { color: '#e6dac0' } }

@@ -35,7 +35,6 @@ lookAlikes:
       en: "Rounded, brain-like folds and a chambered interior."
       fr: "Des plis arrondis en cervelle et un intérieur cloisonné."
   - id: morchella-elata
-    isExpertOnly: true
     distinguishingFeature:
       en: "A conical head with pits between upright ribs, and a single cavity."
       fr: "Une tête conique, alvéolée entre des côtes verticales, et une cavité unique."
@@ -66,4 +65,6 @@ traits:
   clustering: [single, tufted]
   flesh-texture: [brittle, fleshy]
   growth-form: [lobed-head]
+  head-pattern: [brain, saddle, knob]
+  head-attachment: [lower-edge, halfway, top-only]
 morphology: { form: lobed-head, shape: brain, height: 6, width: 8, color: '#6d3820', stipe: { length: 3, width: 2.6, color: '#e6d8c4' }, interior: chambered, flesh: { color: '#eadfce' } }

@@ -28,7 +28,6 @@ summary:
   fr: ["Grosse tête ocre à plis grossiers", "Pied massif, très court", "Intérieur cloisonné"]
 lookAlikes:
   - id: morchella-esculenta
-    isExpertOnly: true
     distinguishingFeature:
       en: "Deep pits with sharp walls, and a single cavity."
       fr: "Des alvéoles profondes à cloisons nettes et une cavité unique."
@@ -36,7 +35,6 @@ lookAlikes:
       en: "Broad, rounded folds and many chambers."
       fr: "De larges plis arrondis et de nombreuses cavités."
   - id: morchella-elata
-    isExpertOnly: true
     distinguishingFeature:
       en: "A dark, conical, pitted head, hollow in one piece."
       fr: "Une tête sombre, conique, alvéolée, creuse d’un seul tenant."
@@ -50,7 +48,6 @@ lookAlikes:
     reverseFeature:
       en: "A bulky, folded head on a very short, chambered stem."
       fr: "Une grosse tête plissée sur un pied très court, cloisonné."
-    isExpertOnly: true
 traits:
   hymenophore: [smooth, pitted]
   cap-color: [light-brown, yellow, dark-brown, red]
@@ -61,4 +58,6 @@ traits:
   clustering: [single, tufted]
   flesh-texture: [brittle, fleshy]
   growth-form: [lobed-head]
+  head-pattern: [brain, saddle]
+  head-attachment: [lower-edge, halfway, top-only]
 morphology: { form: lobed-head, shape: brain, height: 8, width: 11, color: '#a87a40', stipe: { length: 2.5, width: 5, color: '#e8dfca', isRibbed: true }, interior: chambered, flesh: { color: '#eadfce' } }

@@ -51,4 +51,6 @@ traits:
   clustering: [single]
   flesh-texture: [brittle, fleshy]
   growth-form: [lobed-head]
+  head-pattern: [saddle, brain]
+  head-attachment: [top-only, halfway, lower-edge]
 morphology: { form: lobed-head, shape: saddle, height: 3.5, width: 4.5, color: '#e6d9b8', wrinkles: 0.8, stipe: { length: 7, width: 2.4, color: '#ece6d4', isRibbed: true }, interior: chambered, flesh: { color: '#eee8d8' } }

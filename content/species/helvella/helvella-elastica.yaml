@@ -44,4 +44,6 @@ traits:
   clustering: [single]
   flesh-texture: [brittle, fleshy]
   growth-form: [lobed-head]
+  head-pattern: [saddle, knob]
+  head-attachment: [top-only, halfway, lower-edge]
 morphology: { form: lobed-head, shape: saddle, height: 2, width: 2.6, color: '#b09a76', wrinkles: 0.1, stipe: { length: 7, width: 0.6, color: '#ebe4d0' }, interior: hollow, flesh: { color: '#eee8d8' } }

@@ -44,4 +44,6 @@ traits:
   clustering: [single]
   flesh-texture: [brittle, fleshy]
   growth-form: [lobed-head]
+  head-pattern: [saddle, brain]
+  head-attachment: [lower-edge, halfway, top-only]
 morphology: { form: lobed-head, shape: saddle, height: 3, width: 3.6, color: '#3c3a3c', wrinkles: 0.7, stipe: { length: 6, width: 1.8, color: '#8c8882', isRibbed: true }, interior: chambered, flesh: { color: '#bcb8b0' } }

@@ -44,4 +44,6 @@ traits:
   clustering: [tufted, single]
   flesh-texture: [gelatinous]
   growth-form: [club, lobed-head, cap-and-stem]
+  head-pattern: [knob, brain, saddle]
+  head-attachment: [top-only, halfway, lower-edge]
 morphology: { form: club, shape: round-head, height: 5, width: 1.5, color: '#a39432', stipeColor: '#d8b344', gloss: 0.8, isHollow: true, flesh: { color: '#d5c172' } }

@@ -37,4 +37,6 @@ traits:
   clustering: [single, tufted]
   flesh-texture: [brittle, fleshy]
   growth-form: [lobed-head]
+  head-pattern: [honeycomb]
+  head-attachment: [lower-edge]
 morphology: { form: lobed-head, shape: conical-morel, height: 7, width: 4, color: '#9c8058', ridgeColor: '#332a24', stipe: { length: 4, width: 2.2, color: '#e6d9bc' }, interior: hollow, flesh: { color: '#eae0c8' } }

@@ -45,4 +45,6 @@ traits:
   clustering: [single]
   flesh-texture: [brittle, fleshy]
   growth-form: [lobed-head]
+  head-pattern: [honeycomb]
+  head-attachment: [lower-edge]
 morphology: { form: lobed-head, shape: round-morel, height: 7.5, width: 6, color: '#a8824a', ridgeColor: '#d8bd86', stipe: { length: 4.5, width: 2.8, color: '#ebdfc2' }, interior: hollow, flesh: { color: '#eee5cc' } }

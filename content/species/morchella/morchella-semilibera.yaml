@@ -37,4 +37,6 @@ traits:
   clustering: [single]
   flesh-texture: [brittle, fleshy]
   growth-form: [lobed-head]
+  head-pattern: [honeycomb, thimble]
+  head-attachment: [halfway]
 morphology: { form: lobed-head, shape: half-free-morel, height: 3.2, width: 3.2, color: '#ab8c56', ridgeColor: '#4a3a2a', stipe: { length: 7.5, width: 1.7, color: '#ece0c2' }, interior: hollow, flesh: { color: '#eee5cc' } }

@@ -51,4 +51,6 @@ traits:
   clustering: [single]
   flesh-texture: [brittle, fleshy]
   growth-form: [lobed-head]
+  head-pattern: [saddle, brain]
+  head-attachment: [lower-edge, halfway, top-only]
 morphology: { form: lobed-head, shape: saddle, height: 6, width: 6.5, color: '#8c5430', wrinkles: 0.35, stipe: { length: 6, width: 2, color: '#d8c0b4' }, interior: hollow, flesh: { color: '#eadfce' } }

@@ -34,7 +34,6 @@ lookAlikes:
     reverseFeature:
       en: "A wrinkled cap fixed only at the top, and cottony pith."
       fr: "Un chapeau ridé, fixé au seul sommet, et une moelle cotonneuse."
-    isExpertOnly: true
   - id: verpa-conica
     distinguishingFeature:
       en: "A smooth or barely puckered cap."
@@ -43,7 +42,6 @@ lookAlikes:
       en: "A cap with deep lengthwise wrinkles."
       fr: "Un chapeau à profondes rides longitudinales."
   - id: morchella-esculenta
-    isExpertOnly: true
     distinguishingFeature:
       en: "A pitted head fused to the stem along its lower edge."
       fr: "Une tête alvéolée, soudée au pied par son bord inférieur."
@@ -51,7 +49,6 @@ lookAlikes:
       en: "A wrinkled bell that hangs free of the stem."
       fr: "Une cloche ridée, libre autour du pied."
   - id: morchella-elata
-    isExpertOnly: true
     distinguishingFeature:
       en: "A dark, pitted cone that forms one cavity with the stem."
       fr: "Un cône sombre, alvéolé, formant une seule cavité avec le pied."
@@ -68,4 +65,6 @@ traits:
   clustering: [single]
   flesh-texture: [brittle, fleshy]
   growth-form: [lobed-head]
+  head-pattern: [thimble, brain, honeycomb]
+  head-attachment: [top-only]
 morphology: { form: lobed-head, shape: thimble, height: 3.6, width: 3, color: '#9d7338', wrinkles: 1, stipe: { length: 8, width: 1.7, color: '#ecdfbe' }, interior: cottony, flesh: { color: '#eee5cc' } }

@@ -44,4 +44,6 @@ traits:
   clustering: [single]
   flesh-texture: [brittle]
   growth-form: [lobed-head]
+  head-pattern: [thimble, brain, knob]
+  head-attachment: [top-only]
 morphology: { form: lobed-head, shape: thimble, height: 2.5, width: 2.2, color: '#86622e', wrinkles: 0.15, stipe: { length: 7, width: 1.2, color: '#ecdfbe' }, interior: cottony, flesh: { color: '#eee5cc' } }

@@ -10,6 +10,8 @@ const ANSWER_VIEWS: Record<string, SceneView> = {
   'hymenophore--pitted': 'specimen',
   'hymenophore--enclosed': 'habit',
   'growth-form': 'habit',
+  'head-pattern': 'specimen',
+  'head-attachment': 'section',
   'cap-color': 'cap',
   'pore-color': 'underside',
   'pore-bruising': 'pores',
