@@ -19,7 +19,9 @@ export default defineConfig({
     baseURL: runningPreviewUrl ?? `http://127.0.0.1:${PREVIEW_PORT}`,
     actionTimeout: 30_000,
     launchOptions: CHROMIUM_LAUNCH_OPTIONS,
-    hasTouch: true
+    hasTouch: true,
+    // Playwright aims at a control of a screen that has yet to slide in, and releases beside it.
+    contextOptions: { reducedMotion: 'reduce' }
   },
   webServer: runningPreviewUrl
     ? undefined
