@@ -65,7 +65,7 @@ function findLeader(catalog: Catalog, ranking: Ranking): Candidate | undefined {
 }
 
 /** An unasked criterion that separates an edible leader from a deadly species not ruled out. */
-function findSafetyCriterion(
+export function findSafetyCriterion(
   catalog: Catalog,
   ranking: Ranking,
   leader: Candidate,

@@ -110,6 +110,21 @@ describe('verdict', () => {
     expect(getResults(catalog, MATCHING_ANSWERS).isEdibleBadgeHidden).toBe(true);
   });
 
+  test('has no edible badge while an edible species ties with a deadly one', () => {
+    const catalog = createTestCatalog({
+      species: [
+        createVariant('a', { volva: ['present'] }, { edibility: 'deadly' }),
+        createVariant('b', { volva: ['absent'] })
+      ],
+      criteria: [...criteria, createCriterion('volva', ['present', 'absent'])]
+    });
+
+    expect(getResults(catalog, MATCHING_ANSWERS)).toMatchObject({
+      verdict: 'tie',
+      isEdibleBadgeHidden: true
+    });
+  });
+
   test('ranks nothing for gills in the lite edition', () => {
     const results = getResultsOf([createVariant('a')], { hymenophore: 'gills' });
 

@@ -3,6 +3,7 @@ import type { Catalog, Criterion } from '@/shared/content';
 import {
   getApplicableCriteria,
   getObservations,
+  getUnaskedCriteria,
   hasKnownAnswer,
   isHymenophoreKnown,
   isOutOfScope,
@@ -10,7 +11,7 @@ import {
 } from './answers';
 import { findMostInformativeCriterion } from './information-gain';
 import { findNotRuledOut } from './not-ruled-out';
-import { planNextQuestion } from './question-selection';
+import { findSafetyCriterion } from './question-selection';
 import {
   getTopCandidates,
   isPoorMatch,
@@ -73,7 +74,7 @@ export function getResults(catalog: Catalog, answers: Answers): Results {
     isEdibleBadgeHidden:
       verdict === 'noGoodMatch' ||
       !unranked.isHymenophoreKnown ||
-      planNextQuestion(catalog, answers).isSafetyCheck,
+      isSafetyCheckPending(catalog, ranking, candidates.slice(0, leaderCount), answers),
     tieBreakCriterion:
       verdict === 'tie' ? findTieBreakCriterion(catalog, ranking, answers) : undefined,
     contradictedCriterion:
@@ -84,6 +85,17 @@ export function getResults(catalog: Catalog, answers: Answers): Results {
 function getVerdict(topCandidate: Candidate, leaderCount: number): Verdict {
   if (isPoorMatch(topCandidate)) return 'noGoodMatch';
   return leaderCount > 1 ? 'tie' : 'soleMatch';
+}
+
+/** True while an unasked question separates an edible leader from a deadly species. */
+function isSafetyCheckPending(
+  catalog: Catalog,
+  ranking: Ranking,
+  leaders: Candidate[],
+  answers: Answers
+): boolean {
+  const unaskedCriteria = getUnaskedCriteria(catalog, answers);
+  return leaders.some((leader) => findSafetyCriterion(catalog, ranking, leader, unaskedCriteria));
 }
 
 function countHiddenTies(ranking: Ranking, candidates: Candidate[]): number {
