@@ -67,10 +67,8 @@ export async function loadSampleData(services: Services, content: Content, count
   });
 }
 
-async function createPhotoUri({ images }: Content, imageKey = ''): Promise<string> {
-  const loadImage = images[imageKey];
-  if (!loadImage) throw new RangeError(`content has no image with imageKey "${imageKey}"`);
-  const response = await fetch(Asset.fromModule(loadImage()).uri);
+async function createPhotoUri({ getImage }: Content, imageKey = ''): Promise<string> {
+  const response = await fetch(Asset.fromModule(getImage(imageKey)).uri);
   return URL.createObjectURL(await encodeAsJpeg(await response.blob()));
 }
 

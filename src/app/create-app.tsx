@@ -12,17 +12,16 @@ import { DependenciesContext, type Dependencies } from '@/shared/store';
 import { Startup } from './Startup';
 import { createStore } from './store/create-store';
 
-export function createApp(services: Services, { images, ...contentData }: Content): ComponentType {
+export function createApp(
+  services: Services,
+  { getImage, ...contentData }: Content
+): ComponentType {
   void preventAutoHideAsync();
   const dependencies: Dependencies = {
     services,
     database: getUserDatabase(services),
     catalog: createCatalog(contentData),
-    getImage(imageKey) {
-      const loadImage = images[imageKey];
-      if (!loadImage) throw new RangeError(`content has no image with imageKey "${imageKey}"`);
-      return loadImage();
-    }
+    getImage
   };
   const store = createStore(dependencies);
 

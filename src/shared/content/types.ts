@@ -41,7 +41,7 @@ export interface Species {
   franceRecordCount: number;
   references: string[];
   forestNote?: Localized;
-  /** Key of `Content.images`. */
+  /** Argument of `Content.getImage`. */
   thumbnailImage: string;
 }
 
@@ -53,7 +53,7 @@ export interface Answer {
   /** A few words under the label. */
   hint: Localized;
   helpText: Localized;
-  /** Key of `Content.images`. */
+  /** Argument of `Content.getImage`. */
   exampleImage: string;
   /** Scientific name of the species in `exampleImage`; absent for a diagram. */
   exampleSciName?: string;
@@ -102,7 +102,7 @@ export interface ContentPhoto<View = PictureView> {
   kind: 'illustration' | 'photograph';
   /** Absent on a photograph, which the quiz therefore never shows. */
   view?: View;
-  /** Key of `Content.images`; absent for a picture that is only available as a download. */
+  /** Argument of `Content.getImage`; absent for a picture that is only available as a download. */
   localAsset?: string;
   remoteKey: string;
   credit: string;
@@ -134,6 +134,6 @@ export interface ContentData {
 }
 
 export interface Content extends ContentData {
-  /** Maps an image key to a function that returns its bundler asset, so start-up loads none. */
-  images: Record<string, () => number>;
+  /** Returns the bundler asset of an image key, loading it on first use. */
+  getImage(imageKey: string): number;
 }

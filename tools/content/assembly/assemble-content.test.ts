@@ -87,7 +87,7 @@ test('describes each bundled view as an illustration', () => {
 
 test('requires each picture lazily', () => {
   expect(renderIndexModule(lite)).toContain(
-    "'answers/cap-color--brown': () => require('../../assets/illustrations/answers/cap-color--brown.webp')"
+    "case 'answers/cap-color--brown': return require('../../assets/illustrations/answers/cap-color--brown.webp')"
   );
 });
 
