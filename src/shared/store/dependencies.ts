@@ -10,3 +10,6 @@ export interface Dependencies {
   /** Returns the bundled asset for an image key of the content. */
   getImage(imageKey: string): number;
 }
+
+/** The part that reads and writes the user's records and files. */
+export type StorageDependencies = Pick<Dependencies, 'database' | 'services'>;

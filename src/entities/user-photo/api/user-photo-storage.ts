@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import { resolveOwnerLinks, type RecordOwner } from '@/entities/record-owner/model';
 import { schema } from '@/shared/database';
-import type { Dependencies } from '@/shared/store';
+import type { StorageDependencies } from '@/shared/store';
 
 import {
   deleteOrphanedFiles,
@@ -14,11 +14,9 @@ import {
 
 const { userPhotos } = schema;
 
-type Storage = Pick<Dependencies, 'database' | 'services'>;
-
 /** Stores every picked image or, after a failure, none. */
 export async function addPhotos(
-  { database, services }: Storage,
+  { database, services }: StorageDependencies,
   { owner, uris }: { owner: RecordOwner; uris: string[] }
 ) {
   const { fileStore } = services;
@@ -47,7 +45,7 @@ export async function addPhotos(
 }
 
 export async function setPhotoSpecies(
-  { database, services }: Storage,
+  { database, services }: StorageDependencies,
   { id, speciesId }: Pick<UserPhoto, 'id' | 'speciesId'>
 ) {
   const changes = { speciesId, updatedAt: services.clock.getTime() };
@@ -56,7 +54,10 @@ export async function setPhotoSpecies(
 }
 
 /** The file stays for `restorePhoto` until the next deletion or the next start. */
-export function deletePhoto({ database, services: { fileStore } }: Storage, id: string) {
+export function deletePhoto(
+  { database, services: { fileStore } }: StorageDependencies,
+  id: string
+) {
   return database.write(async (orm) => {
     const [photo] = await orm.delete(userPhotos).where(eq(userPhotos.id, id)).returning();
     if (!photo) return null;
@@ -66,7 +67,10 @@ export function deletePhoto({ database, services: { fileStore } }: Storage, id: 
   });
 }
 
-export function restorePhoto({ database, services: { fileStore } }: Storage, photo: UserPhoto) {
+export function restorePhoto(
+  { database, services: { fileStore } }: StorageDependencies,
+  photo: UserPhoto
+) {
   return database.write(async (orm) => {
     if (!(await fileStore.hasFile(getUserPhotoPath(photo)))) {
       throw new Error(`no file exists for fileUri "${photo.fileUri}"`);

@@ -2,6 +2,7 @@ import { listTrackSegments } from '@/entities/track/model';
 import { getUserPhotoPath, USER_PHOTO_DIRECTORY } from '@/entities/user-photo/model';
 import { schema, type Orm } from '@/shared/database';
 import { TRANSFER_DIRECTORY, type FilePath, type FileStore } from '@/shared/services';
+import type { StorageDependencies } from '@/shared/store';
 
 import {
   FORMAT_NAME,
@@ -13,10 +14,13 @@ import {
   type BackupRecords
 } from '../model/backup-format';
 import { createZipWriter } from '../model/zip-writer';
-import { assertFreeSpace, type ProgressListener, type Storage } from './transfer';
+import { assertFreeSpace, type ProgressListener } from './transfer';
 
 /** Writes the backup file. A photo whose file is missing is left out and counted. */
-export async function exportBackup({ database, services }: Storage, onProgress: ProgressListener) {
+export async function exportBackup(
+  { database, services }: StorageDependencies,
+  onProgress: ProgressListener
+) {
   const { fileStore, clock } = services;
   await fileStore.deleteDirectory(TRANSFER_DIRECTORY);
   const storedRecords = await database.read(readRecords);

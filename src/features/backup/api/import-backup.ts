@@ -6,16 +6,17 @@ import {
   USER_PHOTO_DIRECTORY
 } from '@/entities/user-photo/model';
 import { TRANSFER_DIRECTORY, type FilePath, type PickedDocument } from '@/shared/services';
+import type { StorageDependencies } from '@/shared/store';
 
 import { assertArchiveSize, openBackupArchive, type BackupArchive } from '../model/backup-archive';
 import { mergeRecords } from './merge-records';
-import { assertFreeSpace, type ProgressListener, type Storage } from './transfer';
+import { assertFreeSpace, type ProgressListener } from './transfer';
 
 const IMPORT_PATH: FilePath = `${TRANSFER_DIRECTORY}/import.zip`;
 
 /** Returns the number of records added or updated. A failure changes nothing. */
 export async function importBackup(
-  storage: Storage,
+  storage: StorageDependencies,
   document: PickedDocument,
   onProgress: ProgressListener
 ) {
@@ -39,13 +40,16 @@ export async function importBackup(
 }
 
 /** Removes what a failed or interrupted import left. Runs around each import and at start-up. */
-export async function cleanUpImport({ database, services: { fileStore } }: Storage): Promise<void> {
+export async function cleanUpImport({
+  database,
+  services: { fileStore }
+}: StorageDependencies): Promise<void> {
   await fileStore.deleteFile(IMPORT_PATH);
   await database.write((orm) => deleteOrphanedFiles(orm, fileStore));
 }
 
 async function mergeArchive(
-  storage: Storage,
+  storage: StorageDependencies,
   archive: BackupArchive,
   onProgress: ProgressListener
 ) {

@@ -1,9 +1,6 @@
 import type { FileStore } from '@/shared/services';
-import type { Dependencies } from '@/shared/store';
 
 import { BackupError } from '../model/backup-error';
-
-export type Storage = Pick<Dependencies, 'database' | 'services'>;
 
 /** Takes a fraction from 0 to 1. The transfer awaits it, which lets the screen update. */
 export type ProgressListener = (progress: number) => Promise<void> | void;

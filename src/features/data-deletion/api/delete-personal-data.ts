@@ -3,17 +3,15 @@ import { ne } from 'drizzle-orm';
 import { USER_PHOTO_DIRECTORY } from '@/entities/user-photo/model';
 import { deleteStoredValue, readStoredValue, schema, writeStoredValue } from '@/shared/database';
 import { TRANSFER_DIRECTORY } from '@/shared/services';
-import type { Dependencies } from '@/shared/store';
+import type { StorageDependencies } from '@/shared/store';
 
 /** Kept, so that location and internet stay off if they were off. */
 const SETTINGS_KEY = 'settings';
 /** Set from the commit that deletes the rows until the files are gone too. */
 const PENDING_DELETION_KEY = 'pendingDeletion';
 
-type Storage = Pick<Dependencies, 'database' | 'services'>;
-
 /** Empties every table of the schema in one transaction. Follow it with `completeDeletion`. */
-export function deleteRecords({ database }: Storage): Promise<void> {
+export function deleteRecords({ database }: StorageDependencies): Promise<void> {
   const { storedValues, ...recordTables } = schema;
   return database.write(async (orm) => {
     for (const table of Object.values(recordTables)) await orm.delete(table);
@@ -23,7 +21,10 @@ export function deleteRecords({ database }: Storage): Promise<void> {
 }
 
 /** Removes the files and the log of a committed deletion. Returns false when none is pending. */
-export async function completeDeletion({ database, services }: Storage): Promise<boolean> {
+export async function completeDeletion({
+  database,
+  services
+}: StorageDependencies): Promise<boolean> {
   if (!(await database.read((orm) => readStoredValue(orm, PENDING_DELETION_KEY)))) return false;
   await services.fileStore.deleteDirectory(TRANSFER_DIRECTORY);
   await deleteUnreferencedPhotos({ database, services });
@@ -33,7 +34,10 @@ export async function completeDeletion({ database, services }: Storage): Promise
 }
 
 /** After a failed attempt the user may have added photos, which a retry must keep. */
-async function deleteUnreferencedPhotos({ database, services: { fileStore } }: Storage) {
+async function deleteUnreferencedPhotos({
+  database,
+  services: { fileStore }
+}: StorageDependencies) {
   const photos = await database.read((orm) => orm.select().from(schema.userPhotos));
   if (photos.length === 0) return fileStore.deleteDirectory(USER_PHOTO_DIRECTORY);
   const keptNames = new Set(photos.map(({ fileUri }) => fileUri));

@@ -10,7 +10,7 @@ import {
   type FileStore,
   type PickedDocument
 } from '@/shared/services';
-import type { Dependencies } from '@/shared/store';
+import type { StorageDependencies } from '@/shared/store';
 
 import {
   decodeXml,
@@ -24,8 +24,6 @@ import {
 import { mergeGpx, type MergeContext, type MergeCounts } from './merge-gpx';
 
 const STAGING_PATH: FilePath = `${TRANSFER_DIRECTORY}/import.gpx`;
-
-type Storage = Pick<Dependencies, 'database' | 'services'>;
 
 export type DefaultNames = Pick<MergeContext, 'defaultPoiName' | 'defaultTrackName'>;
 export type GpxImportResult = { counts: MergeCounts } | { error: GpxError };
@@ -41,7 +39,7 @@ async function readXml(fileStore: FileStore, path: FilePath, byteCount: number):
 
 /** Rejects only on a storage failure, and then adds nothing. */
 export async function importGpx(
-  { database, services }: Storage,
+  { database, services }: StorageDependencies,
   document: PickedDocument,
   defaultNames: DefaultNames
 ): Promise<GpxImportResult> {
@@ -92,7 +90,10 @@ async function collectDocument(orm: Orm): Promise<GpxDocument> {
 }
 
 /** Shares every point and saved track. Returns false, and shares nothing, when there is none. */
-export async function exportGpx({ database, services }: Storage, title: string): Promise<boolean> {
+export async function exportGpx(
+  { database, services }: StorageDependencies,
+  title: string
+): Promise<boolean> {
   const document = await database.read(collectDocument);
   if (document.waypoints.length + document.tracks.length === 0) return false;
   const path: FilePath = `${TRANSFER_DIRECTORY}/boletarium.gpx`;
