@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { REMOTE_KEY_PATTERN, type ManifestEntry } from './photo-source';
 
@@ -11,17 +11,23 @@ export class ManifestError extends Error {
 }
 
 const entrySchema = v.object({
-  remoteKey: v.pipe(v.string(), v.regex(REMOTE_KEY_PATTERN)),
-  bytes: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(MAX_PHOTO_BYTE_COUNT))
+  remoteKey: v.string().assert((key) => REMOTE_KEY_PATTERN.test(key), 'must be a plain file name'),
+  bytes: v
+    .number()
+    .assert(
+      (bytes) => Number.isInteger(bytes) && bytes >= 1 && bytes <= MAX_PHOTO_BYTE_COUNT,
+      `must be an integer in [1, ${MAX_PHOTO_BYTE_COUNT}]`
+    )
 });
-const manifestSchema = v.pipe(v.array(entrySchema), v.maxLength(MAX_ENTRY_COUNT));
+const manifestSchema = v
+  .array(entrySchema)
+  .assert((entries) => entries.length <= MAX_ENTRY_COUNT, `max_length is ${MAX_ENTRY_COUNT}`);
 
 /** Throws a `ManifestError` unless the whole text is valid. Unknown fields are ignored. */
 export function parseManifest(text: string): ManifestEntry[] {
-  const result = v.safeParse(manifestSchema, parseJson(text), { abortEarly: true });
-  if (result.success) return result.output;
-  const [issue] = result.issues;
-  throw new ManifestError(`manifest has the issue ${issue.type} at [${v.getDotPath(issue) ?? ''}]`);
+  const result = manifestSchema.try(parseJson(text), { mode: 'strip' });
+  if (!result.ok) throw new ManifestError(`manifest is invalid: ${result.message}`);
+  return result.value;
 }
 
 function parseJson(text: string): unknown {

@@ -1,5 +1,5 @@
+import type { Type } from '@badrap/valita';
 import { strFromU8 } from 'fflate';
-import { parse, type GenericSchema } from 'valibot';
 
 import type { FileReader } from '@/shared/services';
 
@@ -43,14 +43,10 @@ export async function openBackupArchive(reader: FileReader, fileByteCount: numbe
     return entry;
   }
 
-  async function readJson<Value>(
-    name: string,
-    schema: GenericSchema<Value>,
-    code: BackupErrorCode
-  ) {
+  async function readJson<Value>(name: string, schema: Type<Value>, code: BackupErrorCode) {
     const bytes = await readZipEntry(reader, getEntry(name));
     try {
-      return parse(schema, JSON.parse(strFromU8(bytes)), { abortEarly: true });
+      return schema.parse(JSON.parse(strFromU8(bytes)), { mode: 'strip' });
     } catch (error) {
       throw new BackupError(code, `entry "${name}" is invalid: ${String(error)}`);
     }

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 import { findNoteTextError } from '@/entities/note/model';
 import { findNameError } from '@/entities/poi/model';
@@ -20,23 +20,21 @@ export const BACKUP_LIMITS = {
 export const getPhotoEntryName = (fileName: string) => `photos/${fileName}`;
 export const getTrackEntryName = (trackIndex: number) => `tracks/${trackIndex}.json`;
 
-const integer = v.pipe(v.number(), v.safeInteger());
-const id = v.pipe(v.string(), v.minLength(1));
-const optionalId = v.nullable(id);
-const time = v.pipe(integer, v.minValue(-8.64e15), v.maxValue(8.64e15));
-const lat = v.pipe(v.number(), v.minValue(-90), v.maxValue(90));
-const lon = v.pipe(v.number(), v.minValue(-180), v.maxValue(180));
-const name = v.pipe(
-  v.string(),
-  v.minLength(1),
-  v.check((text) => findNameError(text) !== 'tooLong')
-);
-const noteText = v.pipe(
-  v.string(),
-  v.check((text) => findNoteTextError(text) !== 'tooLong')
-);
-const accuracyM = v.nullable(v.number());
-const optionalPosition = { lat: v.nullable(lat), lon: v.nullable(lon) };
+function limitRange(type: v.Type<number>, min: number, max: number) {
+  return type.assert((value) => value >= min && value <= max, `must be in [${min}, ${max}]`);
+}
+
+const integer = v.number().assert(Number.isSafeInteger, 'must be an integer');
+const nonEmptyText = v.string().assert((text) => text !== '', 'must not be empty');
+const id = nonEmptyText;
+const optionalId = id.nullable();
+const time = limitRange(integer, -8.64e15, 8.64e15);
+const lat = limitRange(v.number(), -90, 90);
+const lon = limitRange(v.number(), -180, 180);
+const name = nonEmptyText.assert((text) => findNameError(text) !== 'tooLong', 'is too long');
+const noteText = v.string().assert((text) => findNoteTextError(text) !== 'tooLong', 'is too long');
+const accuracyM = v.number().nullable();
+const optionalPosition = { lat: lat.nullable(), lon: lon.nullable() };
 const ownerLinks = { speciesId: optionalId, poiId: optionalId, sessionId: optionalId };
 const editTimes = { createdAt: time, updatedAt: time };
 
@@ -46,7 +44,7 @@ export const recordsSchema = v.object({
   pois: v.array(
     v.object({
       id,
-      kind: v.picklist(['find', 'car', 'start']),
+      kind: v.union(v.literal('find'), v.literal('car'), v.literal('start')),
       name,
       lat,
       lon,
@@ -58,7 +56,7 @@ export const recordsSchema = v.object({
   identificationSessions: v.array(
     v.object({
       id,
-      answers: v.record(v.string(), v.string()),
+      answers: v.record(v.string()),
       topResults: v.array(v.object({ speciesId: id, score: v.number() })),
       chosenSpeciesId: optionalId,
       poiId: optionalId,
@@ -93,8 +91,8 @@ export const recordsSchema = v.object({
   quizResults: v.array(
     v.object({
       id,
-      level: v.pipe(integer, v.minValue(1), v.maxValue(5)),
-      score: v.pipe(integer, v.minValue(0), v.maxValue(10)),
+      level: limitRange(integer, 1, 5),
+      score: limitRange(integer, 0, 10),
       correctSpeciesIds: v.array(id),
       missedSpeciesIds: v.array(id),
       playedAt: time
@@ -102,9 +100,9 @@ export const recordsSchema = v.object({
   )
 });
 
-export const segmentsSchema = v.array(v.array(v.object({ timestamp: v.nullable(time), lat, lon })));
+export const segmentsSchema = v.array(v.array(v.object({ timestamp: time.nullable(), lat, lon })));
 
-export type BackupRecords = v.InferOutput<typeof recordsSchema>;
+export type BackupRecords = v.Infer<typeof recordsSchema>;
 
 /** The merge would drop one of two rows with one id, and deleting a photo deletes its file. */
 export function assertUniqueKeys({ favourites: _favourites, ...tables }: BackupRecords): void {
