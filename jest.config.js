@@ -11,7 +11,8 @@ const ESM_PACKAGES = [
   'lucide-react-native',
   'immer',
   'react-redux',
-  '@reduxjs'
+  '@reduxjs',
+  '@badrap/valita'
 ];
 
 const nodeProject = {
@@ -31,6 +32,11 @@ const platformProjects = ['ios', 'android'].map((platform) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup/mock-native-modules.ts'],
   transform: {
+    // Replaces the preset's entry, so that the tests run React Compiler's output, as the app does.
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } }
+    ],
     '\\.mjs$': 'babel-jest',
     '\\.(db|webp)$': 'jest-expo/src/preset/assetFileTransformer.js'
   },

@@ -10,5 +10,6 @@ module.exports = {
   version: exp.version,
   orientation: exp.orientation,
   userInterfaceStyle: exp.userInterfaceStyle,
+  experiments: exp.experiments,
   platforms: [...exp.platforms, 'web']
 };

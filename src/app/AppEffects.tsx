@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useDownloadRunner } from '@/features/photo-download';
 import { useTrackRecorder } from '@/features/track-recording';
+import { useTranslation } from '@/shared/i18n';
 import { useDependencies } from '@/shared/store';
 import { useSnackbar } from '@/shared/ui';
 

@@ -1,5 +1,5 @@
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
-import { Platform } from 'react-native';
+import { Easing, Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AboutScreen } from '@/screens/about';
@@ -23,10 +23,17 @@ import { UserPhotoScreen } from '@/screens/user-photo';
 import { WalkScreen } from '@/screens/walk';
 import { SettingsScreen } from '@/screens/settings';
 import type { RootRoutes } from '@/shared/navigation';
+import { MOTION_DURATION_MS } from '@/shared/theme';
 
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createStackNavigator<RootRoutes>();
+
+// The default spring takes half a second, during which controls move under the finger.
+const TRANSITION = {
+  animation: 'timing',
+  config: { duration: MOTION_DURATION_MS, easing: Easing.out(Easing.cubic) }
+} as const;
 
 // With Metro's inline requires, `getComponent` defers each screen's module to its first visit.
 export function RootNavigator() {
@@ -34,6 +41,7 @@ export function RootNavigator() {
   const screenOptions: StackNavigationOptions = {
     headerShown: false,
     animation: isMotionReduced ? 'none' : 'slide_from_right',
+    transitionSpec: { open: TRANSITION, close: TRANSITION },
     // By default, reduced motion also disables swipe-back, and its 50 dp edge overlaps carousels.
     gestureEnabled: Platform.OS === 'ios',
     gestureResponseDistance: 24,

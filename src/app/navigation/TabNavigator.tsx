@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
 
 import { EncyclopediaScreen } from '@/screens/encyclopedia';
 import { MyDataScreen } from '@/screens/my-data';
@@ -6,10 +7,16 @@ import { NavigateScreen } from '@/screens/navigate';
 import { QuestionsScreen } from '@/screens/questions';
 import { QuizHomeScreen } from '@/screens/quiz-home';
 import type { TabRoutes } from '@/shared/navigation';
+import { ProgressiveRenderer } from '@/shared/ui';
 
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
+
+/** At the first visit of a tab, lets the tab bar show the touch before the screen loads. */
+function deferScreen({ children }: { children: ReactElement }) {
+  return <ProgressiveRenderer>{children}</ProgressiveRenderer>;
+}
 
 export function TabNavigator() {
   return (
@@ -19,12 +26,15 @@ export function TabNavigator() {
       screenOptions={{ headerShown: false }}
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
     >
-      {/* Order: Encyclopedia, Quiz, Identify, Navigate, MyData. */}
-      <Tab.Screen name="Encyclopedia" getComponent={() => EncyclopediaScreen} />
-      <Tab.Screen name="Quiz" getComponent={() => QuizHomeScreen} />
+      <Tab.Screen
+        name="Encyclopedia"
+        getComponent={() => EncyclopediaScreen}
+        layout={deferScreen}
+      />
+      <Tab.Screen name="Quiz" getComponent={() => QuizHomeScreen} layout={deferScreen} />
       <Tab.Screen name="Identify" component={QuestionsScreen} />
-      <Tab.Screen name="Navigate" getComponent={() => NavigateScreen} />
-      <Tab.Screen name="MyData" getComponent={() => MyDataScreen} />
+      <Tab.Screen name="Navigate" getComponent={() => NavigateScreen} layout={deferScreen} />
+      <Tab.Screen name="MyData" getComponent={() => MyDataScreen} layout={deferScreen} />
     </Tab.Navigator>
   );
 }

@@ -22,7 +22,7 @@ export function createI18n(language: Language): i18n {
   void instance.init({
     lng: language,
     defaultNS: 'common',
-    resources: { en: getResources('en'), fr: getResources('fr') },
+    resources: { [language]: getResources(language) },
     initAsync: false,
     // React renders text nodes, so HTML escaping would only corrupt the user's words.
     interpolation: { escapeValue: false }

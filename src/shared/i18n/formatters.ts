@@ -1,11 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
-import type { Language } from '@/shared/content';
 import { createLazyValue } from '@/shared/lib';
 
-export function useLanguage(): Language {
-  return useTranslation().i18n.language as Language;
-}
+import { useLanguage, useTranslation } from './use-translation';
 
 export function useFormatters() {
   return FORMATTERS[useLanguage()];

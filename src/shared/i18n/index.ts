@@ -1,2 +1,2 @@
-export { createI18n } from './create-i18n';
-export { useByteCountFormatter, useFormatters, useLanguage } from './formatters';
+export { useByteCountFormatter, useFormatters } from './formatters';
+export { LanguageContext, useLanguage, useTranslation } from './use-translation';

@@ -18,3 +18,11 @@ export function getRequired<Value>(map: ReadonlyMap<string, Value>, key: string)
   if (value === undefined) throw new RangeError(`no entry has the key "${key}"`);
   return value;
 }
+
+export function mapValues<Key extends string, Value, Result>(
+  record: Record<Key, Value>,
+  transform: (value: Value) => Result
+): Record<Key, Result> {
+  const entries = Object.entries<Value>(record).map(([key, value]) => [key, transform(value)]);
+  return Object.fromEntries(entries);
+}

@@ -1,4 +1,4 @@
-export { getRequired, groupBy } from './collections';
+export { getRequired, groupBy, mapValues } from './collections';
 export { createLazyValue, memoizeByObject } from './memoization';
 export { normalizeText } from './normalize-text';
 export { createSeededRandom, pickRandom, shuffleItems, type RandomSource } from './random';

@@ -12,11 +12,13 @@ export {
 export { ListCard, ListRow } from './composites/ListRow';
 export { ModalHost } from './composites/modals';
 export { Notice } from './composites/Notice';
+export { ProgressiveRenderer } from './composites/ProgressiveRenderer';
 export { Screen, useBottomClearance } from './composites/Screen';
 export { SearchField } from './composites/SearchField';
 export { Section } from './composites/Section';
 export { SegmentedControl } from './composites/SegmentedControl';
 export { SnackbarProvider, useSnackbar } from './composites/SnackbarProvider';
+export { subscribeToAppState } from './primitives/app-state';
 export { AppText } from './primitives/AppText';
 export { Badge } from './primitives/Badge';
 export { Button } from './primitives/Button';

@@ -1,6 +1,6 @@
 import Heart from 'lucide-react-native/icons/heart';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/shared/i18n';
 import { useDependencies } from '@/shared/store';
 import type { ColorName } from '@/shared/theme';
 import { IconButton, useSnackbar } from '@/shared/ui';

@@ -1,7 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useOwnerLabels } from '@/entities/record-owner';
-import { useFormatters } from '@/shared/i18n';
+import { useFormatters, useTranslation } from '@/shared/i18n';
 import { AppText, Column } from '@/shared/ui';
 
 import { getLeaderIds, type IdentificationSession } from '../model/identification-session';

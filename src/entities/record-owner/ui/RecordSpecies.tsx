@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EdibilityBadge, SpeciesRow, SpeciesThumbnail } from '@/entities/species';
+import { useTranslation } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 import { createStylesHook, radii } from '@/shared/theme';
 import { AppText, Card, Column, Icon, MushroomGlyph, Row } from '@/shared/ui';

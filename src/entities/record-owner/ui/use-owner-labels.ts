@@ -1,7 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { getDisplayName } from '@/entities/species';
-import { useLanguage } from '@/shared/i18n';
+import { useLanguage, useTranslation } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 
 import type { OwnerSummary } from '../model/record-owner';

@@ -4,9 +4,9 @@ import Flame from 'lucide-react-native/icons/flame';
 import Skull from 'lucide-react-native/icons/skull';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Utensils from 'lucide-react-native/icons/utensils';
-import { useTranslation } from 'react-i18next';
 
 import type { Species } from '@/shared/content';
+import { useTranslation } from '@/shared/i18n';
 import { Badge } from '@/shared/ui';
 
 const BADGE_APPEARANCES = {

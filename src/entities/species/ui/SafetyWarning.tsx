@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/shared/i18n';
 import { createStylesHook, radii, spacing } from '@/shared/theme';
 import { AppText, Column, Icon, Touchable, useIsNarrowLayout } from '@/shared/ui';
 

@@ -1,7 +1,7 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Microscope from 'lucide-react-native/icons/microscope';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/shared/i18n';
 import { Notice } from '@/shared/ui';
 
 /** Explains the absence of edible badges under `isEdibleBadgeHidden`. */

@@ -1,6 +1,10 @@
+import { useSyncExternalStore } from 'react';
+
 import { useDependencies } from '@/shared/store';
+import { subscribeToAppState } from '@/shared/ui';
 
 /** The local month, from 1 to 12, as in `Species.fruitingMonths`. */
 export function useCurrentMonth(): number {
-  return new Date(useDependencies().services.clock.getTime()).getMonth() + 1;
+  const { clock } = useDependencies().services;
+  return useSyncExternalStore(subscribeToAppState, () => new Date(clock.getTime()).getMonth() + 1);
 }

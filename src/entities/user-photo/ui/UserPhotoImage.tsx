@@ -1,9 +1,9 @@
 import { Image, type ImageContentFit } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '@/shared/i18n';
 import { useDependencies } from '@/shared/store';
 import { createStylesHook, radii, spacing } from '@/shared/theme';
 import { AppText, Icon } from '@/shared/ui';

@@ -1,8 +1,7 @@
 import { useCallback, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { RecordOwner } from '@/entities/record-owner';
-import { useFormatters } from '@/shared/i18n';
+import { useFormatters, useTranslation } from '@/shared/i18n';
 import type { ViewerPicture } from '@/shared/navigation';
 import { useDependencies } from '@/shared/store';
 

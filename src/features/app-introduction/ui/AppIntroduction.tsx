@@ -2,8 +2,8 @@ import { Image } from 'expo-image';
 import Lock from 'lucide-react-native/icons/lock';
 import PenTool from 'lucide-react-native/icons/pen-tool';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/shared/i18n';
 import { useDependencies } from '@/shared/store';
 import { createStylesHook, radii } from '@/shared/theme';
 import { AppText, Column, ListCard, ListRow } from '@/shared/ui';

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/shared/i18n';
 import { baseApi, RECORD_TAGS, useAppDispatch, useDependencies } from '@/shared/store';
 
 import { exportBackup } from '../api/export-backup';

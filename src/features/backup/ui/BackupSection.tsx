@@ -3,8 +3,8 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/shared/i18n';
 import {
   AppText,
   BottomSheet,

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { useTranslation } from '@/shared/i18n';
 import { useColors } from '@/shared/theme';
 
 import { useHeadingSelector, type Compass } from '../state/use-compass';

@@ -1,7 +1,7 @@
 import CompassIcon from 'lucide-react-native/icons/compass';
 import Magnet from 'lucide-react-native/icons/magnet';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/shared/i18n';
 import { Notice } from '@/shared/ui';
 
 import { useHeadingSelector, useIsCompassUnavailable, type Compass } from '../state/use-compass';

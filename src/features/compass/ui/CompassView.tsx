@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CopyableCoordinates, usePosition } from '@/features/positioning';
+import { useTranslation } from '@/shared/i18n';
 import { sizes, spacing } from '@/shared/theme';
 import { AppText, Column } from '@/shared/ui';
 

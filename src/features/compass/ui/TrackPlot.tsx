@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useSelector } from 'react-redux';
 
 import { selectSettings, useDistanceFormatter } from '@/entities/settings';
 import type { Coordinates } from '@/shared/geo';
+import { useTranslation } from '@/shared/i18n';
 import { spacing, useColors } from '@/shared/theme';
 import { AppText, Card } from '@/shared/ui';
 

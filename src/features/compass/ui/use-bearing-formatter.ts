@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { getCompassPoint, normalizeAngle } from '@/shared/geo';
+import { useTranslation } from '@/shared/i18n';
 
 /** Returns a function that gives text such as `218° SW`. */
 export function useBearingFormatter() {

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/shared/i18n';
 import { Button, ConfirmationSheet, useSnackbar } from '@/shared/ui';
 
 import { useDataDeletion } from '../state/use-data-deletion';

@@ -1,7 +1,7 @@
 import Phone from 'lucide-react-native/icons/phone';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
+import { useTranslation } from '@/shared/i18n';
 import { Button, ListCard, ListRow, useSnackbar } from '@/shared/ui';
 
 import { EMERGENCY_NUMBER, POISON_CENTRES, type PhoneNumber } from '../model/phone-numbers';

@@ -4,10 +4,9 @@ import ImportIcon from 'lucide-react-native/icons/import';
 import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { useByteCountFormatter } from '@/shared/i18n';
+import { useByteCountFormatter, useTranslation } from '@/shared/i18n';
 import { useColors } from '@/shared/theme';
 import { BottomSheet, IconButton, ListCard, ListRow, Notice } from '@/shared/ui';
 

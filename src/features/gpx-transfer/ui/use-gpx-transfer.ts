@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useByteCountFormatter, useFormatters } from '@/shared/i18n';
+import { useByteCountFormatter, useFormatters, useTranslation } from '@/shared/i18n';
 
 import { useExportGpxMutation, useImportGpxMutation } from '../api/gpx-api';
 import type { MergeCounts } from '../api/merge-gpx';

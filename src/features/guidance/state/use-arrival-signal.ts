@@ -1,9 +1,9 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { useIsScreenVisible } from '@/features/positioning';
+import { useTranslation } from '@/shared/i18n';
 
 // Beyond the largest arrival radius, so that scatter at its edge does not repeat the signal.
 const DEPARTURE_DISTANCE_M = 40;

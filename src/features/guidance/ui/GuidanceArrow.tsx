@@ -1,11 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import Navigation2 from 'lucide-react-native/icons/navigation-2';
 import Satellite from 'lucide-react-native/icons/satellite';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useHeadingSelector, type Compass } from '@/features/compass';
+import { useTranslation } from '@/shared/i18n';
 import { createStylesHook, radii } from '@/shared/theme';
 import { Icon } from '@/shared/ui';
 

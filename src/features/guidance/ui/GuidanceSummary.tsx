@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { NamedPoint } from '@/entities/poi';
 import { formatDuration, useDistanceFormatter } from '@/entities/settings';
 import { useBearingFormatter, type Compass } from '@/features/compass';
 import { usePosition } from '@/features/positioning';
+import { useTranslation } from '@/shared/i18n';
 import { AppText, Column, Row } from '@/shared/ui';
 
 import { getGuidance } from '../model/guidance';

@@ -1,9 +1,9 @@
 import CarFront from 'lucide-react-native/icons/car-front';
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { POI_KIND_ICONS, usePois } from '@/entities/poi';
 import { useCoarsePosition } from '@/features/positioning';
+import { useTranslation } from '@/shared/i18n';
 import { useAppDispatch } from '@/shared/store';
 import { Chip } from '@/shared/ui';
 

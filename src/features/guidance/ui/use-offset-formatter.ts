@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { useDistanceFormatter } from '@/entities/settings';
 import {
   getCompassPoint,
@@ -7,6 +5,7 @@ import {
   getInitialBearing,
   type Coordinates
 } from '@/shared/geo';
+import { useTranslation } from '@/shared/i18n';
 
 const MIN_DIRECTED_DISTANCE_M = 10;
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useTranslation } from '@/shared/i18n';
 import { useAppDispatch } from '@/shared/store';
 import { useSnackbar } from '@/shared/ui';
 

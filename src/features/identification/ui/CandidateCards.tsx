@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { useAnswerLabels } from '@/entities/criterion';
 import { EdibilityBadge, SpeciesCard, SpeciesRow } from '@/entities/species';
-import { useFormatters, useLanguage } from '@/shared/i18n';
+import { useFormatters, useLanguage, useTranslation } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 import { AppText, Column, Row } from '@/shared/ui';
 

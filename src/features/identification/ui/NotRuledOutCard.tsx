@@ -3,10 +3,9 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Skull from 'lucide-react-native/icons/skull';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getDisplayName } from '@/entities/species';
-import { useLanguage } from '@/shared/i18n';
+import { useLanguage, useTranslation } from '@/shared/i18n';
 import { spacing, useColors } from '@/shared/theme';
 import { AppText, Button, Card, Chip, Icon, Row } from '@/shared/ui';
 

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { EdibilityBadge, SpeciesName, ThumbnailRow } from '@/entities/species';
 import type { Species } from '@/shared/content';
-import { useLanguage } from '@/shared/i18n';
+import { useLanguage, useTranslation } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 import { AppText, Button, ButtonRow, Column, Row, Touchable } from '@/shared/ui';
 

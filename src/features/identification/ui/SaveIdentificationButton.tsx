@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useAddSessionMutation } from '@/entities/identification-session';
 import { linkCurrentPosition, PositionConsent } from '@/features/session-position';
+import { useTranslation } from '@/shared/i18n';
 import { useAppDispatch, useCatalog } from '@/shared/store';
-import { Button, Row, useSnackbar } from '@/shared/ui';
+import { Button, Row, useAnnouncement, useSnackbar } from '@/shared/ui';
 
 import { getApplicableAnswers, type Candidate } from '../model';
 import { markIdentificationSaved, selectIdentification } from '../state/identification-slice';
@@ -24,7 +24,8 @@ export function SaveIdentificationButton({ candidates }: { candidates: Candidate
   const { answers } = useSelector(selectIdentification);
   const savedSessionId = useSavedSessionId();
   const { restartQuestions } = useIdentificationActions();
-  const [addSession, { isLoading }] = useAddSessionMutation();
+  const [addSession, { isLoading, isSuccess }] = useAddSessionMutation();
+  useAnnouncement(isSuccess ? t('saved') : undefined);
 
   async function saveIdentification() {
     const { data: sessionId } = await addSession({
@@ -51,7 +52,7 @@ export function SaveIdentificationButton({ candidates }: { candidates: Candidate
   return (
     <>
       <Button testID="next-mushroom" label={t('nextMushroom')} onPress={restartQuestions} />
-      <Row aria-live="polite">
+      <Row>
         <Button
           testID="open-saved-identification"
           variant="plain"

@@ -4,12 +4,11 @@ import Eye from 'lucide-react-native/icons/eye';
 import Scale from 'lucide-react-native/icons/scale';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Skull from 'lucide-react-native/icons/skull';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useAnswerLabels } from '@/entities/criterion';
 import type { Criterion } from '@/shared/content';
-import { useLanguage } from '@/shared/i18n';
+import { useLanguage, useTranslation } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 import { Button, Notice } from '@/shared/ui';
 

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import { useDeleteNoteMutation, useRestoreNoteMutation } from '@/entities/note';
+import { useTranslation } from '@/shared/i18n';
 import { useAppDispatch } from '@/shared/store';
 import { useSnackbar, useUndoableDeletion } from '@/shared/ui';
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   countCharacters,
@@ -9,6 +8,7 @@ import {
   type Note
 } from '@/entities/note';
 import type { RecordOwner } from '@/entities/record-owner';
+import { useTranslation } from '@/shared/i18n';
 import { useAppDispatch, useDependencies } from '@/shared/store';
 
 import { deleteNoteDraft, getDraftKey, setNoteDraft } from './note-drafts-slice';

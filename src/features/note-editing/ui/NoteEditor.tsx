@@ -1,11 +1,10 @@
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 
 import { MAX_NOTE_LENGTH, type NoteWithOwner } from '@/entities/note';
 import { useOwnerLabels, type RecordOwner } from '@/entities/record-owner';
-import { useFormatters } from '@/shared/i18n';
+import { useFormatters, useTranslation } from '@/shared/i18n';
 import { createStylesHook, radii, spacing, textStyles, useColors } from '@/shared/theme';
 import {
   AppText,

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useListOwnerNotesQuery } from '@/entities/note';
 import type { RecordOwner } from '@/entities/record-owner';
+import { useTranslation } from '@/shared/i18n';
 import { Button, RecordSection, useIsNarrowLayout } from '@/shared/ui';
 
 import { getDraftKey } from '../state/note-drafts-slice';

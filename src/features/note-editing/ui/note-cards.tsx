@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { NoteWithOwner } from '@/entities/note';
 import { useOwnerLabels } from '@/entities/record-owner';
-import { useFormatters } from '@/shared/i18n';
+import { useFormatters, useTranslation } from '@/shared/i18n';
 import { spacing } from '@/shared/theme';
 import { AppText, Badge, Column, DeletableCard } from '@/shared/ui';
 

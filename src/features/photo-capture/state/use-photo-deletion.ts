@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useDeleteUserPhotoMutation, useRestoreUserPhotoMutation } from '@/entities/user-photo';
+import { useTranslation } from '@/shared/i18n';
 import { useUndoableDeletion } from '@/shared/ui';
 
 export function usePhotoDeletion() {

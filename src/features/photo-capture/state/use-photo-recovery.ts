@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '@/shared/i18n';
 import { useSnackbar } from '@/shared/ui';
 
 import { useRecoverPhotosMutation } from '../api/photo-capture-api';

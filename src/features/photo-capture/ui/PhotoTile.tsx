@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useOwnerLabels } from '@/entities/record-owner';
 import { UserPhotoImage, type UserPhotoWithOwner } from '@/entities/user-photo';
-import { useFormatters } from '@/shared/i18n';
+import { useFormatters, useTranslation } from '@/shared/i18n';
 import { spacing } from '@/shared/theme';
 import { AppText, Touchable } from '@/shared/ui';
 

@@ -1,10 +1,10 @@
 import Camera from 'lucide-react-native/icons/camera';
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { RecordOwner } from '@/entities/record-owner';
 import { useListOwnerPhotosQuery } from '@/entities/user-photo';
+import { useTranslation } from '@/shared/i18n';
 import { spacing } from '@/shared/theme';
 import { Button, RecordSection, useIsNarrowLayout } from '@/shared/ui';
 

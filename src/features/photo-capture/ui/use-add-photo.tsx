@@ -1,10 +1,10 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import type { RecordOwner } from '@/entities/record-owner';
+import { useTranslation } from '@/shared/i18n';
 import type { ImageSource } from '@/shared/services';
 import { AppText, BottomSheet, ListCard, ListRow, useSnackbar } from '@/shared/ui';
 

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useDeleteDownloadsMutation } from '@/entities/downloaded-photo';
+import { useTranslation } from '@/shared/i18n';
 import { useSnackbar } from '@/shared/ui';
 
 /** Without `speciesId`, the returned function removes the downloads of every species. */

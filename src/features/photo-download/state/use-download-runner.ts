@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useTranslation } from '@/shared/i18n';
 import { baseApi, useAppDispatch, useDependencies } from '@/shared/store';
 import { useSnackbar } from '@/shared/ui';
 

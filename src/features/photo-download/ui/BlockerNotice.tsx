@@ -1,6 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/shared/i18n';
 import { Notice } from '@/shared/ui';
 
 import type { DownloadBlocker } from '../model/download-blocker';

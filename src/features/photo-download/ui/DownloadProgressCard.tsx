@@ -1,9 +1,8 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { useByteCountFormatter } from '@/shared/i18n';
+import { useByteCountFormatter, useTranslation } from '@/shared/i18n';
 import { useAppDispatch } from '@/shared/store';
 import { AppText, Button, Card, Column, ProgressBar, Row } from '@/shared/ui';
 

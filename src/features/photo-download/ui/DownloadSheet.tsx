@@ -1,9 +1,8 @@
 import Download from 'lucide-react-native/icons/download';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useByteCountFormatter } from '@/shared/i18n';
+import { useByteCountFormatter, useTranslation } from '@/shared/i18n';
 import { useAppDispatch } from '@/shared/store';
 import { AppText, BottomSheet, Button, LoadingState, Notice, useAnnouncement } from '@/shared/ui';
 

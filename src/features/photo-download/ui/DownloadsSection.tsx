@@ -3,12 +3,11 @@ import Heart from 'lucide-react-native/icons/heart';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useMeasureDownloadsQuery } from '@/entities/downloaded-photo';
 import { useFavouriteIds } from '@/entities/favourite';
-import { useByteCountFormatter } from '@/shared/i18n';
+import { useByteCountFormatter, useTranslation } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 import { ConfirmationSheet, ListCard, ListRow, Notice, Section } from '@/shared/ui';
 

@@ -2,11 +2,11 @@ import Check from 'lucide-react-native/icons/check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Download from 'lucide-react-native/icons/download';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useListDownloadedKeysQuery } from '@/entities/downloaded-photo';
+import { useTranslation } from '@/shared/i18n';
 import { sizes, spacing } from '@/shared/theme';
 import { AppText, Button, Icon, Touchable, type IconGlyph } from '@/shared/ui';
 

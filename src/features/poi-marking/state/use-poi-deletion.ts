@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useDeletePoiMutation, useRestorePoiMutation } from '@/entities/poi';
+import { useTranslation } from '@/shared/i18n';
 import { useUndoableDeletion } from '@/shared/ui';
 
 export function usePoiDeletion() {

@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   findNameError,
@@ -10,6 +9,7 @@ import {
   type Poi
 } from '@/entities/poi';
 import { formatSignedCoordinates, parseCoordinates, type Coordinates } from '@/shared/geo';
+import { useTranslation } from '@/shared/i18n';
 import { useSnackbar } from '@/shared/ui';
 
 import { useFixAcquisition } from './use-fix-acquisition';

@@ -1,9 +1,9 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Satellite from 'lucide-react-native/icons/satellite';
-import { useTranslation } from 'react-i18next';
 
 import { useDistanceFormatter } from '@/entities/settings';
 import { GOOD_ACCURACY_M, LocationNotice } from '@/features/positioning';
+import { useTranslation } from '@/shared/i18n';
 import { Button, Notice } from '@/shared/ui';
 
 import type { FixAcquisition } from '../state/use-fix-acquisition';

@@ -1,11 +1,10 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useTranslation } from 'react-i18next';
 
 import { sortByDistance, usePois } from '@/entities/poi';
 import { useOwnerLabels } from '@/entities/record-owner';
 import { useDistanceFormatter } from '@/entities/settings';
 import { useCoarsePosition, usePositionWatch } from '@/features/positioning';
-import { useFormatters } from '@/shared/i18n';
+import { useFormatters, useTranslation } from '@/shared/i18n';
 import { Notice } from '@/shared/ui';
 
 const NEARBY_RADIUS_M = 500;

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { changeGuidance } from '@/features/guidance';
 import { useCoordinateFormatter } from '@/features/positioning';
+import { useTranslation } from '@/shared/i18n';
 import { useAppDispatch } from '@/shared/store';
 import { BottomSheet, Button, ConfirmationSheet, TextField } from '@/shared/ui';
 

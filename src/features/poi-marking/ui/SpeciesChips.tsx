@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useOwnerLabels } from '@/entities/record-owner';
 import { SpeciesPickerSheet } from '@/features/species-search';
+import { useTranslation } from '@/shared/i18n';
 import { Chip, Row } from '@/shared/ui';
 
 interface SpeciesChipsProps {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PoiSummary, useListPoisQuery, type Poi } from '@/entities/poi';
+import { useTranslation } from '@/shared/i18n';
 import { DeletableCard, RecordSection } from '@/shared/ui';
 
 import { usePoiDeletion } from '../state/use-poi-deletion';

@@ -2,10 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-function subscribeToAppState(listener: () => void) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
+import { subscribeToAppState } from '@/shared/ui';
 
 /** iOS's `inactive` state (a system prompt, the control centre) counts as the foreground. */
 export function useIsForeground(): boolean {

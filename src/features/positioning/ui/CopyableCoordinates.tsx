@@ -1,9 +1,9 @@
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { formatSignedCoordinates, type Coordinates } from '@/shared/geo';
+import { useTranslation } from '@/shared/i18n';
 import { sizes, spacing } from '@/shared/theme';
 import { AppText, Icon, Touchable, useSnackbar } from '@/shared/ui';
 

@@ -1,9 +1,8 @@
 import History from 'lucide-react-native/icons/history';
 import Satellite from 'lucide-react-native/icons/satellite';
-import { useTranslation } from 'react-i18next';
 
 import { useDistanceFormatter } from '@/entities/settings';
-import { useFormatters } from '@/shared/i18n';
+import { useFormatters, useTranslation } from '@/shared/i18n';
 import { Badge } from '@/shared/ui';
 
 import { GOOD_ACCURACY_M } from '../model';

@@ -1,10 +1,10 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
-import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { changeSettings } from '@/entities/settings';
+import { useTranslation } from '@/shared/i18n';
 import { useAppDispatch } from '@/shared/store';
 import { Button, Notice, useSnackbar } from '@/shared/ui';
 

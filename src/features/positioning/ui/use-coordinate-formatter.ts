@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { formatCoordinates, type Coordinates } from '@/shared/geo';
+import { useTranslation } from '@/shared/i18n';
 
 export function useCoordinateFormatter() {
   const { t } = useTranslation('navigate');

@@ -1,11 +1,11 @@
 import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { getBestScore, type QuizResult } from '@/entities/quiz-result';
 import { SpeciesThumbnail } from '@/entities/species';
+import { useTranslation } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 import { spacing } from '@/shared/theme';
 import { AppText, Badge, Card, Column, useIsNarrowLayout } from '@/shared/ui';

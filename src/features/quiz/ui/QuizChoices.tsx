@@ -1,10 +1,10 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SpeciesNames } from '@/entities/species';
+import { useTranslation } from '@/shared/i18n';
 import { useAppDispatch, useCatalog } from '@/shared/store';
 import { createStylesHook, radii, sizes, spacing } from '@/shared/theme';
 import { Card, Column, Icon } from '@/shared/ui';

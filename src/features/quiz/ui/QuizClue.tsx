@@ -1,10 +1,9 @@
 import { Image } from 'expo-image';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { useAnswerLabels } from '@/entities/criterion';
 import type { QuizItem } from '@/shared/content';
-import { useLanguage } from '@/shared/i18n';
+import { useLanguage, useTranslation } from '@/shared/i18n';
 import { useDependencies } from '@/shared/store';
 import { createStylesHook, radii } from '@/shared/theme';
 import { AppText, Column } from '@/shared/ui';

@@ -1,9 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { useAnswerLabels } from '@/entities/criterion';
 import { getDisplayName } from '@/entities/species';
 import type { QuizItem } from '@/shared/content';
-import { useLanguage } from '@/shared/i18n';
+import { useLanguage, useTranslation } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 import { AppText, Column, useAnnouncement } from '@/shared/ui';
 

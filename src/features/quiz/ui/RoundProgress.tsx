@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '@/shared/i18n';
 import { radii, spacing, useColors } from '@/shared/theme';
 import { AppText, Row } from '@/shared/ui';
 

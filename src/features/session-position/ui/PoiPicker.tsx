@@ -1,9 +1,9 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PoiSummary, useSearchPoisQuery } from '@/entities/poi';
+import { useTranslation } from '@/shared/i18n';
 import { spacing } from '@/shared/theme';
 import { Card, ContentState, SearchModal } from '@/shared/ui';
 

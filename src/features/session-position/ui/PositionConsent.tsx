@@ -1,9 +1,9 @@
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { selectLocationStatus } from '@/features/positioning';
+import { useTranslation } from '@/shared/i18n';
 import { useAppDispatch } from '@/shared/store';
 import { ConfirmationSheet, IconButton } from '@/shared/ui';
 

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   useUpdateSessionMutation,
@@ -12,6 +11,7 @@ import { useFindPoiQuery } from '@/entities/poi';
 import { useDistanceFormatter } from '@/entities/settings';
 import { useOpenGuidance } from '@/features/guidance';
 import { useCoordinateFormatter } from '@/features/positioning';
+import { useTranslation } from '@/shared/i18n';
 import { AppText, Button, ButtonRow, ListCard, ListRow, Section, useSnackbar } from '@/shared/ui';
 
 import { PoiPicker } from './PoiPicker';

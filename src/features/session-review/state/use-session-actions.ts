@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import {
@@ -13,6 +12,7 @@ import {
   selectIdentification,
   useSavedSessionId
 } from '@/features/identification';
+import { useTranslation } from '@/shared/i18n';
 import { useAppDispatch, useCatalog } from '@/shared/store';
 import { useSnackbar, useUndoableDeletion } from '@/shared/ui';
 

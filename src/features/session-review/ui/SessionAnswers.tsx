@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAnswerLabels } from '@/entities/criterion';
 import { UNKNOWN_ANSWER_ID, type Answers } from '@/features/identification';
-import { useLanguage } from '@/shared/i18n';
+import { useLanguage, useTranslation } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 import { spacing } from '@/shared/theme';
 import { AppText, ListCard, Row, Section } from '@/shared/ui';

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -9,6 +8,7 @@ import {
 } from '@/entities/identification-session';
 import { RecordThumbnail } from '@/entities/record-owner';
 import { UserPhotoImage } from '@/entities/user-photo';
+import { useTranslation } from '@/shared/i18n';
 import { DeletableCard } from '@/shared/ui';
 
 interface SessionCardProps {

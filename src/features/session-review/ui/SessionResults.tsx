@@ -1,12 +1,11 @@
 import Skull from 'lucide-react-native/icons/skull';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
 
 import type { IdentificationSession } from '@/entities/identification-session';
 import { RecordSpeciesRow } from '@/entities/record-owner';
 import { getDisplayName } from '@/entities/species';
 import type { Species } from '@/shared/content';
-import { useFormatters, useLanguage } from '@/shared/i18n';
+import { useFormatters, useLanguage, useTranslation } from '@/shared/i18n';
 import { groupBy } from '@/shared/lib';
 import { AppText, Notice, Section } from '@/shared/ui';
 

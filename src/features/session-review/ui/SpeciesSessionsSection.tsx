@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useListSpeciesSessionsQuery } from '@/entities/identification-session';
+import { useTranslation } from '@/shared/i18n';
 import { RecordSection } from '@/shared/ui';
 
 import { useSessionDeletion } from '../state/use-session-actions';

@@ -1,6 +1,5 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
@@ -11,7 +10,7 @@ import {
 } from '@/entities/species';
 import { EnlargeablePicture, useSpeciesPictures } from '@/features/species-pictures';
 import type { Species } from '@/shared/content';
-import { useLanguage } from '@/shared/i18n';
+import { useLanguage, useTranslation } from '@/shared/i18n';
 import { createStylesHook, spacing } from '@/shared/theme';
 import { AppText, Button, Card, Icon, Touchable, useIsNarrowLayout } from '@/shared/ui';
 

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TraitValues, useAnswerLabels } from '@/entities/criterion';
 import { ExpertOnlyNotice } from '@/entities/species';
 import type { Criterion, Species } from '@/shared/content';
-import { useLanguage } from '@/shared/i18n';
+import { useLanguage, useTranslation } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 import { createStylesHook, radii, spacing } from '@/shared/theme';
 import { AppText, Section } from '@/shared/ui';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RecordSpeciesRow } from '@/entities/record-owner';
 import { SpeciesPickerSheet } from '@/features/species-search';
+import { useTranslation } from '@/shared/i18n';
 import { AppText, Button, ButtonRow, MushroomGlyph, Section, useSnackbar } from '@/shared/ui';
 
 interface SpeciesLinkProps {

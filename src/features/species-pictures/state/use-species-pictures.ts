@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   getDownloadedPhotoPath,
   listDownloadablePhotos,
@@ -8,6 +6,7 @@ import {
 } from '@/entities/downloaded-photo';
 import { useUserPictures } from '@/entities/user-photo';
 import type { Catalog, ContentPhoto, Species } from '@/shared/content';
+import { useTranslation } from '@/shared/i18n';
 import type { ViewerPicture } from '@/shared/navigation';
 import { useDependencies } from '@/shared/store';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useTranslation } from '@/shared/i18n';
 import type { ViewerPicture } from '@/shared/navigation';
 import { Touchable } from '@/shared/ui';
 

@@ -1,8 +1,8 @@
 import { useState, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTranslation } from '@/shared/i18n';
 import { createStylesHook, sizes, spacing } from '@/shared/theme';
 import { AppText, Column, Row } from '@/shared/ui';
 

@@ -1,10 +1,10 @@
 import Heart from 'lucide-react-native/icons/heart';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useAnswerLabels } from '@/entities/criterion';
 import { useCurrentMonth } from '@/entities/species';
 import type { Edibility } from '@/shared/content';
+import { useTranslation } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 import { spacing } from '@/shared/theme';
 import { Chip } from '@/shared/ui';

@@ -2,8 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/shared/i18n';
 import { normalizeText } from '@/shared/lib';
 import { useCatalog } from '@/shared/store';
 import { createStylesHook, sizes, spacing } from '@/shared/theme';

@@ -1,9 +1,8 @@
 import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Species } from '@/shared/content';
-import { useLanguage } from '@/shared/i18n';
+import { useLanguage, useTranslation } from '@/shared/i18n';
 import { createStylesHook, radii, sizes, spacing } from '@/shared/theme';
 import {
   AppText,

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '@/shared/i18n';
 import { AppText } from '@/shared/ui';
 
 import type { SearchEntry } from '../model';

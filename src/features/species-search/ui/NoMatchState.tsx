@@ -1,8 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useLanguage } from '@/shared/i18n';
+import { useLanguage, useTranslation } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 import { Button, ContentState } from '@/shared/ui';
 

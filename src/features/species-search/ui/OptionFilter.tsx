@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/shared/i18n';
 import { BottomSheet, Chip, Row } from '@/shared/ui';
 
 interface OptionFilterProps<Value> {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SpeciesRow } from '@/entities/species';
+import { useTranslation } from '@/shared/i18n';
 import { spacing } from '@/shared/theme';
 import { SearchModal } from '@/shared/ui';
 

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useByteCountFormatter } from '@/shared/i18n';
+import { useByteCountFormatter, useTranslation } from '@/shared/i18n';
 import { radii, useColors, type ColorName } from '@/shared/theme';
 import { AppText, Card, ErrorState, LoadingState, Row, Section } from '@/shared/ui';
 

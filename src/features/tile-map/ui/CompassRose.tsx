@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
+import { useTranslation } from '@/shared/i18n';
 import { createStylesHook, radii, sizes, useColors } from '@/shared/theme';
 
 import { useHeadingStyle } from './position-markers';

@@ -1,9 +1,9 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { FOREST, StandSwatch, type LineStyle } from '@/entities/forest';
+import { useTranslation } from '@/shared/i18n';
 import { spacing } from '@/shared/theme';
 import { AppText, Row, Section, useIsNarrowLayout } from '@/shared/ui';
 

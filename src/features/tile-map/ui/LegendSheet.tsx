@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Layers from 'lucide-react-native/icons/layers';
 import Trees from 'lucide-react-native/icons/trees';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/shared/i18n';
 import { AppText, BottomSheet, ListCard, ListRow, Notice, Section } from '@/shared/ui';
 
 import type { TileSource } from '../model/tile-source';

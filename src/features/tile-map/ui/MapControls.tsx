@@ -4,10 +4,10 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
+import { useTranslation } from '@/shared/i18n';
 import { createStylesHook, radii, spacing } from '@/shared/theme';
 import { AppText, IconButton } from '@/shared/ui';
 

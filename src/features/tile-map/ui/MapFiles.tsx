@@ -5,12 +5,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import Trees from 'lucide-react-native/icons/trees';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { selectSettings } from '@/entities/settings';
-import { useByteCountFormatter } from '@/shared/i18n';
+import { useByteCountFormatter, useTranslation } from '@/shared/i18n';
 import { spacing } from '@/shared/theme';
 import {
   AppText,

@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { POI_KIND_ICONS, type Poi } from '@/entities/poi';
 import { SpeciesThumbnail } from '@/entities/species';
+import { useTranslation } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 import { radii, sizes } from '@/shared/theme';
 import { AppText, MushroomGlyph } from '@/shared/ui';

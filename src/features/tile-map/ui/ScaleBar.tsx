@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 
 import { selectSettings, useDistanceFormatter } from '@/entities/settings';
 import { getMetersPerMercatorUnit, unprojectFromMercator } from '@/shared/geo';
+import { useTranslation } from '@/shared/i18n';
 import { createStylesHook, spacing } from '@/shared/theme';
 import { AppText } from '@/shared/ui';
 

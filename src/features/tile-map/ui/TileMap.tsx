@@ -1,13 +1,13 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trees from 'lucide-react-native/icons/trees';
 import { memo, use, useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 
 import type { Poi } from '@/entities/poi';
 import type { Coordinates } from '@/shared/geo';
+import { useTranslation } from '@/shared/i18n';
 import { ColorSchemeContext } from '@/shared/theme';
 import { Chip } from '@/shared/ui';
 

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TRACK_LIST_TAG } from '@/entities/track';
+import { useTranslation } from '@/shared/i18n';
 import { baseApi, useAppDispatch, useDependencies } from '@/shared/store';
 import { useSnackbar } from '@/shared/ui';
 

@@ -1,9 +1,9 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useIsForeground, useLocationStatus, watchFixes } from '@/features/positioning';
+import { useTranslation } from '@/shared/i18n';
 import { useAppDispatch, useDependencies } from '@/shared/store';
 
 import { useFindActiveTrackQuery } from '../api/recording-api';

@@ -1,14 +1,14 @@
 import Circle from 'lucide-react-native/icons/circle';
 import Pause from 'lucide-react-native/icons/pause';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useFindPoiQuery } from '@/entities/poi';
 import { formatDuration, useDistanceFormatter } from '@/entities/settings';
 import type { Track } from '@/entities/track';
 import { selectLocationStatus, usePositionSelector } from '@/features/positioning';
-import { AppText, Column, Icon, Row } from '@/shared/ui';
+import { useTranslation } from '@/shared/i18n';
+import { AppText, Column, Icon, Row, useAnnouncement } from '@/shared/ui';
 
 import { MAX_ACCURACY_M } from '../model/filter-fixes';
 import { selectRecording } from '../state/recording-slice';
@@ -25,6 +25,11 @@ export function RecordingStatus({ track }: { track: Track }) {
   const duration = usePositionSelector((position) =>
     formatDuration(Math.max(track.updatedAt, position?.timestamp ?? 0) - track.startedAt)
   );
+  const weakStartWarning =
+    startAccuracyM > MAX_ACCURACY_M && track.distanceM < START_WARNING_DISTANCE_M
+      ? t('track.weakStart', { accuracy: formatDistance(startAccuracyM) })
+      : undefined;
+  useAnnouncement(weakStartWarning);
 
   return (
     <Column testID="recording-status" gap="xs">
@@ -44,9 +49,9 @@ export function RecordingStatus({ track }: { track: Track }) {
           </AppText>
         </Column>
       </Row>
-      {startAccuracyM > MAX_ACCURACY_M && track.distanceM < START_WARNING_DISTANCE_M && (
+      {weakStartWarning && (
         <AppText role="alert" variant="caption" color="warning">
-          {t('track.weakStart', { accuracy: formatDistance(startAccuracyM) })}
+          {weakStartWarning}
         </AppText>
       )}
       {isRecording && isForegroundOnly && (

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Footprints from 'lucide-react-native/icons/footprints';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '@/shared/i18n';
+import { useFormatters, useTranslation } from '@/shared/i18n';
 import { useDependencies } from '@/shared/store';
 import { Button, ConfirmationSheet, useSnackbar } from '@/shared/ui';
 

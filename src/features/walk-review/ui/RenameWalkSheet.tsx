@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { findNameError, useNameErrorMessage } from '@/entities/poi';
 import { useRenameTrackMutation, type Track } from '@/entities/track';
+import { useTranslation } from '@/shared/i18n';
 import { BottomSheet, Button, TextField, useSnackbar } from '@/shared/ui';
 
 interface RenameWalkSheetProps {

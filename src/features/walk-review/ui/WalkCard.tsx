@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Footprints from 'lucide-react-native/icons/footprints';
-import { useTranslation } from 'react-i18next';
 
 import { formatDuration, useDistanceFormatter } from '@/entities/settings';
 import { getTrackDuration, type Track } from '@/entities/track';
-import { useFormatters } from '@/shared/i18n';
+import { useFormatters, useTranslation } from '@/shared/i18n';
 import { AppText, Column, DeletableCard, Icon } from '@/shared/ui';
 
 export function WalkCard({ track, onDelete }: { track: Track; onDelete: (id: string) => void }) {

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useDeleteTrackMutation, useRestoreTrackMutation } from '@/entities/track';
+import { useTranslation } from '@/shared/i18n';
 import { useUndoableDeletion } from '@/shared/ui';
 
 export function useWalkDeletion() {

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { SafetyWarning } from '@/entities/species';
 import { AppIntroduction } from '@/features/app-introduction';
+import { useTranslation } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 import { AppText, Card, Screen, Section, StackHeader } from '@/shared/ui';
 

@@ -3,7 +3,6 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useAnswerLabels } from '@/entities/criterion';
@@ -15,7 +14,7 @@ import {
   UNKNOWN_ANSWER_ID
 } from '@/features/identification';
 import type { Criterion } from '@/shared/content';
-import { useLanguage } from '@/shared/i18n';
+import { useLanguage, useTranslation } from '@/shared/i18n';
 import { useAppDispatch, useCatalog } from '@/shared/store';
 import { AppText, BottomSheet, Button, ListCard, ListRow, Screen, StackHeader } from '@/shared/ui';
 

@@ -1,5 +1,4 @@
 import { StatusBar } from 'expo-status-bar';
-import { useTranslation } from 'react-i18next';
 
 import { usePois } from '@/entities/poi';
 import { CompassHint, CompassView, useCompass } from '@/features/compass';
@@ -11,6 +10,7 @@ import {
 } from '@/features/guidance';
 import { GpsBadge, LocationNotice, usePositionWatch } from '@/features/positioning';
 import { useRecordingPause } from '@/features/track-recording';
+import { useTranslation } from '@/shared/i18n';
 import { ColorSchemeContext } from '@/shared/theme';
 import { AppText, Column, Row, Screen, StackHeader } from '@/shared/ui';
 

@@ -1,5 +1,4 @@
 import { useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { EdibilityBadge, SafetyWarning, SpeciesRow, UnconfirmedNotice } from '@/entities/species';
@@ -11,6 +10,7 @@ import {
   TraitComparisonSections
 } from '@/features/species-comparison';
 import { SpeciesPickerSheet } from '@/features/species-search';
+import { useTranslation } from '@/shared/i18n';
 import type { ScreenProps } from '@/shared/navigation';
 import { useCatalog } from '@/shared/store';
 import { spacing } from '@/shared/theme';

@@ -1,9 +1,9 @@
 import Funnel from 'lucide-react-native/icons/funnel';
 import Heart from 'lucide-react-native/icons/heart';
-import { useTranslation } from 'react-i18next';
 
 import { useListFavouritesQuery } from '@/entities/favourite';
 import { NoMatchState, useSpeciesSearch, type SpeciesFilters } from '@/features/species-search';
+import { useTranslation } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 import { Button, ContentState, ErrorState, LoadingState } from '@/shared/ui';
 

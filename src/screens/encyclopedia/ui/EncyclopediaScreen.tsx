@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FilterBar, useDeferredQuery, type SpeciesFilters } from '@/features/species-search';
+import { useTranslation } from '@/shared/i18n';
 import { spacing } from '@/shared/theme';
 import { Screen, SearchField, TabHeader } from '@/shared/ui';
 

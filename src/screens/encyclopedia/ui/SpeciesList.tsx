@@ -1,7 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFavouriteIds } from '@/entities/favourite';
@@ -13,6 +12,7 @@ import {
   type SearchResult,
   type SortOrder
 } from '@/features/species-search';
+import { useTranslation } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 import { spacing } from '@/shared/theme';
 import { AppText, SearchResultList } from '@/shared/ui';

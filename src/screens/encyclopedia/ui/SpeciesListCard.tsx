@@ -1,10 +1,10 @@
 import Heart from 'lucide-react-native/icons/heart';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { EdibilityBadge, SpeciesCard, useOpenSpeciesSheet } from '@/entities/species';
 import { MatchedText, type SearchResult } from '@/features/species-search';
+import { useTranslation } from '@/shared/i18n';
 import { spacing } from '@/shared/theme';
 import { Icon, Row } from '@/shared/ui';
 

@@ -2,9 +2,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import Siren from 'lucide-react-native/icons/siren';
 import Soup from 'lucide-react-native/icons/soup';
 import Users from 'lucide-react-native/icons/users';
-import { useTranslation } from 'react-i18next';
 
 import { EmergencyCallButton, PoisonCentreList } from '@/features/emergency-call';
+import { useTranslation } from '@/shared/i18n';
 import {
   AppText,
   Column,

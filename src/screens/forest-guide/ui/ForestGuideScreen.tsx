@@ -1,10 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FOREST } from '@/entities/forest';
 import { SafetyWarning } from '@/entities/species';
-import { useFormatters } from '@/shared/i18n';
+import { useFormatters, useTranslation } from '@/shared/i18n';
 import { radii } from '@/shared/theme';
 import {
   AppText,

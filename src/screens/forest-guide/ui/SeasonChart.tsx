@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { countSpeciesByMonth, listForestSpecies } from '@/entities/forest';
 import { useCurrentMonth } from '@/entities/species';
+import { useTranslation } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 import { createStylesHook, spacing } from '@/shared/theme';
 import { AppText, Card, Row } from '@/shared/ui';

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { listStandSpecies, StandSwatch, type Stand } from '@/entities/forest';
@@ -10,7 +9,7 @@ import {
   useOpenSpeciesSheet
 } from '@/entities/species';
 import type { Species } from '@/shared/content';
-import { useFormatters } from '@/shared/i18n';
+import { useFormatters, useTranslation } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 import { spacing } from '@/shared/theme';
 import { AppText, Card, Column, Row, Touchable } from '@/shared/ui';

@@ -1,9 +1,8 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { useTranslation } from 'react-i18next';
 
 import { AnswerPicture, useAnswerLabels } from '@/entities/criterion';
 import type { Answer } from '@/shared/content';
-import { useLanguage } from '@/shared/i18n';
+import { useLanguage, useTranslation } from '@/shared/i18n';
 import type { ScreenProps } from '@/shared/navigation';
 import { useCatalog } from '@/shared/store';
 import { spacing } from '@/shared/theme';

@@ -1,6 +1,5 @@
 import House from 'lucide-react-native/icons/house';
 import Signpost from 'lucide-react-native/icons/signpost';
-import { useTranslation } from 'react-i18next';
 
 import { FOREST } from '@/entities/forest';
 import { POI_KIND_ICONS } from '@/entities/poi';
@@ -11,6 +10,7 @@ import {
   useReturnPoints
 } from '@/features/guidance';
 import { useCoarsePosition, usePositionSelector } from '@/features/positioning';
+import { useTranslation } from '@/shared/i18n';
 import { AppText, ListCard, ListRow, Section } from '@/shared/ui';
 
 const POSITION_STEP_M = 10;

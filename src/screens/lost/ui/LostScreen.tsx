@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
-import { useTranslation } from 'react-i18next';
 
 import { EmergencyCallButton } from '@/features/emergency-call';
 import { LocationNotice, usePositionWatch } from '@/features/positioning';
+import { useTranslation } from '@/shared/i18n';
 import { AppText, ListCard, ListRow, Screen, StackHeader } from '@/shared/ui';
 
 import { Destinations } from './Destinations';

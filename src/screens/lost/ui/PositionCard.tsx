@@ -1,11 +1,10 @@
 import Share2 from 'lucide-react-native/icons/share-2';
-import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
 
 import { useDistanceFormatter } from '@/entities/settings';
 import { CopyableCoordinates, GpsBadge, usePosition } from '@/features/positioning';
 import { formatSignedCoordinates } from '@/shared/geo';
-import { useFormatters } from '@/shared/i18n';
+import { useFormatters, useTranslation } from '@/shared/i18n';
 import type { LocationFix } from '@/shared/services';
 import { AppText, Button, Card, useSnackbar } from '@/shared/ui';
 

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { MapFiles } from '@/features/tile-map';
+import { useTranslation } from '@/shared/i18n';
 import { Screen, StackHeader } from '@/shared/ui';
 
 export function MapsScreen() {

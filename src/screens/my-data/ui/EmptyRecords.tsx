@@ -1,8 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useTranslation } from '@/shared/i18n';
 import { useDependencies } from '@/shared/store';
 import { spacing } from '@/shared/theme';
 import { AppText, ContentState, Icon, MushroomGlyph, Row, useBottomClearance } from '@/shared/ui';

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import {
   useAddFavouriteMutation,
@@ -8,6 +7,7 @@ import {
 } from '@/entities/favourite';
 import { RecordThumbnail, useOwnerLabels } from '@/entities/record-owner';
 import { EdibilityBadge, SpeciesNames } from '@/entities/species';
+import { useTranslation } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 import { AppText, Button, Column, DeletableCard, useUndoableDeletion } from '@/shared/ui';
 

@@ -1,8 +1,8 @@
 import { useDeferredValue, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { GpxActions } from '@/features/gpx-transfer';
+import { useTranslation } from '@/shared/i18n';
 import { spacing } from '@/shared/theme';
 import { Chip, Screen, TabHeader } from '@/shared/ui';
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useSearchNotesInfiniteQuery } from '@/entities/note';
@@ -11,6 +10,7 @@ import {
   useNewNoteDraftKeys,
   useNoteDeletion
 } from '@/features/note-editing';
+import { useTranslation } from '@/shared/i18n';
 import { spacing } from '@/shared/theme';
 import { Column, IconButton } from '@/shared/ui';
 

@@ -1,8 +1,8 @@
 import Camera from 'lucide-react-native/icons/camera';
-import { useTranslation } from 'react-i18next';
 
 import { useSearchUserPhotosInfiniteQuery } from '@/entities/user-photo';
 import { AddPhotoButton, PhotoTile, useAddPhoto } from '@/features/photo-capture';
+import { useTranslation } from '@/shared/i18n';
 import { IconButton, useIsNarrowLayout } from '@/shared/ui';
 
 import { EmptyRecords } from './EmptyRecords';

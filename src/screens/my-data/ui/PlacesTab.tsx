@@ -1,8 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 
 import { useSearchPoisQuery } from '@/entities/poi';
 import { PoiCard, usePoiDeletion, usePoiFormSheet } from '@/features/poi-marking';
+import { useTranslation } from '@/shared/i18n';
 import { Button, IconButton } from '@/shared/ui';
 
 import { EmptyRecords } from './EmptyRecords';

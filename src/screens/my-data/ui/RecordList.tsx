@@ -1,10 +1,10 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '@/shared/i18n';
 import { spacing } from '@/shared/theme';
 import {
   Column,
@@ -53,11 +53,17 @@ export function RecordList<Item>(props: RecordListProps<Item>) {
   const { name, query, search, header, columnCount = 1 } = props;
   const { data, isFetching } = query;
   const { t } = useTranslation('records');
+  const navigation = useNavigation();
   const paddingBottom = useBottomClearance();
   const items = useMemo(() => (Array.isArray(data) ? data : data?.pages.flat()), [data]);
   const list = useRef<FlashListRef<Item>>(null);
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToOffset({ offset: 0 }), [search.searchText]);
+
+  function fetchNextPage() {
+    // The rows of a hidden list measure 0, so it would reach its end again after every page.
+    if (navigation.isFocused() && query.hasNextPage && !isFetching) query.fetchNextPage?.();
+  }
 
   const isSearching = search.typedText !== '' || search.searchText !== '';
   if (query.isError) return <ErrorState onRetry={query.refetch} />;
@@ -100,7 +106,7 @@ export function RecordList<Item>(props: RecordListProps<Item>) {
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={noMatchState || undefined}
-        onEndReached={() => query.hasNextPage && !isFetching && query.fetchNextPage?.()}
+        onEndReached={fetchNextPage}
         onEndReachedThreshold={2}
         // With anchoring, a new or restored first record would stay out of view.
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { useSearchSessionsInfiniteQuery } from '@/entities/identification-session';
 import { SessionCard, useSessionDeletion } from '@/features/session-review';
+import { useTranslation } from '@/shared/i18n';
 import { Button } from '@/shared/ui';
 
 import { EmptyRecords } from './EmptyRecords';

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { useSearchSavedTracksQuery } from '@/entities/track';
 import { useOpenGuidance } from '@/features/guidance';
 import { useWalkDeletion, WalkCard } from '@/features/walk-review';
+import { useTranslation } from '@/shared/i18n';
 import { Button } from '@/shared/ui';
 
 import { EmptyRecords } from './EmptyRecords';

@@ -1,12 +1,12 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { CompassHint, type Compass } from '@/features/compass';
 import type { PoiFormRequest } from '@/features/poi-marking';
 import { LocationNotice } from '@/features/positioning';
 import { RecordingStatus, TrackButton, useFindActiveTrackQuery } from '@/features/track-recording';
+import { useTranslation } from '@/shared/i18n';
 import { createStylesHook, sizes, spacing } from '@/shared/theme';
 import { AppText, Button, ButtonRow, Card, useBottomClearance } from '@/shared/ui';
 

@@ -4,13 +4,13 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useFindTrackQuery } from '@/entities/track';
 import { changeGuidance, ReturnChips, selectGuidance } from '@/features/guidance';
 import type { PoiFormRequest } from '@/features/poi-marking';
+import { useTranslation } from '@/shared/i18n';
 import { useAppDispatch } from '@/shared/store';
 import { spacing } from '@/shared/theme';
 import { Chip, IconButton, Row } from '@/shared/ui';

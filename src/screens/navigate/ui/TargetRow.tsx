@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Compass } from '@/features/compass';
 import { changeGuidance, GuidanceSummary, useTarget } from '@/features/guidance';
+import { useTranslation } from '@/shared/i18n';
 import { useAppDispatch } from '@/shared/store';
 import { Column, IconButton, Row, Touchable } from '@/shared/ui';
 

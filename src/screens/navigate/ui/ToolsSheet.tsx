@@ -4,8 +4,8 @@ import CarFront from 'lucide-react-native/icons/car-front';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import Layers from 'lucide-react-native/icons/layers';
 import Trees from 'lucide-react-native/icons/trees';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/shared/i18n';
 import { BottomSheet, ListCard, ListRow } from '@/shared/ui';
 
 interface ToolsSheetProps {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import List from 'lucide-react-native/icons/list';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
 import { GpsBadge, selectLocationStatus, usePositionSelector } from '@/features/positioning';
+import { useTranslation } from '@/shared/i18n';
 import { spacing } from '@/shared/theme';
 import { AppText, IconButton, Row, SegmentedControl, SettingsButton } from '@/shared/ui';
 

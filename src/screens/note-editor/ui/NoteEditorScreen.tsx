@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFindNoteQuery } from '@/entities/note';
 import { NoteEditor } from '@/features/note-editing';
+import { useTranslation } from '@/shared/i18n';
 import type { ScreenProps } from '@/shared/navigation';
 import { RecordLoader } from '@/shared/ui';
 

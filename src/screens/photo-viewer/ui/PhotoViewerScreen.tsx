@@ -2,11 +2,11 @@ import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
+import { useTranslation } from '@/shared/i18n';
 import type { ScreenProps, ViewerPicture } from '@/shared/navigation';
 import { ColorSchemeContext, createStylesHook, spacing } from '@/shared/theme';
 import {

@@ -1,7 +1,6 @@
 import Navigation2 from 'lucide-react-native/icons/navigation-2';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useTranslation } from 'react-i18next';
 
 import { useFindPoiQuery, type Poi } from '@/entities/poi';
 import { RecordSpeciesRow } from '@/entities/record-owner';
@@ -11,7 +10,7 @@ import { NotesSection } from '@/features/note-editing';
 import { PhotosSection } from '@/features/photo-capture';
 import { usePoiDeletion, usePoiFormSheet } from '@/features/poi-marking';
 import { CopyableCoordinates, usePositionSelector, usePositionWatch } from '@/features/positioning';
-import { useFormatters } from '@/shared/i18n';
+import { useFormatters, useTranslation } from '@/shared/i18n';
 import type { ScreenProps } from '@/shared/navigation';
 import {
   AppText,

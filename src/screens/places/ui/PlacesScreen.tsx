@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useListPoisQuery } from '@/entities/poi';
@@ -10,6 +9,7 @@ import { GpxActions } from '@/features/gpx-transfer';
 import { useOpenGuidance } from '@/features/guidance';
 import { PoisByDistance, usePoiFormSheet } from '@/features/poi-marking';
 import { usePositionWatch } from '@/features/positioning';
+import { useTranslation } from '@/shared/i18n';
 import { spacing } from '@/shared/theme';
 import {
   AppText,

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SpeciesThumbnail } from '@/entities/species';
 import { getTopCandidates, type QuestionPlan } from '@/features/identification';
+import { useTranslation } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 import { sizes } from '@/shared/theme';
 import { AppText, Row, Touchable } from '@/shared/ui';

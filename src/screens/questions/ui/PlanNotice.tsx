@@ -1,10 +1,9 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useTranslation } from 'react-i18next';
 
 import { getDisplayName } from '@/entities/species';
 import type { QuestionPlan } from '@/features/identification';
-import { useLanguage } from '@/shared/i18n';
+import { useLanguage, useTranslation } from '@/shared/i18n';
 import { Button, Notice } from '@/shared/ui';
 
 interface PlanNoticeProps {

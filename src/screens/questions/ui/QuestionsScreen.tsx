@@ -3,7 +3,6 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { useTranslation } from 'react-i18next';
 
 import {
   AnswerGrid,
@@ -12,7 +11,7 @@ import {
   useQuestionFlow
 } from '@/features/identification';
 import type { Criterion } from '@/shared/content';
-import { useLanguage } from '@/shared/i18n';
+import { useLanguage, useTranslation } from '@/shared/i18n';
 import {
   AppText,
   Button,
@@ -22,6 +21,7 @@ import {
   ContentState,
   Row,
   Screen,
+  useAnnouncement,
   useIsNarrowLayout
 } from '@/shared/ui';
 
@@ -38,6 +38,9 @@ export function QuestionsScreen() {
   const flow = useQuestionFlow({ onOutOfScope: showResults });
   const { plan, criterion } = flow;
   useAndroidBack(flow.openPreviousQuestion);
+  // An answer replaces the question under the screen reader's focus, which does not move.
+  const language = useLanguage();
+  useAnnouncement(flow.questionNumber > 1 ? criterion?.question[language] : undefined);
 
   const footer = (
     <ButtonRow>
@@ -109,7 +112,6 @@ function QuestionTitle({ criterion }: { criterion: Criterion }) {
       <Row isWrapping>
         <AppText
           role="heading"
-          aria-live="polite"
           variant="title"
           style={{ flex: 1, minWidth: isNarrow ? '100%' : 160 }}
         >

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useListQuizResultsQuery } from '@/entities/quiz-result';
 import { LevelCard, PASSING_SCORE, QUIZ_LEVELS, ROUND_LENGTH } from '@/features/quiz';
+import { useTranslation } from '@/shared/i18n';
 import { AppText, Column, ErrorState, LoadingState, Screen, TabHeader } from '@/shared/ui';
 
 export function QuizHomeScreen() {

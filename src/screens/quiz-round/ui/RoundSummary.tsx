@@ -4,7 +4,6 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { useTranslation } from 'react-i18next';
 
 import { SpeciesRow } from '@/entities/species';
 import {
@@ -14,6 +13,7 @@ import {
   useStartRound,
   type QuizRound
 } from '@/features/quiz';
+import { useTranslation } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 import {
   Button,

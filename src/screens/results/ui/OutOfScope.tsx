@@ -1,9 +1,9 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import Skull from 'lucide-react-native/icons/skull';
-import { useTranslation } from 'react-i18next';
 
 import { SafetyWarning } from '@/entities/species';
 import { FIRST_CRITERION_ID, useIdentificationActions } from '@/features/identification';
+import { useTranslation } from '@/shared/i18n';
 import { Button, ButtonRow, ContentState, Notice } from '@/shared/ui';
 
 export function OutOfScope() {

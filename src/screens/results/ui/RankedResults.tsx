@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Columns2 from 'lucide-react-native/icons/columns-2';
-import { useTranslation } from 'react-i18next';
 
 import { SafetyWarning } from '@/entities/species';
 import {
@@ -13,6 +12,7 @@ import {
   type Results
 } from '@/features/identification';
 import { NearbyFindsHint } from '@/features/poi-marking';
+import { useTranslation } from '@/shared/i18n';
 import { AppText, Button, Section } from '@/shared/ui';
 
 export function RankedResults({ results }: { results: Results }) {

@@ -1,6 +1,5 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import {
@@ -9,6 +8,7 @@ import {
   selectIdentification,
   useIdentificationActions
 } from '@/features/identification';
+import { useTranslation } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 import { IconButton, Screen, StackHeader } from '@/shared/ui';
 

@@ -1,7 +1,6 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   useFindSessionQuery,
@@ -21,7 +20,7 @@ import {
   useSessionLoading
 } from '@/features/session-review';
 import { SpeciesLink } from '@/features/species-linking';
-import { useFormatters } from '@/shared/i18n';
+import { useFormatters, useTranslation } from '@/shared/i18n';
 import type { ScreenProps } from '@/shared/navigation';
 import { useCatalog } from '@/shared/store';
 import {

@@ -1,5 +1,4 @@
 import type { ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import {
@@ -8,6 +7,7 @@ import {
   selectPreferences,
   selectSettings
 } from '@/entities/settings';
+import { useTranslation } from '@/shared/i18n';
 import { useAppDispatch } from '@/shared/store';
 import { spacing } from '@/shared/theme';
 import { AppText, Card, Column, Section, SegmentedControl } from '@/shared/ui';

@@ -1,10 +1,10 @@
 import Globe from 'lucide-react-native/icons/globe';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Wifi from 'lucide-react-native/icons/wifi';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { changeSettings, selectSettings } from '@/entities/settings';
+import { useTranslation } from '@/shared/i18n';
 import { useAppDispatch } from '@/shared/store';
 import { ListCard, Section, SwitchRow } from '@/shared/ui';
 

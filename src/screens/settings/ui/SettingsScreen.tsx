@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Info from 'lucide-react-native/icons/info';
 import Siren from 'lucide-react-native/icons/siren';
-import { useTranslation } from 'react-i18next';
 
 import { BackupSection } from '@/features/backup';
 import { DeleteAllButton } from '@/features/data-deletion';
 import { DownloadsSection } from '@/features/photo-download';
 import { StorageSection } from '@/features/storage-usage';
+import { useTranslation } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 import { ListCard, ListRow, Screen, StackHeader } from '@/shared/ui';
 

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   EdibilityBadge,
@@ -13,7 +12,7 @@ import {
   useOpenSpeciesSheet
 } from '@/entities/species';
 import type { LookAlike } from '@/shared/content';
-import { useLanguage } from '@/shared/i18n';
+import { useLanguage, useTranslation } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 import { spacing } from '@/shared/theme';
 import { AppText, Button, Card, Section, Touchable } from '@/shared/ui';

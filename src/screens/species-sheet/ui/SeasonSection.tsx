@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCurrentMonth } from '@/entities/species';
+import { useTranslation } from '@/shared/i18n';
 import { createStylesHook, radii, spacing } from '@/shared/theme';
 import { AppText, Card, Row, Section } from '@/shared/ui';
 

@@ -1,11 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { NotesSection } from '@/features/note-editing';
 import { PhotosSection } from '@/features/photo-capture';
 import { SpeciesPoisSection } from '@/features/poi-marking';
 import { SpeciesSessionsSection } from '@/features/session-review';
-import { useLanguage } from '@/shared/i18n';
-import { AppText, Section } from '@/shared/ui';
+import { useLanguage, useTranslation } from '@/shared/i18n';
+import { AppText, ProgressiveRenderer, Section } from '@/shared/ui';
 
 import { LookAlikesSection } from './LookAlikesSection';
 import {
@@ -17,14 +15,16 @@ import {
 } from './reference-sections';
 import { SeasonSection } from './SeasonSection';
 import type { SheetSectionProps } from './sheet-section-props';
+import { SummaryCard } from './SummaryCard';
 
-/** The sections below the fold, in display order. */
+/** The sections under the overview, in display order. They mount while the sheet slides in. */
 export function SheetDetails({ species, isEdibleBadgeHidden }: SheetSectionProps) {
   const { t } = useTranslation('sheet');
   const language = useLanguage();
   const owner = { speciesId: species.id };
   return (
-    <>
+    <ProgressiveRenderer>
+      <SummaryCard species={species} />
       <LookAlikesSection species={species} isEdibleBadgeHidden={isEdibleBadgeHidden} />
       <Section title={t('description')}>
         <AppText selectable>{species.description[language]}</AppText>
@@ -44,6 +44,6 @@ export function SheetDetails({ species, isEdibleBadgeHidden }: SheetSectionProps
       <SynonymsSection species={species} />
       <CommonNamesSection species={species} />
       <ReferencesSection species={species} />
-    </>
+    </ProgressiveRenderer>
   );
 }

@@ -1,5 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -11,13 +9,12 @@ import {
 } from '@/entities/species';
 import { useLanguage } from '@/shared/i18n';
 import { fontFamilies } from '@/shared/theme';
-import { AppText, Card, Column, Icon, Row, Section } from '@/shared/ui';
+import { AppText, Column, Row } from '@/shared/ui';
 
 import type { SheetSectionProps } from './sheet-section-props';
 
-/** The part of the sheet above the fold: names, edibility, warning and summary. */
+/** The part of the sheet above the fold: names, edibility and warning. */
 export function SheetOverview({ species, isEdibleBadgeHidden }: SheetSectionProps) {
-  const { t } = useTranslation('sheet');
   const language = useLanguage();
   // The note of an edible species recommends it as food, as its badge does.
   const isNoteHidden = isEdibleBadgeHidden && species.edibility === 'edible';
@@ -27,18 +24,6 @@ export function SheetOverview({ species, isEdibleBadgeHidden }: SheetSectionProp
       {!isNoteHidden && <AppText>{species.edibilityNote[language]}</AppText>}
       {isEdibleBadgeHidden && <UnconfirmedNotice />}
       <SafetyWarning />
-      <Card>
-        <Section title={t('summary')}>
-          {species.summary[language].map((feature) => (
-            <Row key={feature} style={styles.feature}>
-              <View style={styles.checkMark}>
-                <Icon glyph={Check} size={18} color="accent" />
-              </View>
-              <AppText style={styles.featureText}>{feature}</AppText>
-            </Row>
-          ))}
-        </Section>
-      </Card>
     </Column>
   );
 }
@@ -81,8 +66,5 @@ const styles = StyleSheet.create({
   titleRow: { justifyContent: 'space-between' },
   names: { flexShrink: 1 },
   scientificTitle: { fontFamily: fontFamilies.italic },
-  badge: { maxWidth: '100%' },
-  feature: { alignItems: 'flex-start' },
-  checkMark: { paddingTop: 2 },
-  featureText: { flex: 1 }
+  badge: { maxWidth: '100%' }
 });

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
@@ -18,8 +17,6 @@ import { SheetOverview } from './SheetOverview';
 export function SpeciesSheetScreen({ route }: ScreenProps<'SpeciesSheet'>) {
   const { speciesId, isEdibleBadgeHidden } = route.params;
   const species = useCatalog().getSpecies(speciesId);
-  // False in the first render only, which therefore holds just the content above the fold.
-  const areDetailsRendered = useDeferredValue(true, false);
   // Under large text a fixed footer would cover a third of the screen, so its actions scroll.
   const isNarrow = useIsNarrowLayout();
   const bottomClearance = useBottomClearance();
@@ -43,9 +40,7 @@ export function SpeciesSheetScreen({ route }: ScreenProps<'SpeciesSheet'>) {
         <Column gap="xl" style={styles.content}>
           <SheetOverview species={species} isEdibleBadgeHidden={isEdibleBadgeHidden} />
           {isNarrow && <SheetActions speciesId={speciesId} isStacked />}
-          {areDetailsRendered && (
-            <SheetDetails species={species} isEdibleBadgeHidden={isEdibleBadgeHidden} />
-          )}
+          <SheetDetails species={species} isEdibleBadgeHidden={isEdibleBadgeHidden} />
         </Column>
       </Animated.ScrollView>
     </Screen>

@@ -1,10 +1,9 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TraitValues } from '@/entities/criterion';
 import { COMMON_NAME_LANGUAGES } from '@/entities/species';
-import { useLanguage } from '@/shared/i18n';
+import { useLanguage, useTranslation } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 import { spacing } from '@/shared/theme';
 import { AppText, ListCard, Row, Section } from '@/shared/ui';

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Trash from 'lucide-react-native/icons/trash';
-import { useTranslation } from 'react-i18next';
 
 import { useOwnerLabels } from '@/entities/record-owner';
 import {
@@ -14,7 +13,7 @@ import {
 } from '@/entities/user-photo';
 import { usePhotoDeletion } from '@/features/photo-capture';
 import { SpeciesLink } from '@/features/species-linking';
-import { useFormatters } from '@/shared/i18n';
+import { useFormatters, useTranslation } from '@/shared/i18n';
 import type { ScreenProps } from '@/shared/navigation';
 import {
   IconButton,

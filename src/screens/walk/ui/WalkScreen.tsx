@@ -3,14 +3,13 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { selectSettings } from '@/entities/settings';
 import { useFindTrackQuery, type Track } from '@/entities/track';
 import { useOpenGuidance } from '@/features/guidance';
 import { RenameWalkSheet, useWalkDeletion } from '@/features/walk-review';
-import { useFormatters } from '@/shared/i18n';
+import { useFormatters, useTranslation } from '@/shared/i18n';
 import type { ScreenProps } from '@/shared/navigation';
 import {
   AppText,

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { formatDuration, useDistanceFormatter } from '@/entities/settings';
 import { getTrackDuration, useListTrackSegmentsQuery, type Track } from '@/entities/track';
 import { TrackPlot } from '@/features/compass';
+import { useTranslation } from '@/shared/i18n';
 import { AppText, ButtonRow, Card, ErrorState, LoadingState } from '@/shared/ui';
 
 export function WalkFigures({ track }: { track: Track }) {

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { changePreferences } from '@/entities/settings';
 import { AppIntroduction } from '@/features/app-introduction';
+import { useTranslation } from '@/shared/i18n';
 import { useAppDispatch } from '@/shared/store';
 import { spacing } from '@/shared/theme';
 import { Button, Screen } from '@/shared/ui';

@@ -1,9 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTranslation } from '@/shared/i18n';
 import { createStylesHook, radii, sizes, spacing } from '@/shared/theme';
 
 import { AppText } from '../primitives/AppText';

@@ -1,9 +1,9 @@
 import { Image } from 'expo-image';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
+import { useTranslation } from '@/shared/i18n';
 import { createStylesHook, radii, spacing, useColors } from '@/shared/theme';
 
 import { AppText } from '../primitives/AppText';

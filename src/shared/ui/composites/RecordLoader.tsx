@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/shared/i18n';
 
 import { ContentState, ErrorState, LoadingState } from './ContentState';
 import { StackHeader } from './headers';

@@ -1,8 +1,10 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/shared/i18n';
 
 import { AppText } from '../primitives/AppText';
 import { Button } from '../primitives/Button';
+import { useAnnouncement } from '../primitives/use-announcement';
 import { Section } from './Section';
 
 const EXPANSION_STEP = 24;
@@ -21,6 +23,7 @@ export function RecordSection<Item>(props: RecordSectionProps<Item>) {
   const { t } = useTranslation(['records', 'common']);
   const [visibleCount, setVisibleCount] = useState(props.initialCount);
   const { currentData: items = [], isError, refetch } = props.query;
+  useAnnouncement(isError ? t('common:readFailed') : undefined);
   if (props.isHiddenWhenEmpty && items.length === 0 && !isError) return null;
   return (
     <Section title={props.title}>

@@ -1,8 +1,8 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 
+import { useTranslation } from '@/shared/i18n';
 import {
   createStylesHook,
   fontFamilies,

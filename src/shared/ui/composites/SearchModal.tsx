@@ -1,8 +1,8 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '@/shared/i18n';
 import { spacing } from '@/shared/theme';
 
 import { AppText } from '../primitives/AppText';

@@ -1,7 +1,8 @@
-import { useEffect, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+
+import { useTranslation } from '@/shared/i18n';
 
 import { useModalRegistration, useOpenModalCount } from './open-modals';
 
@@ -21,7 +22,14 @@ interface ModalLayerProps extends PropsWithChildren {
 }
 
 /** A backdrop over the whole window, which `children` may fill. */
-export function ModalLayer({ isOpen, onClose, children }: ModalLayerProps) {
+export function ModalLayer(props: ModalLayerProps) {
+  // Mounted at the first opening, and kept for the closing animation.
+  const [hasOpened, setHasOpened] = useState(false);
+  if (props.isOpen && !hasOpened) setHasOpened(true);
+  return hasOpened && <PortalModal {...props} />;
+}
+
+function PortalModal({ isOpen, onClose, children }: ModalLayerProps) {
   const { t } = useTranslation('common');
   const isCovered = useModalRegistration(isOpen);
   // KeyboardAvoidingView ignores a keyboard that opened before it mounted.

@@ -1,6 +1,7 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { textStyles, useColors, type ColorName, type TextVariant } from '@/shared/theme';
+import { mapValues } from '@/shared/lib';
+import { createStylesHook, textStyles, type ColorName, type TextVariant } from '@/shared/theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -18,17 +19,16 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       {...textProps}
-      style={[
-        textStyles[variant],
-        { color: colors[color] },
-        isCentered && { textAlign: 'center' },
-        style
-      ]}
+      style={[styles[variant], colorStyles[color], isCentered && styles.centered, style]}
     />
   );
 }
+
+const useColorStyles = createStylesHook((colors) => mapValues(colors, (color) => ({ color })));
+
+const styles = StyleSheet.create({ ...textStyles, centered: { textAlign: 'center' } });

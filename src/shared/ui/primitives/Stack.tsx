@@ -1,5 +1,6 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { mapValues } from '@/shared/lib';
 import { spacing } from '@/shared/theme';
 
 interface StackProps extends ViewProps {
@@ -10,10 +11,7 @@ interface StackProps extends ViewProps {
 
 export function Column({ gap, isFlexible, style, ...viewProps }: StackProps) {
   return (
-    <View
-      {...viewProps}
-      style={[gap && { gap: spacing[gap] }, isFlexible && styles.flexible, style]}
-    />
+    <View {...viewProps} style={[gap && gapStyles[gap], isFlexible && styles.flexible, style]} />
   );
 }
 
@@ -22,6 +20,8 @@ export function Row({ isWrapping, style, ...stackProps }: StackProps & { isWrapp
     <Column gap="sm" {...stackProps} style={[styles.row, isWrapping && styles.wrapping, style]} />
   );
 }
+
+const gapStyles = StyleSheet.create(mapValues(spacing, (gap) => ({ gap })));
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
