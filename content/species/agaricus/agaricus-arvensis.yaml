@@ -67,6 +67,7 @@ traits:
   stipe-surface: [smooth, scaly]
   smell: [aniseed]
   spore-print: [black, brown]
+  ring-type: [skirt, narrow, sliding]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 13, colors: ['#e8dcb4', '#f2eee2'] }

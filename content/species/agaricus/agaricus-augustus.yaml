@@ -67,6 +67,7 @@ traits:
   stipe-surface: [scaly, smooth]
   smell: [aniseed]
   spore-print: [black, brown]
+  ring-type: [skirt, narrow, sliding]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 17, colors: ['#cfa862', '#e8d6a4'], disc: '#865628', scales: '#a06c32' }

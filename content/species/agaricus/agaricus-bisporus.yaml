@@ -106,6 +106,7 @@ traits:
   stipe-surface: [smooth]
   smell: [mild]
   spore-print: [black, brown]
+  ring-type: [skirt, narrow, sliding]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 8, colors: ['#a8865e','#d8c6aa'], scales: '#8e6a48', features: [fringed] }

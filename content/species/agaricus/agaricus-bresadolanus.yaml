@@ -59,6 +59,7 @@ traits:
   stipe-surface: [smooth]
   smell: [mild, aniseed, chemical]
   spore-print: [black, brown]
+  ring-type: [skirt, narrow, sliding]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 7, colors: ['#c8baa4', '#ebe5d8'], scales: '#ad9c86' }

@@ -60,6 +60,7 @@ traits:
   stipe-surface: [smooth, scaly]
   smell: [mild]
   spore-print: [black, brown]
+  ring-type: [narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 7.5, colors: ['#e8e0d0', '#f2eee4'], features: [fringed] }

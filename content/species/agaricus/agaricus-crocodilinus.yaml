@@ -51,6 +51,7 @@ traits:
   stipe-surface: [scaly, smooth]
   smell: [aniseed, foul, mild]
   spore-print: [black, brown]
+  ring-type: [skirt, narrow, sliding]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 20, colors: ['#e4d6b0', '#f0ece0'], scales: '#d8c8a0' }

@@ -51,6 +51,7 @@ traits:
   stipe-surface: [smooth]
   smell: [aniseed]
   spore-print: [black, brown]
+  ring-type: [skirt, narrow, sliding]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 9, colors: ['#ece2bc', '#f2eee2'] }

@@ -51,6 +51,7 @@ traits:
   stipe-surface: [smooth]
   smell: [chemical, foul, radish, mild]
   spore-print: [black, brown]
+  ring-type: [skirt, narrow, sliding]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 8.5, colors: ['#ac9078', '#dccdb8'], disc: '#503626', scales: '#644430' }

@@ -67,6 +67,7 @@ traits:
   stipe-surface: [scaly, smooth]
   smell: [mild]
   spore-print: [black, brown]
+  ring-type: [skirt, narrow, sliding]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 10, colors: ['#a87e5a', '#ccb090'], disc: '#684028', scales: '#7c4c2e' }

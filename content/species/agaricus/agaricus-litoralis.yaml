@@ -51,6 +51,7 @@ traits:
   stipe-surface: [smooth]
   smell: [mild, aniseed]
   spore-print: [black, brown]
+  ring-type: [skirt, narrow, sliding]
 morphology:
   form: gilled
   cap: { shape: flat, diameter: 9, colors: ['#d2c6b0', '#eae4d6'] }

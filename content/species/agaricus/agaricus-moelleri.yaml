@@ -96,6 +96,7 @@ traits:
   stipe-surface: [smooth]
   smell: [chemical, mild]
   spore-print: [black, brown]
+  ring-type: [skirt, narrow, sliding]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 9, colors: ['#b8b2a8', '#e8e4da'], disc: '#46403c', scales: '#625a54' }

@@ -59,6 +59,7 @@ traits:
   stipe-surface: [smooth]
   smell: [aniseed]
   spore-print: [black, brown]
+  ring-type: [skirt, narrow, sliding]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 6.5, colors: ['#7c4e5a', '#a88088', '#d4bcb8'], fibrils: '#74424e' }

@@ -59,6 +59,7 @@ traits:
   stipe-surface: [smooth]
   smell: [aniseed]
   spore-print: [black, brown]
+  ring-type: [narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 3.8, colors: ['#ac8080', '#e4d4cc', '#f0ece0'], fibrils: '#b48c8c' }

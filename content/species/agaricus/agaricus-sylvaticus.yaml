@@ -74,6 +74,7 @@ traits:
   stipe-surface: [smooth, scaly]
   smell: [mild]
   spore-print: [black, brown]
+  ring-type: [skirt, narrow, sliding]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 7.5, colors: ['#b89470', '#dcc8ac'], disc: '#70482e', scales: '#8a5c3a' }

@@ -67,6 +67,7 @@ traits:
   stipe-surface: [smooth]
   smell: [aniseed]
   spore-print: [black, brown]
+  ring-type: [skirt, narrow, sliding]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 8, colors: ['#ebdfb0', '#f2eee0'] }

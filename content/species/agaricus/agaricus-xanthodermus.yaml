@@ -96,6 +96,7 @@ traits:
   stipe-surface: [smooth]
   smell: [chemical, mild]
   spore-print: [black, brown]
+  ring-type: [skirt, narrow, sliding]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 10, colors: ['#e0dacc', '#f2efe6'], mottle: '#ece2a8' }

@@ -95,6 +95,7 @@ traits:
   stipe-surface: [smooth, scaly]
   smell: [mild, fruity, foul]
   spore-print: [white]
+  ring-type: [skirt, narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 10, colors: ['#ede7d4', '#f2efe6'] }

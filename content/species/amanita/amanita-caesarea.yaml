@@ -59,6 +59,7 @@ traits:
   stipe-surface: [smooth]
   smell: [mild]
   spore-print: [white, yellow]
+  ring-type: [skirt, narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 12, colors: ['#d4501a', '#e47420', '#eb9a30'], features: [striate] }

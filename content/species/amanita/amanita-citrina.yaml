@@ -66,6 +66,7 @@ traits:
   stipe-surface: [smooth, scaly]
   smell: [radish]
   spore-print: [white]
+  ring-type: [skirt, narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 8, colors: ['#ddd894', '#ebe8bc'], patches: '#d6c6a0' }

@@ -51,6 +51,7 @@ traits:
   stipe-surface: [scaly, banded, smooth]
   smell: [radish, mild]
   spore-print: [white]
+  ring-type: [skirt, narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 11, colors: ['#5f5244', '#85776a'], patches: '#b9b4aa' }

@@ -51,6 +51,7 @@ traits:
   stipe-surface: [smooth, scaly]
   smell: [mild]
   spore-print: [white]
+  ring-type: [skirt, narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 8, colors: ['#86704a', '#b5a070'], warts: '#dfc95e' }

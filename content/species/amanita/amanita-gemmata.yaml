@@ -99,6 +99,7 @@ traits:
   stipe-surface: [smooth, scaly]
   smell: [mild]
   spore-print: [white]
+  ring-type: [skirt, narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 7, colors: ['#dcbb58', '#eadb98'], patches: '#f4f0e4', features: [striate] }

@@ -89,6 +89,7 @@ traits:
   stipe-surface: [smooth, scaly]
   smell: [mild]
   spore-print: [white]
+  ring-type: [skirt, narrow, sliding]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 13, colors: ['#b5231a', '#cc3a1c', '#dd6a2a'], warts: '#f2ead4', features: [viscid] }

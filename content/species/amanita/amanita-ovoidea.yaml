@@ -66,6 +66,7 @@ traits:
   stipe-surface: [scaly]
   smell: [fishy, mild, foul]
   spore-print: [white]
+  ring-type: [skirt, narrow]
 morphology:
   form: gilled
   cap: { shape: hemispherical, diameter: 16, colors: ['#eee8d6', '#f2eee2'], features: [fringed] }

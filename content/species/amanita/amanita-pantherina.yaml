@@ -90,6 +90,7 @@ traits:
   stipe-surface: [smooth, scaly]
   smell: [mild, radish]
   spore-print: [white]
+  ring-type: [skirt, narrow, sliding]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 9, colors: ['#5e452c', '#80633f', '#a58a60'], warts: '#f5f2e8', features: [striate] }

@@ -228,6 +228,7 @@ traits:
   stipe-surface: [banded, smooth, scaly]
   smell: [mild, fruity, foul]
   spore-print: [white]
+  ring-type: [skirt, narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 10, colors: ['#7f7a42', '#a8a262', '#d0ca98'], fibrils: '#857f48' }

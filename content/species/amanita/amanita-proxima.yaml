@@ -73,6 +73,7 @@ traits:
   stipe-surface: [scaly, smooth]
   smell: [mild, foul, fishy]
   spore-print: [white]
+  ring-type: [skirt, narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 9, colors: ['#ebe2ca', '#f1ecde'] }

@@ -75,6 +75,7 @@ traits:
   stipe-surface: [smooth, scaly]
   smell: [mild]
   spore-print: [white]
+  ring-type: [skirt, narrow, sliding]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 13, colors: ['#573820', '#80562a', '#ab8240'], warts: '#e6d7a0' }

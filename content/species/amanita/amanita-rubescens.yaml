@@ -42,7 +42,6 @@ lookAlikes:
       en: "Wine-red stains in wounds and at the base."
       fr: "Des taches vineuses aux blessures et à la base."
   - id: lepiota-castanea
-    isExpertOnly: true
     distinguishingFeature:
       en: "A small cap with attached chestnut scales, and a thin, flecked stem with no true ring."
       fr: "Un petit chapeau à squames châtain adhérentes, un pied grêle et moucheté sans véritable anneau."
@@ -50,7 +49,6 @@ lookAlikes:
       en: "A fleshy cap with loose patches, a large grooved ring and wine-red stains in wounds."
       fr: "Un chapeau charnu à plaques détersiles, un ample anneau strié et des blessures vineuses."
   - id: lepiota-clypeolaria
-    isExpertOnly: true
     distinguishingFeature:
       en: "A small, fringed cap and a thin stem clothed in white wool, with no true ring."
       fr: "Un petit chapeau frangé et un pied grêle gainé de laine blanche, sans véritable anneau."
@@ -58,7 +56,6 @@ lookAlikes:
       en: "A fleshy cap with loose patches, a large grooved ring and wine-red stains in wounds."
       fr: "Un chapeau charnu à plaques détersiles, un ample anneau strié et des blessures vineuses."
   - id: lepiota-felina
-    isExpertOnly: true
     distinguishingFeature:
       en: "A cap of 2 to 4 cm with blackish scales, and a thin stem with a fixed, dark-edged ring."
       fr: "Un chapeau de 2 à 4 cm à squames noirâtres, un pied grêle à anneau fixe bordé de sombre."
@@ -66,7 +63,6 @@ lookAlikes:
       en: "A fleshy cap with loose patches, a large grooved ring and wine-red stains in wounds."
       fr: "Un chapeau charnu à plaques détersiles, un ample anneau strié et des blessures vineuses."
   - id: lepiota-helveola
-    isExpertOnly: true
     distinguishingFeature:
       en: "A small, scaly, pinkish-ochre cap and a short stem with a fragile ring."
       fr: "Un petit chapeau écailleux ocre incarnat et un pied court à anneau fragile."
@@ -74,7 +70,6 @@ lookAlikes:
       en: "A fleshy cap with loose patches, a large grooved ring and wine-red stains in wounds."
       fr: "Un chapeau charnu à plaques détersiles, un ample anneau strié et des blessures vineuses."
   - id: lepiota-pseudolilacea
-    isExpertOnly: true
     distinguishingFeature:
       en: "A scaly cap of about 5 cm at most, and a thin stem with a fixed, brown-edged ring."
       fr: "Un chapeau squamuleux d’environ 5 cm au plus et un pied grêle à anneau fixe bordé de brun."
@@ -82,7 +77,6 @@ lookAlikes:
       en: "A fleshy cap with loose patches, a large grooved ring and wine-red stains in wounds."
       fr: "Un chapeau charnu à plaques détersiles, un ample anneau strié et des blessures vineuses."
   - id: lepiota-subincarnata
-    isExpertOnly: true
     distinguishingFeature:
       en: "A small, pinkish cap and a short stem with woolly bands instead of a ring."
       fr: "Un petit chapeau rosâtre et un pied court à guirlandes laineuses, sans véritable anneau."
@@ -90,7 +84,6 @@ lookAlikes:
       en: "A fleshy cap with loose patches, a large grooved ring and wine-red stains in wounds."
       fr: "Un chapeau charnu à plaques détersiles, un ample anneau strié et des blessures vineuses."
   - id: lepiota-ventriosospora
-    isExpertOnly: true
     distinguishingFeature:
       en: "A small, ochre-orange cap and a thin stem clothed in yellow wool, with no true ring."
       fr: "Un petit chapeau ocre orangé et un pied grêle gainé de flocons jaunes, sans véritable anneau."
@@ -124,6 +117,7 @@ traits:
   stipe-surface: [smooth, scaly]
   smell: [mild]
   spore-print: [white]
+  ring-type: [skirt]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 11, colors: ['#96624c', '#b88c76', '#d6baa6'], warts: '#b0a098' }

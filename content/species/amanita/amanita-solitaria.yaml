@@ -74,6 +74,7 @@ traits:
   stipe-surface: [scaly, smooth]
   smell: [mild, foul, chemical]
   spore-print: [white]
+  ring-type: [skirt, narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 10, colors: ['#e0dac6', '#eeeadc'], scales: '#cdc5ae', scaleKind: erect }

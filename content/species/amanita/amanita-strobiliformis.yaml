@@ -51,6 +51,7 @@ traits:
   stipe-surface: [scaly]
   smell: [mild, radish]
   spore-print: [white]
+  ring-type: [skirt, narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 15, colors: ['#e4dfd0', '#f0ece0'], patches: '#c2bcae', features: [fringed] }

@@ -137,6 +137,7 @@ traits:
   stipe-surface: [smooth, scaly, banded]
   smell: [mild, foul, fruity]
   spore-print: [white]
+  ring-type: [skirt, narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 7, colors: ['#e8dec2', '#f2efe6'] }

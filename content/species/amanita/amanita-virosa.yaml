@@ -123,6 +123,7 @@ traits:
   stipe-surface: [scaly, smooth]
   smell: [mild, fruity, foul]
   spore-print: [white]
+  ring-type: [skirt, narrow]
 morphology:
   form: gilled
   cap: { shape: conical, diameter: 7.5, colors: ['#ece5d0', '#f2efe6'], features: [viscid] }

@@ -59,6 +59,7 @@ traits:
   stipe-surface: [scaly, banded]
   smell: [mild, fruity]
   spore-print: [white]
+  ring-type: [skirt, narrow, sliding]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 11, colors: ['#e8e0ca', '#f0ece0'], scales: '#c8b898', scaleKind: erect }

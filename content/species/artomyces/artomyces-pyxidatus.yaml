@@ -36,4 +36,5 @@ traits:
   clustering: [tufted, single]
   flesh-texture: [fleshy, leathery]
   growth-form: [coral]
+  coral-branching: [branches]
 morphology: { form: coral, shape: crested, height: 8, width: 7, colors: ['#c0a07c', '#dcc8a0', '#e8dcbc'], flesh: { color: '#eee6d2' } }

@@ -36,4 +36,5 @@ traits:
   clustering: [tufted, single]
   flesh-texture: [gelatinous, leathery]
   growth-form: [coral]
+  coral-branching: [branches]
 morphology: { form: coral, shape: antler, height: 6, width: 3.5, colors: ['#e6b440', '#e8961e'], gloss: 0.7, flesh: { color: '#e6ab38' } }

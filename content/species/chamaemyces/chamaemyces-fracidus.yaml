@@ -59,6 +59,7 @@ traits:
   stipe-surface: [scaly]
   smell: [chemical, foul, mealy]
   spore-print: [white]
+  ring-type: [narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 5, colors: ['#dcc8a0', '#eee4cc'], spots: '#b88c50' }

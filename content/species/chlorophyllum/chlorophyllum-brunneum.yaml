@@ -74,6 +74,7 @@ traits:
   stipe-surface: [smooth]
   smell: [mild]
   spore-print: [white]
+  ring-type: [sliding, narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 14, colors: ['#e0d4bc', '#efe8d8'], disc: '#6c442c', scales: '#80563a', scaleKind: coarse }

@@ -83,6 +83,7 @@ traits:
   stipe-surface: [smooth]
   smell: [mild]
   spore-print: [green, white]
+  ring-type: [sliding, narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 16, colors: ['#e8dfca', '#f2eee2'], disc: '#a8865e', scales: '#bc9e78', scaleKind: coarse }

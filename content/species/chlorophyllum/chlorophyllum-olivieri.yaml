@@ -60,6 +60,7 @@ traits:
   stipe-surface: [smooth]
   smell: [mild]
   spore-print: [white]
+  ring-type: [sliding]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 11, colors: ['#a4967e', '#c0b5a0'], disc: '#62523e', scales: '#847660', scaleKind: shaggy }

@@ -67,6 +67,7 @@ traits:
   stipe-surface: [smooth]
   smell: [mild]
   spore-print: [white]
+  ring-type: [sliding, narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 13, colors: ['#d8c8ac', '#ebe2ce'], disc: '#74523a', scales: '#8e6c4c', scaleKind: shaggy }

@@ -44,4 +44,5 @@ traits:
   clustering: [tufted, single]
   flesh-texture: [brittle, fleshy]
   growth-form: [coral]
+  coral-branching: [branches]
 morphology: { form: coral, shape: bushy, height: 7, width: 6, colors: ['#c8c0b2', '#a09c98', '#96928f'], flesh: { color: '#dad6ce' } }

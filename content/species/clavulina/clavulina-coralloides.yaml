@@ -44,4 +44,5 @@ traits:
   clustering: [tufted, single]
   flesh-texture: [brittle, fleshy]
   growth-form: [coral]
+  coral-branching: [branches]
 morphology: { form: coral, shape: crested, height: 6, width: 5, colors: ['#e2d9c4', '#eee8d8'], flesh: { color: '#eee8d8' } }

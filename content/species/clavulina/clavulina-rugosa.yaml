@@ -36,4 +36,5 @@ traits:
   clustering: [single, tufted]
   flesh-texture: [brittle, fleshy]
   growth-form: [club, coral]
+  coral-branching: [branches]
 morphology: { form: club, shape: finger, height: 7, width: 0.8, color: '#e8e0cc', flesh: { color: '#eee8d8' } }

@@ -44,4 +44,5 @@ traits:
   clustering: [single, tufted]
   flesh-texture: [fleshy, brittle]
   growth-form: [coral]
+  coral-branching: [branches]
 morphology: { form: coral, shape: antler, height: 5, width: 3.5, colors: ['#dcc890', '#d8ac3c'], flesh: { color: '#e6d08c' } }

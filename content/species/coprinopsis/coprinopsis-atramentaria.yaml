@@ -69,6 +69,7 @@ traits:
   stipe-surface: [smooth]
   smell: [mild]
   spore-print: [black]
+  ring-type: [narrow]
 morphology:
   form: gilled
   cap: { shape: bell, diameter: 5.5, colors: ['#8e7c66', '#a29c92', '#8e8a86'], features: [grooved, deliquescent] }

@@ -74,6 +74,7 @@ traits:
   stipe-surface: [smooth]
   smell: [mild]
   spore-print: [black]
+  ring-type: [narrow, sliding]
 morphology:
   form: gilled
   cap: { shape: cylindrical, diameter: 5, colors: ['#efeadd'], disc: '#c2a070', scales: '#d2c0a0', scaleKind: shaggy, features: [deliquescent] }

@@ -54,4 +54,5 @@ traits:
   clustering: [single, tufted]
   growth-form: [coral]
   flesh-texture: [fleshy, brittle]
+  coral-branching: [hanging-spines, branches]
 morphology: { form: spine-cluster, shape: branched, width: 20, spineLength: 0.9, colors: ['#f0eadb','#ebe0c6'], flesh: { color: '#f0ebdd' } }

@@ -38,4 +38,5 @@ traits:
   growth-form: [coral]
   cap-surface: [dry, hairy]
   stipe-position: [lateral-or-absent]
+  coral-branching: [hanging-spines, branches]
 morphology: { form: spine-cluster, shape: branched, width: 20, spineLength: 1.6, colors: ['#f0eadb', '#ebe0c6'], flesh: { color: '#f0ebdd' } }

@@ -66,6 +66,7 @@ traits:
   stipe-surface: [scaly, smooth]
   smell: [chemical, foul]
   spore-print: [white]
+  ring-type: [skirt, narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 10, colors: ['#8e6038', '#bf9868', '#dcc6a0'], scales: '#573620', scaleKind: erect }

@@ -26,7 +26,6 @@ summary:
   fr: ["Petit chapeau à écailles brun vineux", "Lames blanches libres", "Pied court à guirlandes sombres"]
 lookAlikes:
   - id: macrolepiota-procera
-    isExpertOnly: true
     distinguishingFeature:
       en: "A cap over 10 cm on a very tall stem with a sliding double ring."
       fr: "Un chapeau de plus de 10 cm, un très long pied à anneau double coulissant."
@@ -63,7 +62,6 @@ lookAlikes:
       en: "A small, scaly, wine-brown cap, crowded white gills and a belted stem with no sliding ring."
       fr: "Un petit chapeau à écailles vineuses, des lames blanches serrées, un pied guirlandé sans anneau coulissant."
   - id: amanita-rubescens
-    isExpertOnly: true
     distinguishingFeature:
       en: "Wine-red stains in wounds, a grooved ring and a bare bulb with no sac."
       fr: "Des blessures vineuses, un anneau strié et un bulbe nu, sans volve en sac."
@@ -71,7 +69,6 @@ lookAlikes:
       en: "A small cap with wine-brown scales, and a short, belted stem with no true ring."
       fr: "Un petit chapeau à écailles vineuses et un pied court, guirlandé, sans véritable anneau."
   - id: chlorophyllum-olivieri
-    isExpertOnly: true
     distinguishingFeature:
       en: "A large, shaggy, grey-brown cap and a smooth stem with a movable double ring."
       fr: "Un grand chapeau gris-brun pelucheux et un pied lisse à anneau double mobile."
@@ -127,6 +124,7 @@ traits:
   stipe-surface: [banded, scaly, smooth]
   smell: [mild, fruity]
   spore-print: [white]
+  ring-type: [narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 4.5, colors: ['#cdb09c', '#e8dacc'], disc: '#54362a', scales: '#74503e' }

@@ -41,7 +41,6 @@ lookAlikes:
       en: "A purplish, scaly cap, crowded white gills and a wine-brown lower stem."
       fr: "Un chapeau à écailles lilacines, des lames blanches serrées, un pied vineux en bas."
   - id: amanita-rubescens
-    isExpertOnly: true
     distinguishingFeature:
       en: "Wine-red stains in wounds, a grooved ring and a bare bulb with no sac."
       fr: "Des blessures vineuses, un anneau strié et un bulbe nu, sans volve en sac."
@@ -49,7 +48,6 @@ lookAlikes:
       en: "A small cap with purplish scales and a short, wine-brown stem, in dunes."
       fr: "Un petit chapeau à écailles lilacines et un pied court, vineux, dans les dunes."
   - id: chlorophyllum-olivieri
-    isExpertOnly: true
     distinguishingFeature:
       en: "A large, shaggy, grey-brown cap and a smooth stem with a movable double ring."
       fr: "Un grand chapeau gris-brun pelucheux et un pied lisse à anneau double mobile."
@@ -65,7 +63,6 @@ lookAlikes:
       en: "A small cap with purplish scales and a short, wine-brown stem, in dunes."
       fr: "Un petit chapeau à écailles lilacines et un pied court, vineux, dans les dunes."
   - id: macrolepiota-procera
-    isExpertOnly: true
     distinguishingFeature:
       en: "A very tall snakeskin stem with a sliding double ring."
       fr: "Un très long pied chiné, à anneau double coulissant."
@@ -99,6 +96,7 @@ traits:
   stipe-surface: [scaly, banded, smooth]
   smell: [mild, fruity]
   spore-print: [white]
+  ring-type: [narrow]
 morphology:
   form: gilled
   ground: sand

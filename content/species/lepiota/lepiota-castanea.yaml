@@ -73,6 +73,7 @@ traits:
   stipe-surface: [scaly, banded, smooth]
   smell: [mild, fruity, foul, spicy]
   spore-print: [white]
+  ring-type: [narrow]
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 3, colors: ['#bc8650', '#dcbc8c'], disc: '#6e381c', scales: '#8e4c24' }

@@ -67,6 +67,7 @@ traits:
   stipe-surface: [scaly]
   smell: [mild, chemical, fruity]
   spore-print: [white]
+  ring-type: [narrow]
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 5.5, colors: ['#dcc8a0', '#eee6d2'], disc: '#ad8450', scales: '#c4a070', features: [fringed] }

@@ -66,6 +66,7 @@ traits:
   stipe-surface: [smooth]
   smell: [chemical, foul]
   spore-print: [white]
+  ring-type: [narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 3.5, colors: ['#eadfcc', '#f0ece0'], disc: '#80482a', scales: '#bd9468' }

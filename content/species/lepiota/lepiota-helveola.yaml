@@ -26,7 +26,6 @@ summary:
   fr: ["Petit chapeau écailleux ocre incarnat", "Petit anneau fragile", "Chair un peu rosissante"]
 lookAlikes:
   - id: macrolepiota-procera
-    isExpertOnly: true
     distinguishingFeature:
       en: "A far larger size, a snakeskin stem and a sliding ring."
       fr: "Une taille bien supérieure, un pied chiné et un anneau coulissant."
@@ -41,7 +40,6 @@ lookAlikes:
       en: "A small, scaly, pinkish cap, crowded gills and a fragile, fixed ring."
       fr: "Un petit chapeau écailleux incarnat, des lames serrées, un anneau fragile et fixe."
   - id: chlorophyllum-olivieri
-    isExpertOnly: true
     distinguishingFeature:
       en: "A large, shaggy, grey-brown cap and a smooth stem with a movable double ring."
       fr: "Un grand chapeau gris-brun pelucheux et un pied lisse à anneau double mobile."
@@ -91,6 +89,7 @@ traits:
   stipe-surface: [smooth, scaly, banded]
   smell: [mild, fruity]
   spore-print: [white]
+  ring-type: [narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 4, colors: ['#cfa688', '#e8d6c0'], disc: '#9c6448', scales: '#ad7658' }

@@ -41,7 +41,6 @@ lookAlikes:
       en: "A small, pinkish, scaly cap, crowded gills and a fragile stem with woolly bands."
       fr: "Un petit chapeau rosâtre squamuleux, des lames serrées, un pied fragile à guirlandes."
   - id: chlorophyllum-olivieri
-    isExpertOnly: true
     distinguishingFeature:
       en: "A large, shaggy, grey-brown cap and a smooth stem with a movable double ring."
       fr: "Un grand chapeau gris-brun pelucheux et un pied lisse à anneau double mobile."
@@ -57,7 +56,6 @@ lookAlikes:
       en: "A small, pinkish cap and a short stem with woolly bands instead of a ring."
       fr: "Un petit chapeau rosâtre et un pied court à guirlandes laineuses, sans véritable anneau."
   - id: macrolepiota-procera
-    isExpertOnly: true
     distinguishingFeature:
       en: "A cap over 10 cm on a very tall snakeskin stem with a sliding double ring."
       fr: "Un chapeau de plus de 10 cm, un très long pied chiné à anneau double coulissant."
@@ -91,6 +89,7 @@ traits:
   stipe-surface: [banded, scaly, smooth]
   smell: [fruity, mild]
   spore-print: [white]
+  ring-type: [narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 3.6, colors: ['#d6b69e', '#eddfd0'], disc: '#986850', scales: '#ac8268' }

@@ -60,6 +60,7 @@ traits:
   stipe-surface: [scaly, banded]
   smell: [mild, chemical, fruity]
   spore-print: [white]
+  ring-type: [narrow]
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 6, colors: ['#dab670', '#ecdcac'], disc: '#8e5228', scales: '#be8440', features: [fringed] }

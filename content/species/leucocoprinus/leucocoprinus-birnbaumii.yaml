@@ -59,6 +59,7 @@ traits:
   stipe-surface: [scaly, smooth]
   smell: [mild]
   spore-print: [white]
+  ring-type: [narrow, sliding, skirt]
 morphology:
   form: gilled
   cap: { shape: bell, diameter: 3.6, colors: ['#e4c43c', '#f0e078'], scales: '#dcbc3c', features: [grooved] }

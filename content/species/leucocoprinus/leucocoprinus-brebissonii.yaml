@@ -51,6 +51,7 @@ traits:
   stipe-surface: [smooth]
   smell: [mild]
   spore-print: [white]
+  ring-type: [narrow, sliding, skirt]
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 3, colors: ['#e8e4da', '#f2efe6'], disc: '#322c28', scales: '#a09890', features: [grooved] }

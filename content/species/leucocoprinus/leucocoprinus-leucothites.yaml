@@ -90,6 +90,7 @@ traits:
   stipe-surface: [smooth]
   smell: [mild]
   spore-print: [white, pink]
+  ring-type: [narrow, sliding, skirt]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 7, colors: ['#e6e0d0', '#f2efe6'] }

@@ -66,6 +66,7 @@ traits:
   stipe-surface: [smooth]
   smell: [mealy]
   spore-print: [white]
+  ring-type: [skirt, narrow]
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 9, colors: ['#cfac84', '#e6d4b6'], features: [viscid] }

@@ -52,6 +52,7 @@ traits:
   stipe-surface: [smooth]
   smell: [mild]
   spore-print: [white]
+  ring-type: [sliding, narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 8, colors: ['#c8b08a', '#dccaa8', '#f0eadc'], scales: '#cdb792' }

@@ -60,6 +60,7 @@ traits:
   stipe-surface: [scaly, banded, smooth]
   smell: [mild]
   spore-print: [white]
+  ring-type: [sliding, narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: papillate, diameter: 11, colors: ['#d8c4a2', '#eee6d4'], disc: '#8e6c48', scales: '#b89a72' }

@@ -34,7 +34,6 @@ lookAlikes:
       en: "Coarse scales and a bold snakeskin pattern."
       fr: "De grosses écailles et un pied nettement chiné."
   - id: lepiota-castanea
-    isExpertOnly: true
     distinguishingFeature:
       en: "A small cap with attached chestnut scales, and a thin, flecked stem with no true ring."
       fr: "Un petit chapeau à squames châtain adhérentes, un pied grêle et moucheté sans véritable anneau."
@@ -42,7 +41,6 @@ lookAlikes:
       en: "A cap over 10 cm on a very tall snakeskin stem with a sliding double ring."
       fr: "Un chapeau de plus de 10 cm, un très long pied chiné à anneau double coulissant."
   - id: lepiota-clypeolaria
-    isExpertOnly: true
     distinguishingFeature:
       en: "A small, fringed cap and a thin stem clothed in white wool, with no true ring."
       fr: "Un petit chapeau frangé et un pied grêle gainé de laine blanche, sans véritable anneau."
@@ -50,7 +48,6 @@ lookAlikes:
       en: "A cap over 10 cm on a very tall snakeskin stem with a sliding double ring."
       fr: "Un chapeau de plus de 10 cm, un très long pied chiné à anneau double coulissant."
   - id: lepiota-felina
-    isExpertOnly: true
     distinguishingFeature:
       en: "A cap of 2 to 4 cm with blackish scales, and a thin stem with a fixed, dark-edged ring."
       fr: "Un chapeau de 2 à 4 cm à squames noirâtres, un pied grêle à anneau fixe bordé de sombre."
@@ -58,7 +55,6 @@ lookAlikes:
       en: "A cap over 10 cm on a very tall snakeskin stem with a sliding double ring."
       fr: "Un chapeau de plus de 10 cm, un très long pied chiné à anneau double coulissant."
   - id: lepiota-pseudolilacea
-    isExpertOnly: true
     distinguishingFeature:
       en: "A scaly cap of about 5 cm at most, and a thin stem with a fixed, brown-edged ring."
       fr: "Un chapeau squamuleux d’environ 5 cm au plus et un pied grêle à anneau fixe bordé de brun."
@@ -66,7 +62,6 @@ lookAlikes:
       en: "A cap over 10 cm on a very tall snakeskin stem with a sliding double ring."
       fr: "Un chapeau de plus de 10 cm, un très long pied chiné à anneau double coulissant."
   - id: lepiota-ventriosospora
-    isExpertOnly: true
     distinguishingFeature:
       en: "A small, ochre-orange cap and a thin stem clothed in yellow wool, with no true ring."
       fr: "Un petit chapeau ocre orangé et un pied grêle gainé de flocons jaunes, sans véritable anneau."
@@ -100,6 +95,7 @@ traits:
   stipe-surface: [banded, scaly]
   smell: [mild]
   spore-print: [white]
+  ring-type: [sliding]
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 20, colors: ['#cdb592', '#e9dfc9'], disc: '#6b4a32', scales: '#86623f', scaleKind: coarse }

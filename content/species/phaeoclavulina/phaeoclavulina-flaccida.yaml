@@ -36,4 +36,5 @@ traits:
   clustering: [tufted, single]
   flesh-texture: [fleshy, leathery]
   growth-form: [coral]
+  coral-branching: [branches]
 morphology: { form: coral, shape: bushy, height: 4.5, width: 3.5, colors: ['#dcd0b0', '#c4a464'], tipColor: '#d8c48c', flesh: { color: '#e8dec4' } }

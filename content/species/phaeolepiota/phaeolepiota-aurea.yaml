@@ -59,6 +59,7 @@ traits:
   stipe-surface: [smooth]
   smell: [aniseed, mild]
   spore-print: [brown, yellow]
+  ring-type: [skirt, narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 15, colors: ['#c48838', '#dca858'], features: [granular] }

@@ -44,4 +44,5 @@ traits:
   clustering: [tufted, single]
   flesh-texture: [gelatinous]
   growth-form: [cushion, coral]
+  coral-branching: [leaves]
 morphology: { form: cushion, shape: leafy, width: 7, colors: ['#5c3424', '#94603c'], gloss: 0.8, flesh: { color: '#946444' } }

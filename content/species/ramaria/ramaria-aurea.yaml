@@ -41,7 +41,6 @@ lookAlikes:
     reverseFeature:
       en: "Golden, round branches with pointed or blunt tips."
       fr: "Des rameaux dorés, cylindriques, terminés en pointes."
-    isExpertOnly: true
 traits:
   hymenophore: [smooth]
   cap-color: [yellow, orange, light-brown]
@@ -52,4 +51,5 @@ traits:
   clustering: [single, tufted]
   flesh-texture: [fleshy, brittle]
   growth-form: [coral]
+  coral-branching: [branches]
 morphology: { form: coral, shape: cauliflower, height: 10, width: 12, colors: ['#eee4c8', '#e6b248'], tipColor: '#e8b838', flesh: { color: '#f0ebdd' } }

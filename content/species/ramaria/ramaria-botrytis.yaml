@@ -51,4 +51,5 @@ traits:
   clustering: [single, tufted]
   growth-form: [coral]
   flesh-texture: [fleshy, brittle]
+  coral-branching: [branches]
 morphology: { form: coral, shape: cauliflower, height: 12, width: 14, colors: ['#eee6d2','#e4d0ae'], tipColor: '#b8747c', flesh: { color: '#f0ebdd' } }

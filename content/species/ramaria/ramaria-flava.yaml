@@ -41,7 +41,6 @@ lookAlikes:
     reverseFeature:
       en: "Upright, round yellow branches."
       fr: "Des rameaux jaunes, cylindriques et dressés."
-    isExpertOnly: true
 traits:
   hymenophore: [smooth]
   cap-color: [yellow, light-brown]
@@ -52,4 +51,5 @@ traits:
   clustering: [single, tufted]
   flesh-texture: [fleshy, brittle]
   growth-form: [coral]
+  coral-branching: [branches]
 morphology: { form: coral, shape: bushy, height: 14, width: 13, colors: ['#eae2cc', '#e6d272', '#e6d060'], tipColor: '#e8d654', flesh: { color: '#f0ebdd' } }

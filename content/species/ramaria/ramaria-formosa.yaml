@@ -51,4 +51,5 @@ traits:
   clustering: [single, tufted]
   flesh-texture: [fleshy, brittle]
   growth-form: [coral]
+  coral-branching: [branches]
 morphology: { form: coral, shape: bushy, height: 14, width: 13, colors: ['#ecdfca', '#e3a07c', '#e5a276'], tipColor: '#e6cb62', flesh: { color: '#eee4d2' } }

@@ -34,7 +34,6 @@ lookAlikes:
     reverseFeature:
       en: "Round, upright, forking branches."
       fr: "Des rameaux cylindriques, dressés et fourchus."
-    isExpertOnly: true
   - id: clavulina-cinerea
     distinguishingFeature:
       en: "A smaller, ash-grey coral with no thick trunk."
@@ -52,4 +51,5 @@ traits:
   clustering: [single, tufted]
   flesh-texture: [fleshy, brittle]
   growth-form: [coral]
+  coral-branching: [branches]
 morphology: { form: coral, shape: bushy, height: 11, width: 11, colors: ['#e8e0cc', '#d0bc98', '#ccb694'], tipColor: '#c8aca8', flesh: { color: '#eee8d8' } }

@@ -58,4 +58,5 @@ traits:
   clustering: [tufted, single]
   flesh-texture: [leathery, fleshy]
   growth-form: [coral]
+  coral-branching: [branches]
 morphology: { form: coral, shape: bushy, height: 8, width: 5.5, colors: ['#b8946c', '#ccac78', '#d4b880'], tipColor: '#e0d080', flesh: { color: '#e8dcc0', changeColor: '#a07868' } }

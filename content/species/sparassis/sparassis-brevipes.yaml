@@ -36,4 +36,5 @@ traits:
   clustering: [single, tufted]
   flesh-texture: [fleshy, leathery]
   growth-form: [coral]
+  coral-branching: [leaves]
 morphology: { form: rosette, shape: cauliflower, width: 25, lobeWidth: 7, colors: ['#ece4ca', '#e4d8b0'], marginColor: '#d8c898', zones: 0.3, hymenophore: { kind: smooth, color: '#e8dec0' }, flesh: { color: '#eee6cf' } }

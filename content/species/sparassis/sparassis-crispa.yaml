@@ -34,7 +34,6 @@ lookAlikes:
     reverseFeature:
       en: "Flat, curled cream lobes with no red tips."
       fr: "Des lobes crème, plats et crépus, sans pointes rouges."
-    isExpertOnly: true
   - id: sparassis-brevipes
     distinguishingFeature:
       en: "Broad, upright, barely curled blades, with fir, beech or oak."
@@ -59,4 +58,5 @@ traits:
   clustering: [single, tufted]
   flesh-texture: [fleshy, brittle]
   growth-form: [coral]
+  coral-branching: [leaves]
 morphology: { form: rosette, shape: cauliflower, width: 24, lobeWidth: 4, colors: ['#efe6cc', '#ebdfbc'], marginColor: '#e0cc9e', hymenophore: { kind: smooth, color: '#ece2c4' }, flesh: { color: '#eee6cf' } }

@@ -44,4 +44,5 @@ traits:
   clustering: [tufted, single]
   flesh-texture: [leathery]
   growth-form: [coral]
+  coral-branching: [branches, leaves]
 morphology: { form: coral, shape: crested, height: 4.5, width: 4, colors: ['#4c3630', '#6c5048', '#8c7468'], tipColor: '#e0d8cc', flesh: { color: '#64483c' } }

@@ -44,4 +44,5 @@ traits:
   clustering: [tufted]
   flesh-texture: [leathery, fleshy]
   growth-form: [coral]
+  coral-branching: [branches, leaves]
 morphology: { form: coral, shape: crested, height: 4, width: 4.5, colors: ['#543c3c', '#8c7470', '#dcd4c8'], tipColor: '#eee8dc', flesh: { color: '#6c5048' } }

@@ -44,4 +44,5 @@ traits:
   clustering: [tufted, single]
   flesh-texture: [leathery, woody]
   growth-form: [coral, club]
+  coral-branching: [branches]
 morphology: { form: coral, shape: flattened, height: 5, width: 1.8, colors: ['#24211f', '#2e2b29', '#8c8a86'], tipColor: '#ecebe4', flesh: { color: '#eee8d8' } }
