@@ -6,7 +6,6 @@ appliesWhen:
   hymenophore: [gills]
   stipe-position: [central]
   stipe-ring: [present]
-  gill-attachment: [free]
 label:
   en: Kind of ring
   fr: Type d’anneau
@@ -14,8 +13,8 @@ question:
   en: What is the ring like?
   fr: Comment est l’anneau ?
 instruction:
-  en: On a fully open mushroom, nudge it along the stem.
-  fr: Sur un exemplaire bien ouvert, poussez-le le long du pied.
+  en: On a fully open mushroom, nudge the ring. Don’t force it.
+  fr: Sur un exemplaire bien ouvert, poussez l’anneau sans forcer.
 checkLabel:
   en: Check the kind of ring
   fr: Examiner l’anneau
@@ -23,22 +22,22 @@ helpText:
   en: >-
     Choose a mushroom whose cap is fully open and whose ring is whole. Look at the ring from the
     side, then push it gently up and down without tearing it. Answer “Don’t know” if it is torn,
-    missing, still joined to the cap, or thick but stuck in place.
+    missing, only cobweb threads, still joined to the cap, or thick but stuck in place.
 
 
-    The small, deadly dapperlings have only a narrow ring or a woolly band, where the parasol has a
-    thick ring that slides. No ring proves that a mushroom is edible: the death cap has a skirt, and
-    some poisonous parasols have a sliding ring.
+    The small, deadly dapperlings have a thin ring or a woolly band, where the parasol has a thick
+    ring that slides. The ring never proves that a mushroom is edible: the death cap has a skirt,
+    and a ring can slide on poisonous parasols and on a small, deadly brown mushroom.
   fr: >-
     Choisissez un exemplaire au chapeau bien ouvert et à l’anneau intact. Regardez l’anneau de
     profil, puis poussez-le doucement de haut en bas, sans le déchirer. Répondez « Je ne sais pas »
-    s’il est déchiré, absent, encore relié au chapeau, ou épais mais immobile.
+    s’il est déchiré, absent, réduit à une cortine, encore relié au chapeau, ou épais mais immobile.
 
 
-    Les petites lépiotes mortelles n’ont qu’un anneau étroit ou un bracelet laineux, alors que la
+    Les petites lépiotes mortelles ont un anneau mince ou un bracelet laineux, alors que la
     coulemelle a un anneau épais qui coulisse. Aucun anneau ne prouve qu’un champignon est
-    comestible : l’amanite phalloïde porte une jupe, et certaines grandes lépiotes toxiques ont un
-    anneau coulissant.
+    comestible : l’amanite phalloïde porte une jupe, et l’anneau peut coulisser chez de grandes
+    lépiotes toxiques comme chez un petit champignon brun mortel.
 answers:
   - id: skirt
     label:
@@ -63,10 +62,12 @@ answers:
       en: Moves like a ring on a finger
       fr: Comme une bague sur un doigt
     helpText:
-      en: A sturdy ring, often with two frayed edges, comes loose in one piece and slides along the stem.
+      en:
+        A sturdy ring, often with two frayed edges, slides up and down the stem and stays whole. A thin
+        ring that tears loose when pushed does not count.
       fr:
-        Un anneau robuste, souvent à double bord frangé, se libère d’un seul tenant et coulisse sur le
-        pied.
+        Un anneau robuste, souvent à double bord frangé, coulisse sur le pied en restant entier. Un
+        anneau mince qui s’arrache quand on le pousse ne compte pas.
     exampleSpeciesId: macrolepiota-procera
   - id: narrow
     label:

@@ -61,6 +61,7 @@ traits:
   stipe-surface: [smooth]
   smell: [mealy]
   spore-print: [brown]
+  ring-type: [skirt, narrow]
 morphology:
   form: gilled
   ground: wood-chips

@@ -59,7 +59,7 @@ traits:
   stipe-surface: [banded, smooth]
   smell: [radish]
   spore-print: [white]
-  ring-type: [skirt, narrow]
+  ring-type: [skirt, narrow, sliding]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 6, colors: ['#62524e', '#8a7a76'], patches: '#9a9294' }

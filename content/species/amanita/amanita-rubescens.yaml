@@ -48,6 +48,7 @@ lookAlikes:
     reverseFeature:
       en: "A fleshy cap with loose patches, a large grooved ring and wine-red stains in wounds."
       fr: "Un chapeau charnu à plaques détersiles, un ample anneau strié et des blessures vineuses."
+    isExpertOnly: true
   - id: lepiota-clypeolaria
     distinguishingFeature:
       en: "A small, fringed cap and a thin stem clothed in white wool, with no true ring."
@@ -55,6 +56,7 @@ lookAlikes:
     reverseFeature:
       en: "A fleshy cap with loose patches, a large grooved ring and wine-red stains in wounds."
       fr: "Un chapeau charnu à plaques détersiles, un ample anneau strié et des blessures vineuses."
+    isExpertOnly: true
   - id: lepiota-felina
     distinguishingFeature:
       en: "A cap of 2 to 4 cm with blackish scales, and a thin stem with a fixed, dark-edged ring."
@@ -62,6 +64,7 @@ lookAlikes:
     reverseFeature:
       en: "A fleshy cap with loose patches, a large grooved ring and wine-red stains in wounds."
       fr: "Un chapeau charnu à plaques détersiles, un ample anneau strié et des blessures vineuses."
+    isExpertOnly: true
   - id: lepiota-helveola
     distinguishingFeature:
       en: "A small, scaly, pinkish-ochre cap and a short stem with a fragile ring."
@@ -69,6 +72,7 @@ lookAlikes:
     reverseFeature:
       en: "A fleshy cap with loose patches, a large grooved ring and wine-red stains in wounds."
       fr: "Un chapeau charnu à plaques détersiles, un ample anneau strié et des blessures vineuses."
+    isExpertOnly: true
   - id: lepiota-pseudolilacea
     distinguishingFeature:
       en: "A scaly cap of about 5 cm at most, and a thin stem with a fixed, brown-edged ring."
@@ -76,6 +80,7 @@ lookAlikes:
     reverseFeature:
       en: "A fleshy cap with loose patches, a large grooved ring and wine-red stains in wounds."
       fr: "Un chapeau charnu à plaques détersiles, un ample anneau strié et des blessures vineuses."
+    isExpertOnly: true
   - id: lepiota-subincarnata
     distinguishingFeature:
       en: "A small, pinkish cap and a short stem with woolly bands instead of a ring."
@@ -83,6 +88,7 @@ lookAlikes:
     reverseFeature:
       en: "A fleshy cap with loose patches, a large grooved ring and wine-red stains in wounds."
       fr: "Un chapeau charnu à plaques détersiles, un ample anneau strié et des blessures vineuses."
+    isExpertOnly: true
   - id: lepiota-ventriosospora
     distinguishingFeature:
       en: "A small, ochre-orange cap and a thin stem clothed in yellow wool, with no true ring."
@@ -90,6 +96,7 @@ lookAlikes:
     reverseFeature:
       en: "A fleshy cap with loose patches, a large grooved ring and wine-red stains in wounds."
       fr: "Un chapeau charnu à plaques détersiles, un ample anneau strié et des blessures vineuses."
+    isExpertOnly: true
 traits:
   hymenophore: [gills]
   cap-color: [light-brown, pink, dark-brown, red, white]
@@ -117,7 +124,7 @@ traits:
   stipe-surface: [smooth, scaly]
   smell: [mild]
   spore-print: [white]
-  ring-type: [skirt]
+  ring-type: [skirt, narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 11, colors: ['#96624c', '#b88c76', '#d6baa6'], warts: '#b0a098' }

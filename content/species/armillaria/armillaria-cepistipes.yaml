@@ -92,6 +92,7 @@ traits:
   stipe-surface: [smooth, scaly]
   smell: [mild]
   spore-print: [white]
+  ring-type: [narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 6, colors: ['#8a6842','#bfa078','#d2bc98'], disc: '#5e442c', features: [striate] }

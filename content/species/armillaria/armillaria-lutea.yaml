@@ -68,6 +68,7 @@ traits:
   stipe-surface: [scaly, smooth]
   smell: [mild, foul]
   spore-print: [white]
+  ring-type: [narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 7, colors: ['#86603c','#b48c60','#c8a87c'], scales: '#7c6230' }

@@ -82,6 +82,7 @@ traits:
   stipe-surface: [smooth, scaly]
   smell: [mild, foul]
   spore-print: [white]
+  ring-type: [skirt, narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 8, colors: ['#7e6430','#c0a04c','#d4bc72'], scales: '#8a7038' }

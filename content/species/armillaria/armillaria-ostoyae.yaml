@@ -61,6 +61,7 @@ traits:
   stipe-surface: [scaly]
   smell: [mild, foul]
   spore-print: [white]
+  ring-type: [skirt, narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 8.5, colors: ['#74482e','#a87852','#c8a480'], scales: '#46291a', scaleKind: erect }

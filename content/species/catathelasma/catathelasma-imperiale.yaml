@@ -61,6 +61,7 @@ traits:
   volva: [none]
   cap-margin: [plain]
   stipe-surface: [smooth]
+  ring-type: [skirt, narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 15, colors: ['#80593a','#9c7650','#b89a74'], patches: '#cdbb9c', features: [inrolled] }

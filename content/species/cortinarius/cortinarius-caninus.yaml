@@ -52,6 +52,7 @@ traits:
   stipe-width: [over-10, 3-to-10]
   stipe-surface: [banded, smooth]
   smell: [mild]
+  ring-type: [narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 7, colors: ['#9c6c40', '#ac8458', '#b49c7c'] }

@@ -87,6 +87,7 @@ traits:
   stipe-width: [over-10]
   stipe-surface: [smooth]
   smell: [mild]
+  ring-type: [narrow, skirt, sliding]
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 8.5, colors: ['#d4c0ac', '#cca460', '#d4b474'], features: [wrinkled] }

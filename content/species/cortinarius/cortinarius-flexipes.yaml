@@ -59,6 +59,7 @@ traits:
   stipe-width: [3-to-10, under-3]
   stipe-surface: [banded, scaly]
   smell: [spicy]
+  ring-type: [narrow]
 morphology:
   form: gilled
   cap: { shape: conical, diameter: 2.6, colors: ['#3c2a24', '#5c4434', '#7c644c'], scales: '#dcd4c8', features: [hygrophanous] }

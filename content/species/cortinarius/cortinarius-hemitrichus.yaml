@@ -52,6 +52,7 @@ traits:
   stipe-width: [3-to-10]
   stipe-surface: [banded, scaly]
   smell: [mild]
+  ring-type: [narrow]
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 3.5, colors: ['#54443a', '#746252', '#948470'], scales: '#e8e2d8' }

@@ -59,6 +59,7 @@ traits:
   stipe-width: [3-to-10, over-10]
   stipe-surface: [banded, smooth]
   smell: [foul]
+  ring-type: [narrow]
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 5, colors: ['#9c6030', '#b47c40', '#c89c5c'], features: [hygrophanous] }

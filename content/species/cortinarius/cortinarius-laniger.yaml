@@ -59,6 +59,7 @@ traits:
   stipe-width: [over-10]
   stipe-surface: [banded, scaly]
   smell: [radish, mild]
+  ring-type: [narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 7.5, colors: ['#a0603c', '#ac744c', '#c8a888'], fibrils: '#dcccb8' }

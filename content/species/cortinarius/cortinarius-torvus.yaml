@@ -59,6 +59,7 @@ traits:
   stipe-width: [over-10]
   stipe-surface: [smooth, banded]
   smell: [fruity]
+  ring-type: [narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 6.5, colors: ['#805c48', '#94745c', '#a8907c'], fibrils: '#bcac9c' }

@@ -61,6 +61,7 @@ traits:
   stipe-surface: [smooth, scaly]
   smell: [fruity, mild, mealy]
   spore-print: [brown]
+  ring-type: [skirt, narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 8, colors: ['#a87c4a', '#d5ba8c', '#ebe0c6'], features: [wrinkled] }

@@ -61,6 +61,7 @@ traits:
   stipe-surface: [smooth]
   smell: [mild]
   spore-print: [brown]
+  ring-type: [skirt, narrow]
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 4.5, colors: ['#4c3628', '#70543e'], features: [wrinkled, hygrophanous] }

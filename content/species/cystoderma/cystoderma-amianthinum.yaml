@@ -73,6 +73,7 @@ traits:
   stipe-surface: [scaly]
   smell: [foul, mild]
   spore-print: [white]
+  ring-type: [narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 3.3, colors: ['#c48e38', '#dfb860'], features: [granular, wrinkled, fringed] }

@@ -51,6 +51,7 @@ traits:
   stipe-surface: [scaly, smooth]
   smell: [foul, chemical]
   spore-print: [white]
+  ring-type: [narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 4.5, colors: ['#c8aca0', '#e6d8d0'], features: [granular, fringed] }

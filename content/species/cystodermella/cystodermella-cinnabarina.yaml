@@ -51,6 +51,7 @@ traits:
   stipe-surface: [scaly]
   smell: [mild, mealy]
   spore-print: [white]
+  ring-type: [narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 5.5, colors: ['#a8401e', '#c86432'], features: [granular, fringed] }

@@ -120,6 +120,7 @@ traits:
   stipe-surface: [smooth, scaly, banded]
   smell: [mealy, mild]
   spore-print: [brown]
+  ring-type: [narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 3.5, colors: ['#a5662a', '#bd8236', '#d3a65c'], features: [hygrophanous, striate] }

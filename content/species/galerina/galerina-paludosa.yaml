@@ -61,6 +61,7 @@ traits:
   stipe-surface: [banded, scaly, smooth]
   smell: [mild, mealy]
   spore-print: [brown]
+  ring-type: [narrow]
 morphology:
   form: gilled
   cap: { shape: conical, diameter: 2, colors: ['#a87232', '#c89a54'], features: [striate] }

@@ -62,6 +62,7 @@ traits:
   stipe-surface: [smooth]
   smell: [mild]
   spore-print: [black]
+  ring-type: [narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 8, colors: ['#75605a', '#927e78'], spots: '#3c3434', features: [viscid] }

@@ -61,6 +61,7 @@ traits:
   stipe-surface: [smooth]
   smell: [mild]
   spore-print: [black]
+  ring-type: [narrow]
 morphology:
   form: gilled
   cap: { shape: flat, diameter: 4, colors: ['#c8565a', '#d87a76'], features: [viscid] }

@@ -61,6 +61,7 @@ traits:
   stipe-surface: [smooth]
   smell: [mild, fruity]
   spore-print: [brown]
+  ring-type: [narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 12, colors: ['#c67a26', '#d89a38'], fibrils: '#ad6420' }

@@ -68,6 +68,7 @@ traits:
   stipe-surface: [scaly]
   smell: [aniseed]
   spore-print: [brown]
+  ring-type: [narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 8, colors: ['#c2a070', '#dcc8a2'], scales: '#a88054', features: [viscid] }

@@ -54,6 +54,7 @@ traits:
   stipe-surface: [scaly]
   smell: [mild, fruity, foul]
   spore-print: [brown]
+  ring-type: [narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 13, colors: ['#b08e5e', '#cbb28a'], scales: '#eee7d6', scaleKind: coarse, features: [fringed] }

@@ -54,6 +54,7 @@ traits:
   stipe-surface: [scaly]
   smell: [mild]
   spore-print: [brown]
+  ring-type: [narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 5, colors: ['#dcb872', '#dcb872', '#d6ac62', '#8c5426', '#824a22'], features: [hygrophanous] }

@@ -61,4 +61,5 @@ traits:
   stipe-surface: [scaly]
   smell: [mild, fruity]
   spore-print: [white]
+  ring-type: [narrow]
 morphology: { form: gilled, cap: { shape: umbilicate, diameter: 6, colors: ['#c8b898', '#e8e0c8'], scales: '#483828' }, hymenophore: { color: '#eae0c0', attachment: decurrent, spacing: crowded }, stipe: { height: 5, width: 0.6, colors: ['#e8e0c8', '#a8947a'], shape: tapering, scales: '#64503c' } }

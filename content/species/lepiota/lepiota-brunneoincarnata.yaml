@@ -68,6 +68,7 @@ lookAlikes:
     reverseFeature:
       en: "A small cap with wine-brown scales, and a short, belted stem with no true ring."
       fr: "Un petit chapeau à écailles vineuses et un pied court, guirlandé, sans véritable anneau."
+    isExpertOnly: true
   - id: chlorophyllum-olivieri
     distinguishingFeature:
       en: "A large, shaggy, grey-brown cap and a smooth stem with a movable double ring."

@@ -47,6 +47,7 @@ lookAlikes:
     reverseFeature:
       en: "A small cap with purplish scales and a short, wine-brown stem, in dunes."
       fr: "Un petit chapeau à écailles lilacines et un pied court, vineux, dans les dunes."
+    isExpertOnly: true
   - id: chlorophyllum-olivieri
     distinguishingFeature:
       en: "A large, shaggy, grey-brown cap and a smooth stem with a movable double ring."
@@ -96,7 +97,7 @@ traits:
   stipe-surface: [scaly, banded, smooth]
   smell: [mild, fruity]
   spore-print: [white]
-  ring-type: [narrow]
+  ring-type: [narrow, skirt]
 morphology:
   form: gilled
   ground: sand

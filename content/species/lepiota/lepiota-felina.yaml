@@ -59,7 +59,7 @@ traits:
   stipe-surface: [scaly, smooth]
   smell: [spicy, mild, foul]
   spore-print: [white]
-  ring-type: [narrow]
+  ring-type: [narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 3, colors: ['#e4ddce', '#f0ece0'], disc: '#2e2622', scales: '#40342c' }

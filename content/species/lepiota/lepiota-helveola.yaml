@@ -89,7 +89,7 @@ traits:
   stipe-surface: [smooth, scaly, banded]
   smell: [mild, fruity]
   spore-print: [white]
-  ring-type: [narrow]
+  ring-type: [narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 4, colors: ['#cfa688', '#e8d6c0'], disc: '#9c6448', scales: '#ad7658' }

@@ -74,7 +74,7 @@ traits:
   stipe-surface: [smooth, scaly, banded]
   smell: [mild, fruity]
   spore-print: [white]
-  ring-type: [narrow]
+  ring-type: [narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 3.5, colors: ['#c4a894', '#e8dccc'], disc: '#664838', scales: '#8c6a58' }

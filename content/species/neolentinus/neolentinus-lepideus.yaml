@@ -61,6 +61,7 @@ traits:
   volva: [none]
   cap-margin: [plain]
   stipe-surface: [scaly]
+  ring-type: [narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 9, colors: ['#d4bc90','#e8dcbe'], scales: '#8a6038', scaleKind: coarse }

@@ -61,6 +61,7 @@ traits:
   stipe-surface: [smooth]
   smell: [mild]
   spore-print: [white]
+  ring-type: [narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 6, colors: ['#dcd6c6','#f1eee6'], features: [viscid, wrinkled] }

@@ -61,6 +61,7 @@ traits:
   stipe-surface: [scaly]
   smell: [mild]
   spore-print: [brown]
+  ring-type: [narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 9, colors: ['#cf922a', '#e0b83e'], scales: '#8e4c1e', scaleKind: coarse, features: [viscid] }

@@ -54,6 +54,7 @@ traits:
   stipe-surface: [scaly]
   smell: [mild]
   spore-print: [brown]
+  ring-type: [narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 5.5, colors: ['#dc8a1c', '#e6ae26'], scales: '#f0dc4c', scaleKind: erect }

@@ -68,6 +68,7 @@ traits:
   stipe-surface: [scaly]
   smell: [radish, garlic]
   spore-print: [brown]
+  ring-type: [narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 8, colors: ['#c8a050', '#dac27c'], scales: '#8a5226', scaleKind: erect }

@@ -54,6 +54,7 @@ traits:
   stipe-surface: [smooth]
   smell: [mild]
   spore-print: [brown]
+  ring-type: [narrow, skirt, sliding]
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 2.2, colors: ['#8a4a2a', '#ac7040'], features: [striate, hygrophanous] }

@@ -68,6 +68,7 @@ traits:
   stipe-surface: [smooth]
   smell: [mild]
   spore-print: [brown]
+  ring-type: [narrow, sliding, skirt]
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 1.8, colors: ['#92502a', '#b0733a', '#c99a5e'], features: [wrinkled, striate] }

@@ -54,6 +54,7 @@ traits:
   stipe-surface: [smooth]
   smell: [mild, mealy]
   spore-print: [black]
+  ring-type: [narrow]
 morphology:
   form: gilled
   cap: { shape: hemispherical, diameter: 2.5, colors: ['#d6b85c', '#e4d490'], features: [viscid] }

@@ -68,6 +68,7 @@ traits:
   stipe-surface: [scaly]
   smell: [mild, radish]
   spore-print: [black]
+  ring-type: [narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 5.5, colors: ['#6c9a78', '#4c948a', '#6aaaa0'], warts: '#eeeee4', features: [viscid] }

@@ -61,6 +61,7 @@ traits:
   stipe-surface: [scaly, smooth]
   smell: [mild]
   spore-print: [brown, black]
+  ring-type: [narrow]
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 5, colors: ['#bcbc7c', '#74aaa0', '#86b8b4'], features: [viscid] }

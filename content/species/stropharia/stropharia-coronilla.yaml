@@ -61,6 +61,7 @@ traits:
   stipe-surface: [smooth]
   smell: [mild, radish]
   spore-print: [black]
+  ring-type: [narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 4, colors: ['#d6b866', '#e6d49a'] }

@@ -54,6 +54,7 @@ traits:
   stipe-surface: [smooth, scaly]
   smell: [spicy]
   spore-print: [black, brown]
+  ring-type: [narrow]
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 2.6, colors: ['#d0d0a4', '#a4c8c0', '#c6dcd6'], features: [viscid] }

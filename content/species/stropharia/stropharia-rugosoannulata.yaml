@@ -61,6 +61,7 @@ traits:
   stipe-surface: [smooth]
   smell: [mild, radish]
   spore-print: [black]
+  ring-type: [skirt, narrow, sliding]
 morphology:
   form: gilled
   ground: wood-chips

@@ -85,6 +85,7 @@ traits:
   volva: [none]
   cap-margin: [plain]
   stipe-surface: [smooth, scaly]
+  ring-type: [narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: umbonate, diameter: 4.5, colors: ['#8e8880','#b4afa6','#cfcbc2'], scales: '#837d74' }

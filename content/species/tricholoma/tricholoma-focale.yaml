@@ -54,6 +54,7 @@ traits:
   volva: [none]
   cap-margin: [plain]
   stipe-surface: [banded, scaly]
+  ring-type: [narrow, skirt]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 9, colors: ['#9a4a26','#b86834','#c88c50'], fibrils: '#7e3c20', features: [fringed] }

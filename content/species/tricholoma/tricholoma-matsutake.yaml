@@ -75,6 +75,7 @@ traits:
   volva: [none]
   cap-margin: [plain]
   stipe-surface: [banded, scaly]
+  ring-type: [skirt, narrow]
 morphology:
   form: gilled
   cap: { shape: convex, diameter: 12, colors: ['#9a7048','#cdb48e','#e4d6ba'], scales: '#84582f', scaleKind: coarse, features: [inrolled,fringed] }
