@@ -8,7 +8,14 @@ import { LocationNotice } from '@/features/positioning';
 import { RecordingStatus, TrackButton, useFindActiveTrackQuery } from '@/features/track-recording';
 import { useTranslation } from '@/shared/i18n';
 import { createStylesHook, sizes, spacing } from '@/shared/theme';
-import { AppText, Button, ButtonRow, Card, useBottomClearance } from '@/shared/ui';
+import {
+  AppText,
+  Button,
+  ButtonRow,
+  Card,
+  useBottomClearance,
+  useIsNarrowLayout
+} from '@/shared/ui';
 
 import { QuickActions } from './QuickActions';
 import { TargetRow } from './TargetRow';
@@ -29,6 +36,17 @@ export function ControlPanel(props: ControlPanelProps) {
   const styles = useStyles();
   const paddingBottom = useBottomClearance();
   const { data: activeTrack } = useFindActiveTrackQuery();
+  // In a narrow layout the card overflows, so its main button stays outside the scroll view.
+  const isMarkButtonFixed = useIsNarrowLayout() && props.isOverMap && isGranted;
+  const markButton = (
+    <Button
+      testID="mark-here"
+      icon={MapPinPlus}
+      label={t('markHere')}
+      onPress={() => onOpenPoiForm({ source: 'gps', kind: 'find' })}
+      style={isMarkButtonFixed && styles.fixedButton}
+    />
+  );
 
   return (
     <View
@@ -49,12 +67,7 @@ export function ControlPanel(props: ControlPanelProps) {
           {activeTrack && <RecordingStatus track={activeTrack} />}
           <ButtonRow>
             {isGranted ? (
-              <Button
-                testID="mark-here"
-                icon={MapPinPlus}
-                label={t('markHere')}
-                onPress={() => onOpenPoiForm({ source: 'gps', kind: 'find' })}
-              />
+              !isMarkButtonFixed && markButton
             ) : (
               <Button
                 testID="enter-coordinates"
@@ -67,6 +80,7 @@ export function ControlPanel(props: ControlPanelProps) {
             {(isGranted || activeTrack) && <TrackButton />}
           </ButtonRow>
         </ScrollView>
+        {isMarkButtonFixed && markButton}
       </Card>
     </View>
   );
@@ -86,5 +100,6 @@ const useStyles = createStylesHook((colors) => ({
     marginHorizontal: spacing.md,
     boxShadow: `0 2px 12px ${colors.shadow}`
   },
-  content: { gap: spacing.md, padding: spacing.md }
+  content: { gap: spacing.md, padding: spacing.md },
+  fixedButton: { margin: spacing.md, marginTop: 0 }
 }));
