@@ -8,7 +8,7 @@ import { SpeciesThumbnail } from '@/entities/species';
 import { useFormatters } from '@/shared/i18n';
 import { useCatalog } from '@/shared/store';
 import { createStylesHook, radii } from '@/shared/theme';
-import { AppText, Column, Icon } from '@/shared/ui';
+import { AppText, Column, Icon, useIsNarrowLayout } from '@/shared/ui';
 
 import type { Poi } from '../model/poi';
 
@@ -20,15 +20,17 @@ export function PoiSummary({ poi, distanceText }: { poi: Poi; distanceText?: str
   const { formatDateTime } = useFormatters();
   const { getSpeciesLabel } = useOwnerLabels();
   const species = useCatalog().findSpecies(poi.speciesIds[0] ?? '');
+  const isNarrow = useIsNarrowLayout();
+  const picture = species ? (
+    <SpeciesThumbnail species={species} style={styles.picture} />
+  ) : (
+    <View style={[styles.picture, styles.iconFrame]}>
+      <Icon glyph={POI_KIND_ICONS[poi.kind]} size={24} color="accent" />
+    </View>
+  );
   return (
     <>
-      {species ? (
-        <SpeciesThumbnail species={species} style={styles.picture} />
-      ) : (
-        <View style={[styles.picture, styles.iconFrame]}>
-          <Icon glyph={POI_KIND_ICONS[poi.kind]} size={24} color="accent" />
-        </View>
-      )}
+      {!isNarrow && picture}
       <Column isFlexible>
         <AppText variant="heading">{poi.name}</AppText>
         {distanceText !== undefined && (
