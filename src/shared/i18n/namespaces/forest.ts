@@ -70,7 +70,7 @@ export const forest = defineMessages({
     title: 'Guide de la forêt',
     name: 'Forêts de Compiègne et de Laigue',
     intro:
-      'Deux forêts voisines de l’Oise, de part et d’autre de l’Aisne. Surtout feuillues, elles sont percées d’allées droites qui se rejoignent à des carrefours nommés : retenez le dernier nom croisé pour vous situer sur la carte.',
+      'Deux forêts voisines, dans l’Oise, de part et d’autre de l’Aisne. Surtout feuillues, elles sont percées d’allées droites qui se rejoignent à des carrefours nommés : retenez le dernier nom croisé pour vous situer sur la carte.',
     figures: {
       hectares: 'hectares boisés',
       paths: 'km de chemins',

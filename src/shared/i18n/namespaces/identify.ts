@@ -100,8 +100,8 @@ export const identify = defineMessages({
     whatToLookFor: 'À quoi ressemble chaque réponse',
     exampleIllustration: 'Illustration :',
     closestMatch: 'La plus proche',
-    basis_one: '{{matchCount}} sur {{count}} réponse',
-    basis_other: '{{matchCount}} sur {{count}} réponses',
+    basis_one: 'Réponse : {{matchCount}}/{{count}}',
+    basis_other: 'Réponses : {{matchCount}}/{{count}}',
     differs: '{{criterion}}, chez cette espèce :',
     notApplicable: 'Sans objet',
     otherCandidates: 'Autres espèces candidates',
@@ -109,7 +109,7 @@ export const identify = defineMessages({
     hiddenTies_one: '{{count}} autre espèce a le même score que la dernière.',
     hiddenTies_other: '{{count}} autres espèces ont le même score que la dernière.',
     tieTitle: '{{count}} espèces à égalité',
-    tieMessage: 'Cette question les départage : {{question}}',
+    tieMessage: 'Cette question les départage : « {{question}} »',
     tieWithoutQuestion:
       'Aucune question ne les départage. Comparez leurs fiches et consultez un spécialiste.',
     noGoodMatchTitle: 'Aucune espèce ne correspond bien',
@@ -141,7 +141,7 @@ export const identify = defineMessages({
     compare: 'Comparer',
     compareLeaders: 'Comparer les deux premières',
     save: 'Enregistrer l’identification',
-    saved: 'Enregistrée. Ajouter une photo ou une note',
+    saved: 'Enregistrée. Photo ou note ?',
     nextMushroom: 'Champignon suivant'
   }
 });

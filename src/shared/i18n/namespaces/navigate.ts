@@ -264,7 +264,7 @@ export const navigate = defineMessages({
     lost: {
       title: 'Je suis perdu',
       advice:
-        'Arrêtez-vous un instant. En cas de blessure, de froid ou à la nuit tombante, appelez le 112 et donnez votre position.',
+        'Arrêtez-vous un instant. En cas de blessure ou de froid, ou si la nuit tombe, appelez le 112 et donnez votre position.',
       position: 'Votre position',
       searching:
         'Placez-vous là où vous voyez le ciel. Cela peut prendre une minute. Vous pouvez appeler le 112 sans position.',
