@@ -62,6 +62,8 @@ const SPECIMENS = {
   'morchella-esculenta': {
     hymenophore: 'pitted',
     'growth-form': 'lobed-head',
+    'head-pattern': 'honeycomb',
+    'head-attachment': 'lower-edge',
     'cap-color': 'yellow',
     'cap-diameter': '6-to-12',
     'flesh-color': 'white',
