@@ -35,7 +35,7 @@ helpText:
 answers:
   - id: same
     label:
-      en: Same as above
+      en: Same as the rest
       fr: Comme le reste
     hint:
       en: No different colour

@@ -95,7 +95,7 @@ test('a build without a photo host', async ({ page }) => {
   await expect(getOnTop(page, 'download-species')).toBeDisabled();
   await captureElement(page, 'download-species', 'no-host-sheet');
   await tapOnTop(page, 'back-button');
-  await tapOnTop(page, 'settings-button');
+  await page.getByTestId('encyclopedia-screen').getByTestId('settings-button').click();
   await captureElement(page, 'download-blocker', 'no-host-settings');
 });
 

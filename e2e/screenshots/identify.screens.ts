@@ -41,6 +41,7 @@ test('a sole match', async ({ page }) => {
   await tapOnTop(page, 'safety-warning');
   await captureScreen(page, 'feeling-unwell');
   for (let depth = 0; depth < 3; depth++) await tapOnTop(page, 'back-button');
+  await page.getByTestId('clear-candidate').scrollIntoViewIfNeeded();
   await captureScreen(page, 'identify-clear-candidate');
 });
 
