@@ -24,7 +24,7 @@ helpText:
 
 
     Wipe the blade first so that it does not drag soil across the cut. Ignore maggot tunnels. If the
-    whole stem turns blue, the base included, answer “Same as above”.
+    whole stem turns blue, the base included, answer “Same as the rest”.
   fr: >-
     Sortez le champignon entier et fendez le pied jusqu’à sa pointe. Comparez la chair du bas, sur
     la largeur d’un doigt, à celle du dessus. Regardez aussitôt, puis après quelques minutes.
