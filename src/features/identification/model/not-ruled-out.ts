@@ -12,9 +12,9 @@ import {
 
 export const LOOK_ALIKE_SOURCE_COUNT = 3;
 
-/** How far behind the top score a species still counts. A novice often gives two wrong answers. */
+/** How far behind the top score a species still counts. A novice can give three wrong answers. */
 const MAX_TOXIC_GAP = FULL_ANSWER_PENALTY;
-const MAX_DEADLY_GAP = 2 * FULL_ANSWER_PENALTY;
+const MAX_DEADLY_GAP = 2.5 * FULL_ANSWER_PENALTY;
 
 /**
  * The toxic and deadly species close to the top score, and the toxic and deadly look-alikes of the

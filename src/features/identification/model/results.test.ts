@@ -148,8 +148,8 @@ describe('not ruled out', () => {
     expect(getResultsOf(species).notRuledOut).toEqual([]);
   });
 
-  test('holds a deadly species two full answers behind', () => {
-    const traits = { ring: ['absent'], net: ['absent'] };
+  test('holds a deadly species two and a half answers behind', () => {
+    const traits = { ring: ['absent'], net: ['absent'], cap: ['brown'] };
     const species = [createVariant('a'), createVariant('b', traits, { edibility: 'deadly' })];
 
     expect(getIds(getResultsOf(species).notRuledOut)).toEqual(['b']);
