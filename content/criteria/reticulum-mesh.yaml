@@ -7,7 +7,7 @@ appliesWhen:
   stipe-ornament: [reticulum]
 label:
   en: Mesh of the net
-  fr: Mailles du réseau
+  fr: Maillage du réseau
 question:
   en: Is the net fine or coarse?
   fr: Le réseau est-il fin ou grossier ?

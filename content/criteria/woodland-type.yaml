@@ -5,8 +5,8 @@ difficulty: easy
 appliesWhen:
   hymenophore: [pores]
 label:
-  en: Kind of trees
-  fr: Type d’arbres
+  en: Foliage of the trees
+  fr: Feuillage des arbres
 question:
   en: Do the trees around it have leaves or needles?
   fr: Les arbres voisins ont-ils des feuilles ou des aiguilles ?

@@ -77,7 +77,13 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  aboveKeyboard: { flex: 1, pointerEvents: 'box-none' },
+  aboveKeyboard: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    pointerEvents: 'box-none'
+  },
   wrapper: { bottom: sizes.tabBarHeight + sizes.tabBarRise + spacing.md },
   snackbar: { marginHorizontal: spacing.lg, borderRadius: radii.control }
 });
