@@ -44,7 +44,9 @@ export function planNextQuestion(catalog: Catalog, answers: Answers): QuestionPl
 
   const unaskedCriteria = getUnaskedCriteria(catalog, answers);
   const leader = isHymenophoreKnown(catalog, answers) ? findLeader(catalog, ranking) : undefined;
-  const safetyCriterion = leader && findSafetyCriterion(catalog, ranking, leader, unaskedCriteria);
+  const safetyCriterion =
+    leader &&
+    findSafetyCriterion(catalog, leader, findNotRuledOut(catalog, ranking), unaskedCriteria);
   if (safetyCriterion) return { ranking, nextCriterion: safetyCriterion, isSafetyCheck: true };
 
   const weights = getSpeciesWeights(catalog, ranking);
@@ -67,12 +69,12 @@ function findLeader(catalog: Catalog, ranking: Ranking): Candidate | undefined {
 /** An unasked criterion that separates an edible leader from a deadly species not ruled out. */
 export function findSafetyCriterion(
   catalog: Catalog,
-  ranking: Ranking,
   leader: Candidate,
+  notRuledOut: Candidate[],
   unaskedCriteria: Criterion[]
 ): Criterion | undefined {
   if (leader.species.edibility !== 'edible') return undefined;
-  return findNotRuledOut(catalog, ranking)
+  return notRuledOut
     .filter(({ species }) => species.edibility === 'deadly')
     .flatMap(({ species }) => findSeparatingCriteria(catalog, leader.species.id, species.id))
     .find((criterion) => unaskedCriteria.includes(criterion));

@@ -65,16 +65,19 @@ export function getResults(catalog: Catalog, answers: Answers): Results {
 
   const verdict = getVerdict(topCandidate, leaderCount);
   const { mismatchedCriteria } = topCandidate;
+  const notRuledOut = findNotRuledOut(catalog, ranking);
+  const unaskedCriteria = getUnaskedCriteria(catalog, answers);
+  const isSafetyCheckPending = candidates
+    .slice(0, leaderCount)
+    .some((leader) => findSafetyCriterion(catalog, leader, notRuledOut, unaskedCriteria));
   return {
     ...unranked,
     verdict,
     candidates,
     hiddenTieCount: countHiddenTies(ranking, candidates),
-    notRuledOut: findNotRuledOut(catalog, ranking),
+    notRuledOut,
     isEdibleBadgeHidden:
-      verdict === 'noGoodMatch' ||
-      !unranked.isHymenophoreKnown ||
-      isSafetyCheckPending(catalog, ranking, candidates.slice(0, leaderCount), answers),
+      verdict === 'noGoodMatch' || !unranked.isHymenophoreKnown || isSafetyCheckPending,
     tieBreakCriterion:
       verdict === 'tie' ? findTieBreakCriterion(catalog, ranking, answers) : undefined,
     contradictedCriterion:
@@ -85,17 +88,6 @@ export function getResults(catalog: Catalog, answers: Answers): Results {
 function getVerdict(topCandidate: Candidate, leaderCount: number): Verdict {
   if (isPoorMatch(topCandidate)) return 'noGoodMatch';
   return leaderCount > 1 ? 'tie' : 'soleMatch';
-}
-
-/** True while an unasked question separates an edible leader from a deadly species. */
-function isSafetyCheckPending(
-  catalog: Catalog,
-  ranking: Ranking,
-  leaders: Candidate[],
-  answers: Answers
-): boolean {
-  const unaskedCriteria = getUnaskedCriteria(catalog, answers);
-  return leaders.some((leader) => findSafetyCriterion(catalog, ranking, leader, unaskedCriteria));
 }
 
 function countHiddenTies(ranking: Ranking, candidates: Candidate[]): number {
