@@ -92,7 +92,17 @@ test('shortens a long name and keeps it whole in the note', async () => {
   expect(await listRows(schema.notes)).toMatchObject([{ text: `${'🍄'.repeat(61)}\n\nDitch` }]);
 });
 
-test.each(['latin1', 'utf16le'] as const)('reads a %s file', async (encoding) => {
+test('reads a Latin-1 file', async () => {
+  const { importText, listRows } = createStorage();
+  const xml =
+    '<?xml version="1.0" encoding="ISO-8859-1"?><gpx><wpt lat="1" lon="2"><name>Cèpes</name></wpt></gpx>';
+
+  await importText(Buffer.from(xml, 'latin1'));
+
+  expect(await listRows(schema.pois)).toMatchObject([{ name: 'Cèpes' }]);
+});
+
+test.each(['latin1', 'utf16le'] as const)('reads an undeclared %s file', async (encoding) => {
   const { importText, listRows } = createStorage();
   const xml = '<gpx><wpt lat="1" lon="2"><name>Cèpes</name></wpt></gpx>';
 
