@@ -3,7 +3,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { getOnTop, openApp, scrollToCenter, tapOnTop } from '../support/app';
 import { captureScreen } from '../support/capture-screen';
 import { downloadSpeciesPhotos } from '../support/downloads';
-import { openSpeciesSheet } from '../support/encyclopedia';
+import { openSheetBySearch, openSpeciesSheet } from '../support/encyclopedia';
 import { pressSimulatorControls } from '../support/navigate';
 
 const SNACKBAR_DURATION_MS = 6000;
@@ -23,8 +23,7 @@ async function openCepSheetInBuild(page: Page, buildVariant: string) {
   await openApp(page);
   await pressSimulatorControls(page, `build-${buildVariant}`);
   await tapOnTop(page, 'tab-Encyclopedia');
-  await page.getByTestId('species-search').fill('Boletus edulis');
-  await tapOnTop(page, 'species-boletus-edulis');
+  await openSheetBySearch(page, 'Boletus edulis');
 }
 
 test('the download of one species', async ({ page }) => {

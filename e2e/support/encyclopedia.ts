@@ -9,6 +9,11 @@ export async function openEncyclopedia(page: Page) {
 
 export async function openSpeciesSheet(page: Page, sciName: string) {
   await openEncyclopedia(page);
+  await openSheetBySearch(page, sciName);
+}
+
+/** Starts from the Encyclopedia tab. */
+export async function openSheetBySearch(page: Page, sciName: string) {
   await page.getByTestId('species-search').fill(sciName);
   await tapOnTop(page, `species-${sciName.toLowerCase().replace(' ', '-')}`);
 }
